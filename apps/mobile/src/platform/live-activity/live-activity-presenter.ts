@@ -1,0 +1,25 @@
+import type { IncidentKind } from '@traffic/core/api/incident';
+
+/** Translated and formatted, because the widget extension runs none of the app's modules. */
+export interface LiveActivityView {
+  status: 'alert' | 'clear' | 'stale';
+  /** Null unless `status` is `alert`. */
+  kind: IncidentKind | null;
+  title: string;
+  /** The road and direction, or the reason for a stale state. */
+  subtitle: string;
+  distance: { value: string; unit: string } | null;
+  /** What the system shows instead once the app has stopped sending updates. */
+  expiredTitle: string;
+  expiredSubtitle: string;
+}
+
+/** The iOS Live Activity, or Android's ongoing notification. */
+export interface LiveActivityPresenter {
+  /** Adopts an activity that an earlier process left, or starts one. Leaves exactly one. */
+  start(view: LiveActivityView, staleAt: number): Promise<void>;
+  /** Does nothing if the user has dismissed the activity. */
+  update(view: LiveActivityView, staleAt: number): Promise<void>;
+  /** Ends every activity of the app, including those of an earlier process. */
+  end(): Promise<void>;
+}

@@ -1,0 +1,28 @@
+import type { LocationFix } from '@traffic/core/roads/location-fix';
+import type { Unsubscribe } from '../subscription';
+
+export interface LocationAccess {
+  permission: 'undetermined' | 'denied' | 'foreground' | 'always';
+  /** False when the user shares only an approximate location. */
+  isPrecise: boolean;
+  /** False when location is switched off for the whole device. */
+  areServicesEnabled: boolean;
+}
+
+export interface LocationProvider {
+  /** Never shows a prompt. */
+  getAccess(): Promise<LocationAccess>;
+  /** Shows the system's prompt, if the system still allows one. */
+  requestPermission(scope: 'foreground' | 'always'): Promise<void>;
+  /** Delivers location fixes while the app is visible. Requires the foreground permission. */
+  watchFixes(onFix: (fix: LocationFix) => void, onError: (error: unknown) => void): Unsubscribe;
+  /** Null on a platform with no background location. */
+  backgroundUpdates: BackgroundUpdates | null;
+}
+
+/** Controls the location task, which the entry module defines. */
+export interface BackgroundUpdates {
+  /** `notice` is the text of the notification that Android shows for the foreground service. */
+  start(notice: { title: string; body: string }): Promise<void>;
+  stop(): Promise<void>;
+}
