@@ -1,0 +1,71 @@
+/**
+ * The normalization and rules of each typed input, for the form and the server alike.
+ * The message of a failed rule is an `ErrorCode`, which the app translates like a refusal.
+ */
+import { z } from 'zod';
+import type { ErrorCode } from './errors.ts';
+
+export const EMAIL_CODE_LENGTH = 6;
+export const REFERRAL_CODE_LENGTH = 6;
+export const MIN_DISPLAY_NAME_LENGTH = 2;
+export const MAX_DISPLAY_NAME_LENGTH = 20;
+export const MAX_NOTE_LENGTH = 140;
+const MAX_EMAIL_LENGTH = 254;
+
+/** Zero-width spaces and bidirectional controls. The joiner U+200D stays, for emoji. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\u3164]/g;
+
+/** Counts code points, as PostgreSQL does, so that 𠮷 and 🚗 are one character each. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Options of a zod check that ends validation with `code`. */
+export function failWith(code: ErrorCode): { error: ErrorCode; abort: true } {
+  return { error: code, abort: true };
+}
+
+/** Converts full-width characters and removes all white space. */
+function normalizeIdentifier(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFKC').replace(/\s/g, '');
+}
+
+function normalizeCode(text: string): string {
+  return normalizeIdentifier(text).replace(/-/g, '').toUpperCase();
+}
+
+export const emailSchema = z
+  .string()
+  // A Chinese input method types 。 for the full stop.
+  .overwrite((text) => normalizeIdentifier(text).replace(/。/g, '.').toLowerCase())
+  .max(MAX_EMAIL_LENGTH, failWith('invalid_email'))
+  .regex(z.regexes.email, failWith('invalid_email'));
+
+export const emailCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .regex(new RegExp(`^[0-9]{${EMAIL_CODE_LENGTH}}$`), failWith('invalid_email_code'));
+
+export const referralCodeSchema = z
+  .string()
+  .overwrite(normalizeCode)
+  .regex(new RegExp(`^[A-Z0-9]{${REFERRAL_CODE_LENGTH}}$`), failWith('referral_code_not_found'));
+
+const singleLineSchema = z
+  .string()
+  .overwrite((text) =>
+    text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim(),
+  )
+  // Control characters and unpaired surrogates.
+  .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), failWith('invalid_characters'));
+
+export const displayNameSchema = singleLineSchema
+  .refine((text) => {
+    const characterCount = countCharacters(text);
+    return characterCount >= MIN_DISPLAY_NAME_LENGTH && characterCount <= MAX_DISPLAY_NAME_LENGTH;
+  }, failWith('invalid_display_name'))
+  .meta({ minLength: MIN_DISPLAY_NAME_LENGTH, maxLength: MAX_DISPLAY_NAME_LENGTH });
+
+export const noteSchema = singleLineSchema
+  .refine((text) => countCharacters(text) <= MAX_NOTE_LENGTH, failWith('note_too_long'))
+  .meta({ maxLength: MAX_NOTE_LENGTH });
