@@ -10,7 +10,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       source text NOT NULL CHECK (source IN ('official', 'community')),
       kind text NOT NULL CHECK (kind IN
         ('accident', 'roadworks', 'congestion', 'safety', 'speed_enforcement', 'temporary')),
-      status text NOT NULL CHECK (status IN ('active', 'cleared', 'expired', 'hidden', 'removed')),
+      status text NOT NULL CHECK (status IN
+        ('active', 'cleared', 'expired', 'hidden', 'removed', 'merged')),
       lat double precision,
       lon double precision,
       heading smallint CHECK (heading BETWEEN 0 AND 359),
