@@ -29,8 +29,6 @@ export interface RoadAttributes {
   name: BilingualName | null;
   /** The numbered route: 國道1號, 台61線, 縣道106. */
   routeName: BilingualName | null;
-  /** For a link that leaves a freeway or an expressway, its interchange: 內壢交流道. */
-  exitName: BilingualName | null;
   /** The route's signed direction for travel in the order of the coordinates. */
   direction: RouteDirection | null;
 }

@@ -121,7 +121,6 @@ export function encodeRoadTile(tileId: TileId, ways: readonly RoadTileWay[]): Ui
         [LINE_FIELDS.flags, FLAG_NAMES.reduce((sum, flag, bit) => sum | (+way[flag] << bit), 0)],
         [LINE_FIELDS.name, internName(way.name)],
         [LINE_FIELDS.routeName, internName(way.routeName)],
-        [LINE_FIELDS.exitName, internName(way.exitName)],
         [LINE_FIELDS.direction, way.direction === null ? 0 : DIRECTIONS.indexOf(way.direction) + 1],
       ] as const,
     }));

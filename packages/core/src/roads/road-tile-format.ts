@@ -19,10 +19,9 @@
  *       uint32 flags = 4;                    // Bit i is FLAG_NAMES[i]
  *       uint32 name = 5;                     // One-based index into names
  *       uint32 route_name = 6;
- *       uint32 exit_name = 7;
- *       uint32 direction = 8;                // One-based index into DIRECTIONS
- *       repeated uint32 segment_counts = 9;  // One per edge
- *       repeated sint32 mileposts_m = 10;    // One per edge boundary; -1 when unknown
+ *       uint32 direction = 7;                // One-based index into DIRECTIONS
+ *       repeated uint32 segment_counts = 8;  // One per edge
+ *       repeated sint32 mileposts_m = 9;     // One per edge boundary; -1 when unknown
  *     }
  *
  * Edges connect where their end coordinates are equal, so tiles need no node ids, and tiles of
@@ -41,10 +40,9 @@ export const LINE_FIELDS = {
   flags: 4,
   name: 5,
   routeName: 6,
-  exitName: 7,
-  direction: 8,
-  segmentCounts: 9,
-  milepostsM: 10,
+  direction: 7,
+  segmentCounts: 8,
+  milepostsM: 9,
 } as const;
 
 export const FLAG_NAMES = [
