@@ -25,7 +25,7 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   tseslint.configs.recommended,
-  { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.cjs', 'apps/mobile/test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
