@@ -1,5 +1,6 @@
 import type { Language } from '@traffic/core/settings/settings';
 import type { Clock } from '@traffic/core/time/clock';
+import type { CommunityAdapters } from '../features/account/community-adapters';
 import type { AppStateMonitor } from '../platform/app-state/app-state-monitor';
 import type { AudioFocus } from '../platform/audio-focus/audio-focus';
 import type { BatteryMonitor } from '../platform/battery/battery-monitor';
@@ -13,26 +14,32 @@ import type { SpeechEngine } from '../platform/speech/speech-engine';
 import type { KeyValueStorage } from '../platform/storage/key-value-storage';
 import type { TileStorage } from '../platform/tile-storage/tile-storage';
 
-/** Everything that the application needs from its device and build. An entry point supplies it. */
-export interface Adapters {
-  configuration: BuildConfiguration;
+/** The adapters that have one implementation for iOS, Android and the browser. */
+export interface PortableAdapters {
   clock: Clock;
   /** The language before the user chooses one. */
   deviceLanguage: Language;
   storage: KeyValueStorage;
-  tileStorage: TileStorage;
-  fetch: typeof fetch;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
   createWebSocket: (url: string) => WebSocket;
   network: NetworkMonitor;
   appState: AppStateMonitor;
-  location: LocationProvider;
-  speech: SpeechEngine;
-  audioFocus: AudioFocus;
-  /** Null in the browser. */
-  liveActivity: LiveActivityPresenter | null;
-  localNotifier: LocalNotifier;
   battery: BatteryMonitor;
   screenWakeLock: ScreenWakeLock;
-  /** Opens this app's page in the system's settings. Null in the browser. */
+}
+
+/**
+ * Everything that the application needs from its device and build. An entry point supplies it.
+ * The nullable adapters are null in the browser.
+ */
+export interface Adapters extends PortableAdapters, CommunityAdapters {
+  configuration: BuildConfiguration;
+  tileStorage: TileStorage;
+  location: LocationProvider;
+  speech: SpeechEngine;
+  audioFocus: AudioFocus | null;
+  liveActivity: LiveActivityPresenter | null;
+  localNotifier: LocalNotifier | null;
+  /** Opens this app's page in the system's settings. */
   openSystemSettings: (() => Promise<void>) | null;
 }

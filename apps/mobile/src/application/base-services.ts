@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createHttpClient, type HttpClient } from '../api/http-client';
 import { createLocationTracker, type LocationTracker } from '../features/location/location-tracker';
 import { createSettingsStore } from '../features/settings/settings-store';
+import { createToastStore, type ToastStore } from '../ui/toast-store';
 import type { Adapters } from './adapters';
 import { createEventChannel, type EventSource } from './event-channel';
 import type { PersistedStore } from './persisted-store';
@@ -23,6 +24,7 @@ export interface BaseServices extends Pick<
   settings: PersistedStore<Settings>;
   device: StoreApi<DeviceState>;
   location: LocationTracker;
+  toasts: ToastStore;
   /**
    * Emits `clock.now()` every second and after each location fix. Android pauses timers in the
    * background, so store a deadline as a timestamp and check it here.
@@ -69,6 +71,7 @@ export async function createBaseServices(
     settings,
     device,
     location,
+    toasts: createToastStore(),
     ticks,
     addDisposer,
   };

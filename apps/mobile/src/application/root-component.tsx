@@ -1,16 +1,17 @@
 import { ExpoRoot } from 'expo-router';
-import { Suspense, use, type ComponentType } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Suspense, use, useEffect, type ComponentType } from 'react';
 import type { Application } from './application';
 import { ApplicationProvider } from './application-provider';
-
-const routeModules = require.context('../app');
 
 /** The component renders nothing, so the splash screen stays, until the stored state is loaded. */
 export function createRootComponent(pendingApplication: Promise<Application>): ComponentType {
   function Routes() {
+    const application = use(pendingApplication);
+    useEffect(() => hideSplashScreen(), []);
     return (
-      <ApplicationProvider application={use(pendingApplication)}>
-        <ExpoRoot context={routeModules} />
+      <ApplicationProvider application={application}>
+        <ExpoRoot context={require.context('../app')} />
       </ApplicationProvider>
     );
   }

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { Unsubscribe } from '../subscription';
 
 export interface AppStateMonitor {
@@ -9,10 +9,11 @@ export interface AppStateMonitor {
 export function createAppStateMonitor(): AppStateMonitor {
   return {
     watchForeground(listener) {
-      listener(AppState.currentState === 'active');
-      const subscription = AppState.addEventListener('change', (state) =>
-        listener(state === 'active'),
-      );
+      // iOS is `inactive` under a permission prompt or Control Centre, with the app still visible.
+      const reportState = (state: AppStateStatus) =>
+        listener(state === 'active' || state === 'inactive');
+      reportState(AppState.currentState as AppStateStatus);
+      const subscription = AppState.addEventListener('change', reportState);
       return () => subscription.remove();
     },
   };

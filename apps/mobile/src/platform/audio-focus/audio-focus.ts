@@ -1,9 +1,11 @@
 export interface AudioFocus {
+  /** The duration of a successful `acquire`. */
+  leadTimeMs: number;
   /**
    * Ducks other audio and plays the chime at `volume`. Resolves when a Bluetooth output has had
-   * time to wake, and rejects when the system refuses the focus, as it does during a phone call.
+   * time to wake. During a phone call it rejects on iOS and stays pending on Android.
    */
   acquire(volume: number): Promise<void>;
-  /** Restores other audio. Safe to call without the focus. */
+  /** Restores other audio, and abandons a pending `acquire`. Safe to call without the focus. */
   release(): Promise<void>;
 }

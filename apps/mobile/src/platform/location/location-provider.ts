@@ -20,9 +20,19 @@ export interface LocationProvider {
   backgroundUpdates: BackgroundUpdates | null;
 }
 
-/** Controls the location task, which the entry module defines. */
 export interface BackgroundUpdates {
+  /** JavaScript timers may stop in the background while no location fix arrives. */
+  mayPauseTimers: boolean;
+  /**
+   * Must run while the entry module loads: the system unregisters a task that is undefined at
+   * delivery. An empty `fixes` reports an error, such as a revoked permission.
+   */
+  defineTask(handleDelivery: (fixes: LocationFix[]) => Promise<void>): void;
   /** `notice` is the text of the notification that Android shows for the foreground service. */
   start(notice: { title: string; body: string }): Promise<void>;
+  /** Safe to call when the task is not running. */
   stop(): Promise<void>;
 }
+
+/** The system persists this name with the task's registration. */
+export const LOCATION_TASK_NAME = 'driving-session-location';
