@@ -1,4 +1,4 @@
-/** The app's only use of `fetch`: it adds a timeout, validates responses and classifies failures. */
+/** The client of the server's API: it adds a timeout, validates responses and classifies failures. */
 import { ApiError, errorResponseSchema } from '@traffic/core/api/errors';
 import type { z } from 'zod';
 
@@ -16,8 +16,8 @@ export interface RequestOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Starts with a slash, for example `/v1/incidents`. */
   path: string;
-  query?: Record<string, string | number>;
-  /** `FormData` is sent as multipart, and any other value as JSON. */
+  query?: Record<string, string | number | undefined>;
+  /** Sent as JSON. */
   body?: unknown;
   token?: string | null;
   /** Covers the response body too. */
@@ -45,7 +45,7 @@ interface HttpClientOptions {
 
 function createRequestInit({ method = 'GET', body, token }: RequestOptions): RequestInit {
   const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
-  if (body === undefined || body instanceof FormData) return { method, headers, body };
+  if (body === undefined) return { method, headers };
   return {
     method,
     headers: { ...headers, 'content-type': 'application/json' },
@@ -62,7 +62,9 @@ export function createHttpClient({ serverUrl, fetch }: HttpClientOptions): HttpC
   ): Promise<Result> {
     const { path, query = {}, timeoutMs = DEFAULT_TIMEOUT_MS, signal } = options;
     const search = new URLSearchParams(
-      Object.entries(query).map(([name, value]) => [name, String(value)]),
+      Object.entries(query)
+        .filter(([, value]) => value !== undefined)
+        .map(([name, value]) => [name, String(value)]),
     ).toString();
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();

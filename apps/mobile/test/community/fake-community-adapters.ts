@@ -1,0 +1,41 @@
+import type { CommunityAdapters } from '../../src/features/community/community-adapters';
+
+function createFakeSecureStorage() {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    removeItem: async (key: string) => void values.delete(key),
+  };
+}
+
+/** The content of a saved photo is its source URI. */
+function createFakePhotoFiles() {
+  const contents = new Map<string, string>();
+  return {
+    contents,
+    save: async (id: string, uri: string) => void contents.set(id, btoa(uri)),
+    readBase64: async (id: string) => contents.get(id) ?? null,
+    remove: async (id: string) => void contents.delete(id),
+    listIds: async () => [...contents.keys()],
+  };
+}
+
+export function createFakeCommunityAdapters() {
+  let uuidCount = 0;
+  return {
+    secureStorage: createFakeSecureStorage(),
+    createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
+    camera: {
+      isPermissionDenied: async () => false,
+      takePhoto: async () => ({ uri: 'file:///cache/camera.jpg', width: 4032, height: 3024 }),
+    },
+    photoCompressor: { compressPhoto: async () => 'file:///cache/compressed.jpg' },
+    photoFiles: createFakePhotoFiles(),
+    shareSheet: { shareText: jest.fn(async () => 'presented' as const) },
+    appleSignIn: null,
+    ads: null,
+    push: null,
+  } satisfies CommunityAdapters;
+}
