@@ -52,6 +52,8 @@ const incidentSubjectSchema = z.enum([
   'overturned_vehicle',
   'vehicle_fire',
   'broken_down_vehicle',
+  'stopped_vehicle',
+  'dangerous_vehicle',
   'obstacle',
   'animal',
   'pedestrian',
@@ -62,11 +64,13 @@ const incidentSubjectSchema = z.enum([
   'fallen_tree',
   'flooding',
   'fog',
+  'fire',
   'smoke',
   'heavy_rain',
   'strong_wind',
   'ice',
   'signal_fault',
+  'lighting_fault',
   'mobile_roadworks',
 ]);
 export type IncidentSubject = z.infer<typeof incidentSubjectSchema>;
