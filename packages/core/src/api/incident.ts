@@ -12,7 +12,15 @@ export const INCIDENT_KINDS = [
 export const incidentKindSchema = z.enum(INCIDENT_KINDS);
 export type IncidentKind = z.infer<typeof incidentKindSchema>;
 
-export const incidentStatusSchema = z.enum(['active', 'cleared', 'expired', 'hidden', 'removed']);
+/** `merged` is a retained duplicate report, which only its author sees. */
+export const incidentStatusSchema = z.enum([
+  'active',
+  'cleared',
+  'expired',
+  'hidden',
+  'removed',
+  'merged',
+]);
 export type IncidentStatus = z.infer<typeof incidentStatusSchema>;
 
 /** The signed direction of a route (北上, 南下, 東向, 西向), which is not a compass bearing. */
