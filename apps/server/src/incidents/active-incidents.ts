@@ -1,0 +1,103 @@
+/** A node's in-memory copy of the active incidents, which follows the database by version. */
+import {
+  getIncidentFootprint,
+  type IncidentFootprint,
+} from '@traffic/core/realtime/incident-footprint';
+import type { Database } from '../database/database.ts';
+import {
+  getIncidentVersion,
+  listActiveIncidents,
+  listIncidentsAfterVersion,
+} from './incident-repository.ts';
+import type { IncidentRow } from './incident-table.ts';
+import { toPublicIncident } from './public-incident.ts';
+
+export interface ActiveIncident {
+  id: string;
+  version: number;
+  authorId: string | null;
+  expiresAt: number;
+  /** Null for a text-only incident. */
+  footprint: IncidentFootprint | null;
+  /** The public incident, serialized once for all recipients. */
+  json: Uint8Array;
+}
+
+/** `previous` is undefined for a new incident, and `current` for one that has ended. */
+export interface IncidentChange {
+  previous: ActiveIncident | undefined;
+  current: ActiveIncident | undefined;
+}
+
+export interface ActiveIncidents {
+  getVersion(): number;
+  listIncidents(): Iterable<ActiveIncident>;
+  /**
+   * Reads the database, then applies and publishes its changes in one synchronous step, so that no
+   * snapshot is taken in between. Calls must not overlap.
+   */
+  refresh(publishChanges: (changes: IncidentChange[]) => void): Promise<void>;
+}
+
+function toActiveIncident(row: IncidentRow): ActiveIncident {
+  const incident = toPublicIncident(row);
+  return {
+    id: row.id,
+    version: row.version,
+    authorId: row.authorId,
+    expiresAt: incident.expiresAt,
+    footprint: incident.lat === null ? null : getIncidentFootprint(incident),
+    // A small `Buffer` is a slice of a shared pool, all of which it would keep alive.
+    json: new TextEncoder().encode(JSON.stringify(incident)),
+  };
+}
+
+function isPublicChange({ previous, current }: IncidentChange): boolean {
+  if (previous === undefined || current === undefined) return previous !== current;
+  return (
+    previous.authorId !== current.authorId || Buffer.compare(previous.json, current.json) !== 0
+  );
+}
+
+export function createActiveIncidents(database: Database): ActiveIncidents {
+  const incidentById = new Map<string, ActiveIncident>();
+  let version: number | null = null;
+
+  function applyRow(id: string, row: IncidentRow | undefined): IncidentChange {
+    const previous = incidentById.get(id);
+    const current = row?.status === 'active' ? toActiveIncident(row) : undefined;
+    if (current) incidentById.set(id, current);
+    else incidentById.delete(id);
+    return { previous, current };
+  }
+
+  async function readUpdate() {
+    if (version !== null) {
+      const rows = await listIncidentsAfterVersion(database, version);
+      // A counter below `version` means that the database was restored from a backup.
+      if (rows.length > 0 || (await getIncidentVersion(database)) >= version) {
+        const nextVersion = rows.reduce((maximum, row) => Math.max(maximum, row.version), version);
+        return { rows, nextVersion, missingIds: [] };
+      }
+    }
+    // The counter is read first, so a concurrent write is read again rather than skipped.
+    const nextVersion = await getIncidentVersion(database);
+    const rows = await listActiveIncidents(database);
+    const ids = new Set(rows.map((row) => row.id));
+    return { rows, nextVersion, missingIds: [...incidentById.keys()].filter((id) => !ids.has(id)) };
+  }
+
+  return {
+    getVersion: () => version ?? 0,
+    listIncidents: () => incidentById.values(),
+    async refresh(publishChanges) {
+      const { rows, nextVersion, missingIds } = await readUpdate();
+      const changes = [
+        ...missingIds.map((id) => applyRow(id, undefined)),
+        ...rows.map((row) => applyRow(row.id, row)),
+      ].filter(isPublicChange);
+      version = nextVersion;
+      if (changes.length > 0) publishChanges(changes);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+/** Keeps a node's memory current. `NOTIFY` only signals a read, and each read is also polled. */
+import { VIEWER_CHANGES_CHANNEL } from '../auth/viewer-directory.ts';
+import { SECTION_SPEEDS_CHANNEL } from '../conditions/section-speed-repository.ts';
+import { listenForNotifications } from '../database/notification-listener.ts';
+import { INCIDENT_CHANGES_CHANNEL } from '../incidents/incident-repository.ts';
+import type { ServerContext } from '../server-context.ts';
+import type { LiveData } from './live-data.ts';
+import type { RealtimeLimits } from './realtime-limits.ts';
+import type { RealtimeMetrics } from './realtime-metrics.ts';
+import { startRefreshLoop } from './refresh-loop.ts';
+import type { SubscriptionService } from './subscription-service.ts';
+import type { ViewerMonitor } from './viewer-monitor.ts';
+
+export interface DatabaseFollower {
+  synchronize(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+interface FollowerDependencies {
+  liveData: LiveData;
+  viewers: ViewerMonitor;
+  service: SubscriptionService;
+  limits: RealtimeLimits;
+  metrics: RealtimeMetrics;
+}
+
+/** Changes within this time share one query, and one socket write per subscriber. */
+const BATCH_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 2000;
+const SECTION_SPEEDS_POLL_INTERVAL_MS = 20_000;
+
+export async function startDatabaseFollower(
+  context: ServerContext,
+  { liveData, viewers, service, limits, metrics }: FollowerDependencies,
+): Promise<DatabaseFollower> {
+  await liveData.refreshIncidents();
+  await liveData.refreshSectionSpeeds();
+  await liveData.refreshFeedStatus();
+
+  const startLoop = (
+    name: string,
+    refresh: () => Promise<void>,
+    pollIntervalMs = POLL_INTERVAL_MS,
+  ) =>
+    startRefreshLoop(context.logger, {
+      name,
+      refresh,
+      pollIntervalMs,
+      minIntervalMs: BATCH_INTERVAL_MS,
+    });
+  const incidentLoop = startLoop('incidents', liveData.refreshIncidents);
+  const viewerLoop = startLoop('viewers', () => viewers.refreshViewers(service.applyViewer));
+  const speedLoop = startLoop(
+    'speeds',
+    liveData.refreshSectionSpeeds,
+    SECTION_SPEEDS_POLL_INTERVAL_MS,
+  );
+  const loops = [
+    incidentLoop,
+    viewerLoop,
+    speedLoop,
+    startLoop('feed', liveData.refreshFeedStatus),
+  ];
+
+  const stalenessTimer = setInterval(() => {
+    const dataAgeMs = incidentLoop.getAgeMs();
+    metrics.dataAgeS.set(dataAgeMs / 1000);
+    liveData.setStale(dataAgeMs > limits.maxDataAgeMs);
+  }, limits.maxDataAgeMs / 10);
+
+  async function synchronize(): Promise<void> {
+    viewers.invalidateAllUsers();
+    await Promise.all(loops.map((loop) => loop.requestRefresh()));
+  }
+
+  const stopController = new AbortController();
+  const handlerByChannel = {
+    [INCIDENT_CHANGES_CHANNEL]: () => void incidentLoop.requestRefresh(),
+    [SECTION_SPEEDS_CHANNEL]: () => void speedLoop.requestRefresh(),
+    [VIEWER_CHANGES_CHANNEL](userId: string) {
+      viewers.invalidateUser(userId);
+      void viewerLoop.requestRefresh();
+    },
+  };
+  const listenerCompletion = listenForNotifications(
+    context,
+    { handlerByChannel, onListening: () => void synchronize() },
+    stopController.signal,
+  );
+
+  return {
+    synchronize,
+    async stop() {
+      clearInterval(stalenessTimer);
+      stopController.abort();
+      await Promise.all([listenerCompletion, ...loops.map((loop) => loop.stop())]);
+    },
+  };
+}

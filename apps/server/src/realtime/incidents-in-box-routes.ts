@@ -1,0 +1,36 @@
+import {
+  INCIDENTS_IN_BOX_PATH,
+  incidentsInBoxQuerySchema,
+  snapshotSchema,
+} from '@traffic/core/api/realtime';
+import type { ViewerDirectory } from '../auth/viewer-directory.ts';
+import type { HttpServer } from '../http/http-server.ts';
+import type { LiveData } from './live-data.ts';
+import { encodeMessage } from './message-encoding.ts';
+import { authenticateViewer } from './viewer-monitor.ts';
+
+export function registerIncidentsInBoxRoute(
+  http: HttpServer,
+  liveData: LiveData,
+  viewerDirectory: ViewerDirectory,
+): void {
+  const schema = {
+    operationId: 'incidentsInBox',
+    summary: 'List the active incidents in a box, without those of posters that the caller blocks',
+    security: [{}, { bearerToken: [] }] as Record<string, string[]>[],
+    querystring: incidentsInBoxQuerySchema,
+    // For the OpenAPI document only: the handler returns JSON that is already serialized.
+    response: { 200: snapshotSchema } as unknown,
+  };
+  http.get(INCIDENTS_IN_BOX_PATH, { schema }, async (request, reply) => {
+    const { bbox: boxes, topics = [], resumeVersion, resumeBbox = boxes } = request.query;
+    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    const viewer = token === undefined ? null : await authenticateViewer(viewerDirectory, token);
+    const snapshot = liveData.listIncidentsInBox(
+      { boxes, topics, blockedUserIds: viewer?.blockedUserIds ?? [] },
+      resumeVersion === undefined ? undefined : { version: resumeVersion, boxes: resumeBbox },
+    );
+    reply.type('application/json; charset=utf-8');
+    return encodeMessage(snapshot);
+  });
+}

@@ -1,0 +1,74 @@
+/** Writes messages to sockets, and bounds the output that slow clients make the node buffer. */
+import type { ApiError } from '@traffic/core/api/errors';
+import { WebSocket } from 'ws';
+import { encodeMessage } from './message-encoding.ts';
+import type { RealtimeLimits } from './realtime-limits.ts';
+import type { RealtimeMetrics } from './realtime-metrics.ts';
+
+export interface MessageSender {
+  sendPayload(socket: WebSocket, payload: Buffer): void;
+  closeWithError(socket: WebSocket, error: ApiError): void;
+  /** Call it when `socket` has closed. */
+  releaseSocket(socket: WebSocket): void;
+}
+
+const TEXT_FRAME = { binary: false };
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
+
+export function createMessageSender(
+  limits: RealtimeLimits,
+  metrics: RealtimeMetrics,
+): MessageSender {
+  // The sizes at each socket's last write. They are upper bounds, because sockets drain silently.
+  const bufferedBytesBySocket = new Map<WebSocket, number>();
+  let totalBufferedBytes = 0;
+
+  function recordBufferedBytes(socket: WebSocket, byteCount: number): void {
+    totalBufferedBytes += byteCount - (bufferedBytesBySocket.get(socket) ?? 0);
+    if (byteCount > 0) bufferedBytesBySocket.set(socket, byteCount);
+    else bufferedBytesBySocket.delete(socket);
+  }
+
+  function terminateSlowClient(socket: WebSocket): void {
+    metrics.disconnections.inc({ reason: 'slow_client' });
+    recordBufferedBytes(socket, 0);
+    socket.terminate();
+  }
+
+  /** Frees half of the node's limit, largest buffers first, so that it runs rarely. */
+  function reduceBufferedBytes(): void {
+    for (const socket of bufferedBytesBySocket.keys()) {
+      recordBufferedBytes(socket, socket.bufferedAmount);
+    }
+    for (const [socket] of [...bufferedBytesBySocket].sort(
+      (first, second) => second[1] - first[1],
+    )) {
+      if (totalBufferedBytes <= limits.maxBufferedBytesPerNode / 2) break;
+      terminateSlowClient(socket);
+    }
+  }
+
+  function sendPayload(socket: WebSocket, payload: Buffer): void {
+    if (socket.readyState !== WebSocket.OPEN) return;
+    socket.send(payload, TEXT_FRAME);
+    const { bufferedAmount } = socket;
+    if (bufferedAmount === 0) return;
+    // One message may exceed the limit, so that a snapshot of any size can be delivered.
+    if (bufferedAmount - payload.length > limits.maxBufferedBytesPerConnection) {
+      return terminateSlowClient(socket);
+    }
+    recordBufferedBytes(socket, bufferedAmount);
+    if (totalBufferedBytes > limits.maxBufferedBytesPerNode) reduceBufferedBytes();
+  }
+
+  return {
+    sendPayload,
+    closeWithError(socket, { code, message, retryAfterS }) {
+      if (socket.readyState !== WebSocket.OPEN) return;
+      metrics.disconnections.inc({ reason: code });
+      sendPayload(socket, encodeMessage({ type: 'error', code, message, retryAfterS }));
+      socket.close(POLICY_VIOLATION_CLOSE_CODE, code);
+    },
+    releaseSocket: (socket) => recordBufferedBytes(socket, 0),
+  };
+}
