@@ -25,7 +25,7 @@ const boxSchema = z
       [east - west, north - south].every((span) => span >= 0 && span <= MAX_BOX_SPAN_DEGREES),
     `east - west and north - south must be between 0 and ${MAX_BOX_SPAN_DEGREES} degrees`,
   );
-const boxesSchema = z.array(boxSchema).max(MAX_BOX_COUNT);
+export const boxesSchema = z.array(boxSchema).max(MAX_BOX_COUNT);
 
 export const TOPICS = ['text_only', 'section_speeds'] as const;
 export type Topic = (typeof TOPICS)[number];
