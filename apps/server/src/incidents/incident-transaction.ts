@@ -1,4 +1,8 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
+
+/** A node that freezes or loses its network while it holds the lock must not block the others. */
+const IDLE_TRANSACTION_TIMEOUT = '15s';
 
 /**
  * Runs `operation` in a transaction that holds the change counter's lock.
@@ -12,7 +16,9 @@ export function runIncidentTransaction<Result>(
   operation: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    await transaction.selectFrom('incidentChangeCounter').select('version').forUpdate().execute();
+    await sql`
+      SELECT set_config('idle_in_transaction_session_timeout', ${IDLE_TRANSACTION_TIMEOUT}, true)
+      FROM incident_change_counter FOR UPDATE`.execute(transaction);
     return operation(transaction);
   });
 }

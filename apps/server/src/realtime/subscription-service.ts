@@ -15,7 +15,7 @@ import type { LiveData } from './live-data.ts';
 import { encodeMessage, type OutgoingMessage } from './message-encoding.ts';
 import type { MessageSender } from './message-sender.ts';
 import type { SubscriptionHub } from './subscription-hub.ts';
-import type { ViewerMonitor } from './viewer-monitor.ts';
+import type { ViewerHandler, ViewerMonitor } from './viewer-monitor.ts';
 
 export interface Connection {
   socket: WebSocket;
@@ -30,7 +30,7 @@ export interface SubscriptionService {
   /** Rejects with the error that must close the connection. */
   handleMessage(connection: Connection, text: string): Promise<void>;
   handleClose(socket: WebSocket): void;
-  applyViewer: (socket: WebSocket, viewer: Viewer | undefined) => void;
+  applyViewer: ViewerHandler;
 }
 
 interface SubscriptionDependencies {
@@ -106,11 +106,12 @@ export function createSubscriptionService({
       viewers.removeSocket(socket);
       sender.releaseSocket(socket);
     },
-    applyViewer(socket, viewer) {
+    applyViewer(socket, viewer, isNotified) {
       if (viewer === undefined) {
         const error = new ApiError('unauthenticated', 'The authentication session has ended');
         return sender.closeWithError(socket, error);
       }
+      if (isNotified) sender.sendPayload(socket, encodeMessage({ type: 'account_changed' }));
       const { blockedUserIds } = viewer;
       const view = hub.getView(socket);
       if (view === undefined || view.blockedUserIds.join() === blockedUserIds.join()) return;

@@ -3,6 +3,13 @@ import { ApiError } from '@traffic/core/api/errors';
 import type { WebSocket } from 'ws';
 import type { Viewer, ViewerDirectory } from '../auth/viewer-directory.ts';
 
+/** `viewer` is undefined after a revocation. `isNotified` is false for a precautionary read. */
+export type ViewerHandler = (
+  socket: WebSocket,
+  viewer: Viewer | undefined,
+  isNotified: boolean,
+) => void;
+
 export interface ViewerMonitor {
   /** Verifies `token`, and calls `onAuthenticated` if `socket` is still open. */
   addSocket(
@@ -13,8 +20,8 @@ export interface ViewerMonitor {
   removeSocket(socket: WebSocket): void;
   invalidateUser(userId: string): void;
   invalidateAllUsers(): void;
-  /** Reads the invalidated viewers again. `viewer` is undefined after a revocation. */
-  refreshViewers(onViewer: (socket: WebSocket, viewer: Viewer | undefined) => void): Promise<void>;
+  /** Reads the invalidated viewers again. */
+  refreshViewers(onViewer: ViewerHandler): Promise<void>;
 }
 
 const QUERY_BATCH_SIZE = 1000;
@@ -31,6 +38,7 @@ export async function authenticateViewer(
 export function createViewerMonitor(directory: ViewerDirectory): ViewerMonitor {
   const sessionBySocket = new Map<WebSocket, Pick<Viewer, 'userId' | 'sessionId'>>();
   let invalidUserIds = new Set<string>();
+  let notifiedUserIds = new Set<string>();
   let invalidationCount = 0;
 
   return {
@@ -47,6 +55,7 @@ export function createViewerMonitor(directory: ViewerDirectory): ViewerMonitor {
     invalidateUser(userId) {
       invalidationCount++;
       invalidUserIds.add(userId);
+      notifiedUserIds.add(userId);
     },
     invalidateAllUsers() {
       invalidationCount++;
@@ -55,19 +64,22 @@ export function createViewerMonitor(directory: ViewerDirectory): ViewerMonitor {
     async refreshViewers(onViewer) {
       if (invalidUserIds.size === 0) return;
       const userIds = invalidUserIds;
+      const notifiedIds = notifiedUserIds;
       invalidUserIds = new Set();
+      notifiedUserIds = new Set();
       const entries = [...sessionBySocket].filter(([, session]) => userIds.has(session.userId));
       try {
         while (entries.length > 0) {
           const batch = entries.splice(0, QUERY_BATCH_SIZE);
           const viewers = await directory.listViewers(batch.map(([, { sessionId }]) => sessionId));
           const viewerBySessionId = new Map(viewers.map((viewer) => [viewer.sessionId, viewer]));
-          for (const [socket, { sessionId }] of batch) {
-            onViewer(socket, viewerBySessionId.get(sessionId));
+          for (const [socket, { userId, sessionId }] of batch) {
+            onViewer(socket, viewerBySessionId.get(sessionId), notifiedIds.has(userId));
           }
         }
       } catch (error) {
         invalidUserIds = invalidUserIds.union(userIds);
+        notifiedUserIds = notifiedUserIds.union(notifiedIds);
         throw error;
       }
     },

@@ -103,6 +103,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong'), status: serverStatusSchema }),
   /** Sent when `feedUpdatedAt` or `isStale` changes. */
   z.object({ type: z.literal('status'), status: serverStatusSchema }),
+  /** The signed-in user's role, suspension, ad-free status or blocks may have changed. */
+  z.object({ type: z.literal('account_changed') }),
   /** The server closes the connection after it. */
   errorResponseSchema.extend({ type: z.literal('error') }),
 ]);

@@ -23,6 +23,7 @@ interface RealtimeClientOptions {
   getRandom: () => number;
   onCache: (cache: IncidentCache) => void;
   onConnectionState?: (state: ConnectionState) => void;
+  onAccountChange?: () => void;
   /** The client continues without the token. */
   onTokenRejected?: (token: string) => void;
 }
@@ -146,6 +147,7 @@ export function createRealtimeClient(options: RealtimeClientOptions): RealtimeCl
         poller.reschedulePoll(0);
         acceptCache(cache, 'live');
       },
+      onAccountChange: () => options.onAccountChange?.(),
       onFailure: handleSocketFailure,
     });
   }

@@ -27,6 +27,7 @@ interface SocketSubscriptionOptions {
   getBoxes: () => BoundingBox[];
   getResumableCache: () => IncidentCache | null;
   onCache: (cache: IncidentCache) => void;
+  onAccountChange: () => void;
   /** Called at most once, and not after `close`. The socket is closed by then. */
   onFailure: (error: unknown) => void;
 }
@@ -90,6 +91,9 @@ export function openSocketSubscription(options: SocketSubscriptionOptions): Sock
         return { ...applyIncidentChanges(cache, message), boxes: requestedBoxes };
       case 'section_speed_changes':
         return { ...cache, sectionSpeeds: applySectionSpeedChanges(cache.sectionSpeeds, message) };
+      case 'account_changed':
+        options.onAccountChange();
+        return cache;
       case 'pong':
       case 'status':
         return { ...cache, status: message.status };

@@ -17,6 +17,8 @@ export interface IncidentSync {
   setBrowsedBox: (box: BoundingBox | null) => void;
   setToken: (token: string | null) => void;
   rejectedTokens: EventSource<string>;
+  /** The signed-in user's account may have changed on the server. */
+  accountChanges: EventSource<void>;
 }
 
 export async function createIncidentSync(
@@ -28,12 +30,14 @@ export async function createIncidentSync(
   const { clock, device, ticks, addDisposer } = services;
   const { store, serverClock, storedBoxes, ...incidentStore } = await createIncidentStore(services);
   const rejectedTokens = createEventChannel<string>();
+  const accountChanges = createEventChannel<void>();
   const client = createRealtimeClient({
     transport: createRealtimeTransport(services),
     clock,
     getRandom: Math.random,
     onCache: incidentStore.receiveCache,
     onConnectionState: (connectionState) => store.setState({ connectionState }),
+    onAccountChange: () => accountChanges.emit(),
     onTokenRejected: (token) => rejectedTokens.emit(token),
   });
   let vehicleBox: BoundingBox | null = null;
@@ -71,5 +75,6 @@ export async function createIncidentSync(
     },
     setToken: client.setToken,
     rejectedTokens,
+    accountChanges,
   };
 }
