@@ -31,7 +31,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['{apps,packages}/*/{src,dev}/**/*.{ts,tsx}', 'apps/mobile/*.{ts,tsx}', 'bench/**/*.ts'],
+    files: [
+      '{apps,packages}/*/{src,dev}/**/*.{ts,tsx}',
+      'apps/mobile/*.{ts,tsx}',
+      'apps/mobile/config/*.ts',
+      'bench/**/*.ts',
+    ],
     ignores: ['**/*.test.ts'],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
