@@ -19,10 +19,12 @@ export interface AlertInputs {
   routes: readonly RouteOverview[];
   /** The server's clock minus the device's. */
   serverClockOffsetMs: number;
-  /** When the server last confirmed `incidents`, heartbeats included, on the device's clock. */
+  /** When the server last confirmed `incidents`, heartbeats included, on the server's clock. */
   lastDataAt: number | null;
   /** False while ticks come only with location fixes, as on Android in the background. */
   areTimersRunning: boolean;
+  /** The usual delay from `acquire_audio` to `audio_ready`. Announcements start that much earlier. */
+  audioLeadMs: number;
 }
 
 /** `nowMs` is on the device's clock, like `LocationFix.timeMs`. */
@@ -34,6 +36,7 @@ export type AlertEvent = { nowMs: number } & (
   | { type: 'road_tile_loaded'; tile: RoadTile }
   /** Requests every tile again. The loaded ones stay in use until they are replaced. */
   | { type: 'dataset_changed' }
+  | { type: 'audio_ready' }
   /** The utterance finished or failed. */
   | { type: 'utterance_ended'; utteranceId: number }
   /** `startedAt` is earlier than `nowMs` when a driving session resumes after a relaunch. */
@@ -51,11 +54,13 @@ export interface Utterance {
 }
 
 export type AlertEffect =
+  /** Duck other audio. Answer with `audio_ready`, which a phone call may delay indefinitely. */
+  | { type: 'acquire_audio' }
   /** Never overlaps another utterance. Answer with `utterance_ended`. */
   | { type: 'speak'; utterance: Utterance }
   /** The utterance timed out, or the voice was turned off. */
   | { type: 'cancel_speech' }
-  /** The utterance queue is empty: stop ducking other audio. */
+  /** The utterance queue is empty: stop ducking other audio, or stop acquiring it. */
   | { type: 'release_audio' }
   /** Answer with `road_tile_loaded`. A tile that does not arrive is requested again. */
   | { type: 'load_road_tiles'; tileIds: TileId[] }
