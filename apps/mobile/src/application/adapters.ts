@@ -1,6 +1,6 @@
 import type { Language } from '@traffic/core/settings/settings';
 import type { Clock } from '@traffic/core/time/clock';
-import type { CommunityAdapters } from '../features/account/community-adapters';
+import type { CommunityAdapters } from '../features/community/community-adapters';
 import type { AppStateMonitor } from '../platform/app-state/app-state-monitor';
 import type { AudioFocus } from '../platform/audio-focus/audio-focus';
 import type { BatteryMonitor } from '../platform/battery/battery-monitor';

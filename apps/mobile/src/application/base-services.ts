@@ -47,16 +47,18 @@ export async function createBaseServices(
     adapters.appState.watchForeground((isForeground) => device.setState({ isForeground })),
   );
 
-  const location = await createLocationTracker(adapters.location, {
-    settings,
-    device,
-    addDisposer,
-  });
-
   const ticks = createEventChannel<number>();
   const emitTick = () => ticks.emit(clock.now());
   const tickInterval = setInterval(emitTick, SECOND_MS);
   addDisposer(() => clearInterval(tickInterval));
+
+  const location = await createLocationTracker(adapters.location, {
+    clock,
+    settings,
+    device,
+    ticks,
+    addDisposer,
+  });
   location.store.subscribe((state, previous) => {
     if (state.fix !== previous.fix) emitTick();
   });

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { createCommunityAdapters } from '../features/account/create-community-adapters';
+import { createCommunityAdapters } from '../features/community/create-community-adapters';
 import { createNativeAudioFocus } from '../platform/audio-focus/native-audio-focus';
 import { readBuildConfiguration } from '../platform/configuration/build-configuration';
 import { createNativeLiveActivity } from '../platform/live-activity/native-live-activity';

@@ -1,4 +1,4 @@
-import { createCommunityAdapters } from '../features/account/create-community-adapters';
+import { createCommunityAdapters } from '../features/community/create-community-adapters';
 import { readBuildConfiguration } from '../platform/configuration/build-configuration';
 import { createBrowserLocationProvider } from '../platform/location/browser-location';
 import { createBrowserSpeechEngine } from '../platform/speech/browser-speech';

@@ -2,7 +2,7 @@ import type { Adapters } from '../../src/application/adapters';
 import { createEventChannel } from '../../src/application/event-channel';
 import type { LiveActivityView } from '../../src/platform/live-activity/live-activity-presenter';
 import type { SpeechRequest } from '../../src/platform/speech/speech-engine';
-import { createFakeCommunityAdapters } from '../account/fake-community-adapters';
+import { createFakeCommunityAdapters } from '../community/fake-community-adapters';
 import { createFakeLocation } from './fake-location';
 import { createMemoryStorage, createMemoryTileStorage } from './memory-storage';
 

@@ -1,5 +1,6 @@
-/** The app's only access to location. It makes no call to the device before the disclaimer. */
+/** The app's source of location fixes. It makes no call to the device before the disclaimer. */
 import type { LocationFix } from '@traffic/core/roads/location-fix';
+import { MINUTE_MS, SECOND_MS } from '@traffic/core/time/clock';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { BaseServices } from '../../application/base-services';
@@ -8,94 +9,95 @@ import { logFailure } from '../../application/log-failure';
 import type { LocationAccess, LocationProvider } from '../../platform/location/location-provider';
 import type { Unsubscribe } from '../../platform/subscription';
 
-export interface LocationState {
-  access: LocationAccess;
-  /** The newest location fix, however old it is. */
-  fix: LocationFix | null;
-}
-
 export interface LocationTracker {
-  store: StoreApi<LocationState>;
-  /** Emits each delivery's new fixes, oldest first, before `store` changes. */
+  /** `fix` is the newest location fix, however old it is. */
+  store: StoreApi<{ access: LocationAccess; fix: LocationFix | null }>;
+  /** Emits each delivery that holds a new fix, before `store` changes. */
   fixBatches: EventSource<LocationFix[]>;
   /** Accepts a delivery of the background task, in any order and with duplicates. */
   receiveFixes: (fixes: LocationFix[]) => void;
-  requestPermission: (scope: 'foreground' | 'always') => Promise<void>;
+  /** Asks for the foreground permission, then for "Always" where the platform has it. */
+  requestPermissions: () => Promise<void>;
   refreshAccess: () => Promise<void>;
 }
+
+/** A fix that predates the newest by more than this follows a change of the device's clock. */
+const MAX_REORDERING_MS = MINUTE_MS;
+/** No platform reliably reports a revoked permission, disabled services or an ended watch. */
+const SILENCE_TIMEOUT_MS = 15 * SECOND_MS;
 
 export function isLocationAvailable({ permission, areServicesEnabled }: LocationAccess): boolean {
   return areServicesEnabled && (permission === 'foreground' || permission === 'always');
 }
 
-/** A fix that predates the newest by more than this follows a change of the device's clock. */
-const MAX_REORDERING_MS = 60_000;
-
 export async function createLocationTracker(
   provider: LocationProvider,
-  { settings, device, addDisposer }: Pick<BaseServices, 'settings' | 'device' | 'addDisposer'>,
+  services: Pick<BaseServices, 'clock' | 'settings' | 'device' | 'ticks' | 'addDisposer'>,
 ): Promise<LocationTracker> {
-  const store = createStore<LocationState>(() => ({
+  const { clock, settings, device } = services;
+  const store: LocationTracker['store'] = createStore(() => ({
     access: { permission: 'undetermined', isPrecise: true, areServicesEnabled: true },
     fix: null,
   }));
   const fixBatches = createEventChannel<LocationFix[]>();
-  let stopWatch: Unsubscribe | null = null;
+  let unsubscribeWatch: Unsubscribe | null = null;
+  let silenceStartedAt = clock.now();
 
   function receiveFixes(fixes: LocationFix[]): void {
-    const sortedFixes = [...fixes].sort((first, second) => first.timeMs - second.timeMs);
-    const newestFix = sortedFixes.at(-1);
+    const newestFix = [...fixes].sort((first, second) => second.timeMs - first.timeMs)[0];
     if (!newestFix) return;
-    const knownTimeMs = store.getState().fix?.timeMs ?? -Infinity;
-    const newFixes =
-      newestFix.timeMs < knownTimeMs - MAX_REORDERING_MS
-        ? [newestFix]
-        : sortedFixes.filter(
-            (fix, index) =>
-              fix.timeMs > knownTimeMs && fix.timeMs !== sortedFixes[index + 1]?.timeMs,
-          );
-    if (newFixes.length === 0) return;
-    fixBatches.emit(newFixes);
+    // In the foreground, the watch and the background task both deliver each fix.
+    const delayMs = (store.getState().fix?.timeMs ?? -Infinity) - newestFix.timeMs;
+    if (delayMs >= 0 && delayMs <= MAX_REORDERING_MS) return;
+    silenceStartedAt = clock.now();
+    fixBatches.emit(fixes);
     store.setState({ fix: newestFix });
+  }
+
+  function stopWatch(): void {
+    unsubscribeWatch?.();
+    unsubscribeWatch = null;
+  }
+
+  async function synchronizeAccess(): Promise<void> {
+    const access = await provider.getAccess();
+    if (!shallow(access, store.getState().access)) store.setState({ access });
+    if (!device.getState().isForeground || !isLocationAvailable(access)) return stopWatch();
+    unsubscribeWatch ??= provider.watchFixes(
+      (fix) => receiveFixes([fix]),
+      () => void refreshAccess(),
+    );
   }
 
   async function refreshAccess(): Promise<void> {
     if (!settings.getState().disclaimerAccepted) return;
-    const access = await provider.getAccess().catch(logFailure('read the location permission'));
-    if (access && !shallow(access, store.getState().access)) store.setState({ access });
-    updateWatch();
+    await synchronizeAccess().catch(logFailure('watch the location'));
   }
 
-  function updateWatch(): void {
-    if (device.getState().isForeground && isLocationAvailable(store.getState().access)) {
-      stopWatch ??= provider.watchFixes(
-        (fix) => receiveFixes([fix]),
-        () => void refreshAccess(),
-      );
-    } else {
-      stopWatch?.();
-      stopWatch = null;
-    }
+  async function requestPermission(scope: 'foreground' | 'always'): Promise<void> {
+    await provider.requestPermission(scope).catch(logFailure(`request the ${scope} permission`));
+    await refreshAccess();
+  }
+
+  async function requestPermissions(): Promise<void> {
+    if (!settings.getState().disclaimerAccepted) return;
+    await requestPermission('foreground');
+    const canUpgrade = store.getState().access.permission === 'foreground';
+    if (canUpgrade && provider.backgroundUpdates) await requestPermission('always');
   }
 
   device.subscribe(({ isForeground }, previous) => {
-    if (isForeground === previous.isForeground) return;
-    // The user may have changed the permission in the system's settings.
-    if (isForeground) void refreshAccess();
-    else updateWatch();
+    if (!isForeground) stopWatch();
+    else if (!previous.isForeground) void refreshAccess();
   });
-  addDisposer(() => stopWatch?.());
+  services.ticks.subscribe((nowMs) => {
+    if (Math.abs(nowMs - silenceStartedAt) < SILENCE_TIMEOUT_MS) return;
+    silenceStartedAt = nowMs;
+    stopWatch();
+    void refreshAccess();
+  });
+  services.addDisposer(stopWatch);
   await refreshAccess();
 
-  return {
-    store,
-    fixBatches,
-    receiveFixes,
-    refreshAccess,
-    async requestPermission(scope) {
-      if (!settings.getState().disclaimerAccepted) return;
-      await provider.requestPermission(scope).catch(logFailure(`request ${scope} location`));
-      await refreshAccess();
-    },
-  };
+  return { store, fixBatches, receiveFixes, requestPermissions, refreshAccess };
 }

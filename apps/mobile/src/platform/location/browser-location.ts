@@ -7,11 +7,12 @@ function toKnownValue(value: number | null): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
-function toLocationFix({ coords, timestamp }: GeolocationPosition): LocationFix {
+function toLocationFix({ coords }: GeolocationPosition): LocationFix {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
-    timeMs: timestamp,
+    // A watch delivers current positions, but a stationary browser repeats an old timestamp.
+    timeMs: Date.now(),
     speedMps: toKnownValue(coords.speed),
     heading: toKnownValue(coords.heading),
     accuracyM: toKnownValue(coords.accuracy),

@@ -1,0 +1,39 @@
+import { defineTranslations } from '../../i18n/translator';
+
+export const translations = defineTranslations({
+  en: {
+    disclaimerTitle: 'Know what’s ahead',
+    locationTitle: 'Works behind your navigation app',
+    locationBody:
+      'Tap Start, then switch to any app. Allow location “Always” so that alerts continue in the background.',
+    locationNote: 'Continuous GPS drains the battery. We recommend a car charger.',
+    voiceTitle: 'Eyes on the road',
+    voiceBody:
+      'A voice tells you what is ahead and how far, only for the road and direction that you are driving. Music is lowered while it speaks.',
+    step: 'Step {{step}} of {{stepCount}}',
+    next: 'Next',
+    previous: 'Back',
+    accept: 'I understand',
+    consent: 'By continuing, you accept the disclaimer and the terms of use.',
+    terms: 'Terms and privacy',
+    otherLanguage: '繁體中文',
+    sampleRoad: 'Freeway 1 southbound',
+  },
+  'zh-TW': {
+    disclaimerTitle: '提早掌握前方路況',
+    locationTitle: '開著導航，照樣提醒',
+    locationBody: '按下開始後，就能切換到任何 App。請將定位設為「永遠」，在背景才能持續提醒。',
+    locationNote: '持續使用 GPS 較為耗電，建議接上車充。',
+    voiceTitle: '專心看路，用聽的就好',
+    voiceBody:
+      '語音會告訴您前方的狀況與距離，而且只播報您行駛的道路與方向。播報時，音樂會暫時變小聲。',
+    step: '第 {{step}} 步，共 {{stepCount}} 步',
+    next: '下一步',
+    previous: '上一步',
+    accept: '我了解',
+    consent: '繼續即表示您同意免責聲明與使用條款。',
+    terms: '使用條款與隱私權',
+    otherLanguage: 'English',
+    sampleRoad: '國道1號 南下',
+  },
+});
