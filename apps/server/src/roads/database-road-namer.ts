@@ -1,0 +1,74 @@
+import { UNKNOWN_ROAD_NAME } from '@traffic/core/api/incident';
+import { getBoxAround, getHeadingDifference } from '@traffic/core/geo/geometry';
+import type { Database } from '../database/database.ts';
+import { interpolateNumber, roundHeading } from './path-geometry.ts';
+import type { RoadNamer } from './road-namer.ts';
+import { findCounty, listWaysInBox } from './road-repository.ts';
+import { OPPOSITE_DIRECTION } from './route.ts';
+import { rankSnaps, type Snap, type SnapTolerance } from './snapping.ts';
+import { getRoadName } from './way-names.ts';
+
+const GPS_TOLERANCE: SnapTolerance = {
+  maxDistanceM: 50,
+  distanceDeviationM: 10,
+  maxHeadingDifference: 60,
+  headingDeviation: 15,
+};
+
+/** An unnamed side lane or underpass takes the name of a parallel road within these limits. */
+const MAX_PARALLEL_DISTANCE_M = 25;
+const MAX_PARALLEL_HEADING_DIFFERENCE = 25;
+
+function getMilepostKm({ way, segmentIndex, fraction }: Snap): number | null {
+  const [startKm, endKm] = way.milepostsKm?.slice(segmentIndex, segmentIndex + 2) ?? [];
+  if (typeof startKm !== 'number' || typeof endKm !== 'number') return null;
+  return Math.round(interpolateNumber(startKm, endKm, fraction) * 10) / 10;
+}
+
+export function createRoadNamer(database: Database): RoadNamer {
+  return {
+    async nameRoad(query) {
+      const ways = await listWaysInBox(database, getBoxAround(query, GPS_TOLERANCE.maxDistanceM));
+      const snaps = rankSnaps(ways, query, GPS_TOLERANCE);
+      const matchedSnap = snaps.find(({ way }) => way.osmWayId === query.osmWayId);
+      const snap = matchedSnap ?? snaps[0];
+      const county = await findCounty(database, query);
+      if (snap === undefined) {
+        return {
+          lat: query.lat,
+          lon: query.lon,
+          heading: query.heading === null ? null : roundHeading(query.heading),
+          osmWayId: null,
+          roadName: UNKNOWN_ROAD_NAME,
+          roadNameEn: UNKNOWN_ROAD_NAME,
+          direction: null,
+          milepostKm: null,
+          county,
+        };
+      }
+      const parallelSnaps = snaps.filter(
+        ({ distanceM, heading }) =>
+          distanceM <= MAX_PARALLEL_DISTANCE_M &&
+          getHeadingDifference(heading, snap.heading) <= MAX_PARALLEL_HEADING_DIFFERENCE,
+      );
+      const name = [snap, ...parallelSnaps]
+        .values()
+        .map(({ way }) => getRoadName(way))
+        .find(Boolean);
+      // With no heading, only the phone's match distinguishes the carriageways of a divided road.
+      const isDirectionKnown = query.heading !== null || matchedSnap?.way.isOneWay === true;
+      const direction = isDirectionKnown ? snap.way.direction : null;
+      return {
+        lat: snap.lat,
+        lon: snap.lon,
+        heading: query.heading === null ? null : snap.heading,
+        osmWayId: snap.way.osmWayId,
+        roadName: name?.zh ?? UNKNOWN_ROAD_NAME,
+        roadNameEn: name?.en ?? UNKNOWN_ROAD_NAME,
+        direction: direction && (snap.isForward ? direction : OPPOSITE_DIRECTION[direction]),
+        milepostKm: getMilepostKm(snap),
+        county,
+      };
+    },
+  };
+}

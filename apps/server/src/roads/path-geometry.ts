@@ -1,0 +1,57 @@
+import {
+  createRuler,
+  normalizeHeading,
+  toLonLat,
+  type LonLat,
+  type Position,
+} from '@traffic/core/geo/geometry';
+import simplify from 'simplify-js';
+
+/** About 3 m, which is less than a lane. */
+const SIMPLIFICATION_TOLERANCE_DEGREES = 3e-5;
+
+/** The nearest point of a path. */
+export interface Projection extends Position {
+  distanceM: number;
+  segmentIndex: number;
+  /** From 0 at the segment's start to 1 at its end. */
+  fraction: number;
+  /** The segment's bearing in the order of the path. */
+  bearing: number;
+}
+
+/** Rounds to about 0.1 m. */
+export function roundCoordinate(degrees: number): number {
+  return Math.round(degrees * 1e6) / 1e6;
+}
+
+export function roundHeading(degrees: number): number {
+  return normalizeHeading(Math.round(degrees));
+}
+
+/** Rounds to 1 m. */
+export function roundKm(km: number): number {
+  return Math.round(km * 1000) / 1000;
+}
+
+export function interpolateNumber(start: number, end: number, fraction: number): number {
+  return start + fraction * (end - start);
+}
+
+export function simplifyPath(path: LonLat[]): LonLat[] {
+  const points = path.map(([x, y]) => ({ x, y }));
+  return simplify(points, SIMPLIFICATION_TOLERANCE_DEGREES, true).map(({ x, y }) => [x, y]);
+}
+
+export function projectOntoPath(path: LonLat[], position: Position): Projection {
+  const ruler = createRuler(position.lat);
+  const { point, index, t } = ruler.pointOnLine(path, toLonLat(position));
+  return {
+    lon: roundCoordinate(point[0]),
+    lat: roundCoordinate(point[1]),
+    distanceM: ruler.distance(point, toLonLat(position)),
+    segmentIndex: index,
+    fraction: t,
+    bearing: normalizeHeading(ruler.bearing(path[index]!, path[index + 1]!)),
+  };
+}
