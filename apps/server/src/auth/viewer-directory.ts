@@ -1,4 +1,4 @@
-/** `NOTIFY` channel. The payload is the id of a user whose blocks or authentication sessions changed. */
+/** `NOTIFY` channel. The payload is the id of a user whose profile, blocks or authentication sessions changed. */
 export const VIEWER_CHANGES_CHANNEL = 'viewer_changes';
 
 /** A signed-in reader of incidents. */

@@ -15,7 +15,7 @@ export type AccountSummary = z.infer<typeof accountSummarySchema>;
 /** An account is null once it is deleted. */
 const incidentReviewSchema = z.object({
   incident: incidentSchema,
-  /** Relative to the server's URL, and valid for an hour without a header. */
+  /** Relative to the server's URL, and valid without a header for at least an hour. */
   photoPath: z.string().nullable(),
   poster: accountSummarySchema.nullable(),
   flags: z.array(z.object({ reason: flagReasonSchema, voter: accountSummarySchema.nullable() })),
@@ -79,7 +79,7 @@ export const moderationEndpoints = {
   listSuspendedUsers: {
     ...page,
     path: '/v1/moderation/suspensions',
-    summary: 'List suspended accounts, most recently suspended first',
+    summary: 'List suspended accounts, newest account first',
     response: z.object({ users: z.array(accountSummarySchema), nextCursor }),
   },
   suspendUser: {

@@ -25,6 +25,9 @@ export const incidentDetailSchema = z.object({
 });
 export type IncidentDetail = z.infer<typeof incidentDetailSchema>;
 
+/** The query of `GET /v1/photos/:id`. */
+export const photoQuerySchema = z.object({ signature: z.string().max(1024).optional() });
+
 const outsideTaiwan = failWith('position_outside_taiwan');
 
 /** What the Report screen captures. */

@@ -1,0 +1,40 @@
+import type { ErrorCode } from '@traffic/core/api/errors';
+import { DAY_MS, HOUR_MS } from '@traffic/core/time/clock';
+
+interface RateLimit {
+  maxCount: number;
+  /** The length of the rolling window. */
+  windowMs: number;
+  errorCode: ErrorCode;
+}
+
+/** The limits per IP address allow for thousands of phones behind one carrier's NAT. */
+export const RATE_LIMITS = {
+  codesPerAddress: { maxCount: 5, windowMs: HOUR_MS, errorCode: 'email_send_limit_reached' },
+  /** All `+tag` variants of an address together. */
+  codesPerMailbox: { maxCount: 30, windowMs: DAY_MS, errorCode: 'email_send_limit_reached' },
+  codesPerIp: { maxCount: 1000, windowMs: HOUR_MS, errorCode: 'email_send_limit_reached' },
+  hourlyCodeFailures: { maxCount: 10, windowMs: HOUR_MS, errorCode: 'email_attempt_limit_reached' },
+  dailyCodeFailures: { maxCount: 20, windowMs: DAY_MS, errorCode: 'email_attempt_limit_reached' },
+  codeFailuresPerIp: {
+    maxCount: 1000,
+    windowMs: HOUR_MS,
+    errorCode: 'email_attempt_limit_reached',
+  },
+  appleNoncesPerIp: { maxCount: 2000, windowMs: HOUR_MS, errorCode: 'rate_limited' },
+  reports: { maxCount: 10, windowMs: HOUR_MS, errorCode: 'report_limit_reached' },
+  /** Counts refused and repeated uploads too, because each costs an image decode. */
+  photoUploads: { maxCount: 120, windowMs: HOUR_MS, errorCode: 'rate_limited' },
+  /** Each edit is sent to every subscriber nearby. */
+  noteEdits: { maxCount: 60, windowMs: HOUR_MS, errorCode: 'rate_limited' },
+  thanks: { maxCount: 60, windowMs: HOUR_MS, errorCode: 'vote_limit_reached' },
+  /** Cleared votes and flags, which can take an incident off the map. */
+  removalVotes: { maxCount: 30, windowMs: HOUR_MS, errorCode: 'vote_limit_reached' },
+  /** Deletion detaches votes, so without this a recreated account could repeat one. */
+  identicalVotes: { maxCount: 1, windowMs: DAY_MS, errorCode: 'vote_limit_reached' },
+  /** A block reveals which reports share a poster. */
+  blocks: { maxCount: 10, windowMs: DAY_MS, errorCode: 'block_limit_reached' },
+  referralAttempts: { maxCount: 20, windowMs: HOUR_MS, errorCode: 'rate_limited' },
+} as const satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
