@@ -12,9 +12,15 @@ import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDateFormats } from './use-date-formats';
 
+interface ReportHeadingProps {
+  incident: Incident;
+  badge?: ReactNode;
+  /** Follows the time. */
+  detail: string | null;
+}
+
 /** A report's kind, road and time in a list. Pressing it opens the incident. */
-export function ReportHeading(props: { incident: Incident; badge?: ReactNode }): ReactNode {
-  const { incident, badge } = props;
+export function ReportHeading({ incident, badge, detail }: ReportHeadingProps): ReactNode {
   const router = useRouter();
   const language = useLanguage();
   const { formatDateTime } = useDateFormats();
@@ -30,7 +36,7 @@ export function ReportHeading(props: { incident: Incident; badge?: ReactNode }):
         </View>
         <Text variant="caption">{formatRoadLine(incident, language)}</Text>
         <Text variant="caption" color="secondaryText">
-          {formatDateTime(incident.createdAt)}
+          {[formatDateTime(incident.createdAt), detail].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Icon glyph={ChevronRight} size={20} color="secondaryText" />

@@ -10,7 +10,7 @@ import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
 import { useProfile } from '../account/use-profile';
-import type { FailedWrite } from './queued-write';
+import { hasDeferredWrite, type FailedWrite } from './queued-write';
 import { translations } from './translations';
 import { useOwnWrites } from './use-own-writes';
 
@@ -45,8 +45,7 @@ export function PendingWritesBar(): ReactNode {
   const { writes, failures } = isSignedIn ? ownState : deviceState;
 
   if (failures[0]) return <FailureBanner failure={failures[0]} />;
-  // A first attempt usually takes a fraction of a second, for which the bar would only flicker.
-  if (!writes.some(({ attemptCount }) => attemptCount > 0)) return null;
+  if (!hasDeferredWrite(writes)) return null;
   const hasOnlyReports = writes.every(({ operation }) => operation.type === 'report');
   return (
     <Banner

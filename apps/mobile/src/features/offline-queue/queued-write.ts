@@ -63,6 +63,11 @@ export function getRetryDelayMs(attemptCount: number, error: unknown): number {
   return Math.max(backoffMs, retryAfterS * SECOND_MS);
 }
 
+/** A first attempt usually takes a fraction of a second, which is too short to show as waiting. */
+export function hasDeferredWrite(writes: QueuedWrite[]): boolean {
+  return writes.some(({ attemptCount }) => attemptCount > 0);
+}
+
 /** Returns the report that an edit or a deletion concerns. */
 export function getTargetIncidentId({ operation }: Pick<QueuedWrite, 'operation'>): string | null {
   return operation.type === 'report' ? null : operation.incidentId;

@@ -1,0 +1,138 @@
+import { moderationEndpoints, type IncidentReview } from '@traffic/core/api/moderation';
+import { flagReasonSchema } from '@traffic/core/api/votes';
+import { Image } from 'expo-image';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApplication } from '../../application/application-provider';
+import { useTranslations } from '../../i18n/language-context';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { useDialogs } from '../../ui/dialog';
+import { Icon } from '../../ui/icon';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { RADIUS, SIGN_COLORS, SPACING } from '../../ui/theme';
+import { ButtonRow } from '../community/button-row';
+import { ReportHeading } from '../community/report-heading';
+import { useEndpointAction } from '../community/use-endpoint';
+import { translations as voteTranslations } from '../votes/translations';
+import { AccountRow } from './account-row';
+import { translations } from './translations';
+
+function Evidence({ incident, photoPath, flags }: IncidentReview): ReactNode {
+  const t = useTranslations(translations);
+  const translateReason = useTranslations(voteTranslations);
+  const { httpClient } = useApplication();
+  const reasonLabels = flagReasonSchema.options.flatMap((reason) => {
+    const count = flags.filter((flag) => flag.reason === reason).length;
+    return count > 0 ? t('flagCount', { reason: translateReason(reason), count }) : [];
+  });
+  return (
+    <>
+      {incident.text !== '' && <Text>{incident.text}</Text>}
+      {photoPath !== null && (
+        <Image
+          source={httpClient.getUrl(photoPath)}
+          accessibilityLabel={t('photo')}
+          contentFit="contain"
+          cachePolicy="memory"
+          style={styles.photo}
+        />
+      )}
+      {incident.lat !== null && (
+        <View style={styles.line}>
+          <Icon glyph={MapPin} size={16} color="secondaryText" />
+          <Text variant="caption" color="secondaryText" selectable style={styles.position}>
+            {`${incident.lat.toFixed(5)}, ${incident.lon.toFixed(5)}`}
+          </Text>
+        </View>
+      )}
+      {reasonLabels.length > 0 && (
+        <View style={styles.line}>
+          {reasonLabels.map((label) => (
+            <Badge key={label} label={label} tone="danger" icon={Flag} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+function Verdicts({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
+  const t = useTranslations(translations);
+  const { confirmAction } = useDialogs();
+  const restoration = useEndpointAction(moderationEndpoints.restoreIncident, t('restored'));
+  const removal = useEndpointAction(moderationEndpoints.removeIncident, t('removed'));
+  const params = { id: incident.id };
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('removeTitle'),
+      message: t('removeMessage'),
+      confirmLabel: t('remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removal.mutate({ params });
+  }
+
+  if (incident.status === 'removed') return <Badge label={t('removedBadge')} />;
+  return (
+    <ButtonRow>
+      {incident.status === 'hidden' && (
+        <Button
+          label={t('restore')}
+          isLoading={restoration.isPending}
+          onPress={() => restoration.mutate({ params })}
+        />
+      )}
+      <Button
+        label={t('remove')}
+        variant="danger"
+        isLoading={removal.isPending}
+        onPress={() => void confirmRemoval()}
+      />
+    </ButtonRow>
+  );
+}
+
+export function ReviewCard({ review }: { review: IncidentReview }): ReactNode {
+  const t = useTranslations(translations);
+  const translateReason = useTranslations(voteTranslations);
+  const [areVotersShown, setAreVotersShown] = useState(false);
+  const { incident, poster, flags, clearedVoters } = review;
+  const voters = [
+    ...flags.flatMap(({ voter: account, reason }) =>
+      account ? { account, involvement: t('flagger', { reason: translateReason(reason) }) } : [],
+    ),
+    ...clearedVoters.map((account) => ({ account, involvement: t('clearedVoter') })),
+  ];
+  return (
+    <Section testID={`review-${incident.id}`}>
+      <View style={styles.report}>
+        <ReportHeading incident={incident} detail={incident.county} />
+        <Evidence {...review} />
+        <Verdicts incident={incident} />
+      </View>
+      {poster && <AccountRow account={poster} involvement={t('poster')} />}
+      {areVotersShown &&
+        voters.map((voter) => <AccountRow key={voter.account.id + voter.involvement} {...voter} />)}
+      {!areVotersShown && voters.length > 0 && (
+        <Button
+          label={t('showVoters', { count: voters.length })}
+          variant="link"
+          onPress={() => setAreVotersShown(true)}
+          testID="show-voters"
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  report: { gap: SPACING.md, padding: SPACING.lg },
+  photo: { aspectRatio: 16 / 10, borderRadius: RADIUS.control, backgroundColor: SIGN_COLORS.ink },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  position: { flex: 1 },
+});
