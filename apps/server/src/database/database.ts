@@ -29,6 +29,18 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg
   return pool;
 }
 
+/**
+ * Ends a connection that is in use for longer than `timeoutMs`, which rejects its query. After a
+ * failover the old server sends nothing, and TCP takes a quarter of an hour to report that.
+ */
+export function limitCheckoutDuration(pool: pg.Pool, timeoutMs: number): void {
+  const timerByClient = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    timerByClient.set(client, setTimeout(() => void client.end(), timeoutMs).unref());
+  });
+  pool.on('release', (_error, client) => clearTimeout(timerByClient.get(client)));
+}
+
 /** `destroy()` on the result ends `pool`. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({

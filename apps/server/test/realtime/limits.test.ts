@@ -1,0 +1,96 @@
+import { IDLE_TIMEOUT_MS } from '@traffic/core/api/realtime';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { insertIncident } from '../support/incident-rows.ts';
+import { createTestContext } from '../support/test-context.ts';
+import { startRealtimeNode, TAIPEI_BOX, waitUntil } from './realtime-node.ts';
+
+const context = await createTestContext();
+afterAll(() => context.close());
+afterEach(() => vi.useRealTimers());
+
+test('refuses an invalid subscription with a code, then closes the connection', async () => {
+  const node = await startRealtimeNode(context);
+  for (const [fields, code] of [
+    [{ protocolVersion: 0, boxes: 'another shape' }, 'upgrade_required'],
+    [{ boxes: [TAIPEI_BOX, TAIPEI_BOX, TAIPEI_BOX] }, 'invalid_request'],
+    [{ boxes: [{ ...TAIPEI_BOX, west: 100 }] }, 'invalid_request'],
+    [{ type: 'set_boxes' }, 'invalid_request'],
+    [{ token: 'forged' }, 'unauthenticated'],
+  ]) {
+    const client = await node.openClient();
+    client.sendSubscribe(fields);
+    expect((await client.takeMessage('error')).code).toBe(code);
+    expect(await client.closeCode).toBe(1008);
+  }
+});
+
+test('closes a connection after an oversized message', async () => {
+  const client = await (await startRealtimeNode(context)).openClient();
+  client.sendSubscribe({ token: 'a'.repeat(5000) });
+  expect(await client.closeCode).toBe(1009);
+});
+
+test.each([{ maxMessagesPerWindow: 1 }, { maxReplyBytesPerWindow: 10 }])(
+  'closes a connection that exceeds %o',
+  async (limits) => {
+    const node = await startRealtimeNode(context, { limits: { ...limits, windowMs: 600_000 } });
+    const client = await node.subscribeClient();
+    client.sendMessage({ type: 'ping' });
+    expect(await client.takeMessage('error')).toMatchObject({
+      code: 'rate_limited',
+      retryAfterS: 600,
+    });
+  },
+);
+
+test.each([
+  [{ maxConnectionCount: 1 }, '503'],
+  [{ maxConnectionsPerAddress: 1 }, '429'],
+])('refuses a connection beyond %o until another closes', async (limits, status) => {
+  const node = await startRealtimeNode(context, { limits });
+  const client = await node.subscribeClient();
+  await expect(node.openClient()).rejects.toThrow(status);
+  client.socket.close();
+  await waitUntil(async () => (await node.metrics.metrics()).includes('realtime_connections 0'));
+  expect((await node.subscribeClient()).snapshot.type).toBe('snapshot');
+});
+
+test('closes a connection that never subscribes, and later one that stops pinging', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const node = await startRealtimeNode(context);
+  const silentClient = await node.openClient();
+  const client = await node.subscribeClient();
+  vi.advanceTimersByTime(20_000);
+  expect(await silentClient.closeCode).toBe(1006);
+  for (let pingCount = 0; pingCount < 3; pingCount++) {
+    client.sendMessage({ type: 'ping' });
+    await client.takeMessage('pong');
+    vi.advanceTimersByTime(IDLE_TIMEOUT_MS / 2);
+  }
+  vi.advanceTimersByTime(IDLE_TIMEOUT_MS);
+  expect(await client.closeCode).toBe(1006);
+});
+
+test.each([{ maxBufferedBytesPerConnection: 1_000_000 }, { maxBufferedBytesPerNode: 3_000_000 }])(
+  'drops only the stalled subscriber at %o',
+  async (limits) => {
+    await context.database.updateTable('incidents').set({ status: 'removed' }).execute();
+    const node = await startRealtimeNode(context, { limits });
+    const client = await node.subscribeClient();
+    (await node.subscribeClient()).socket.pause();
+    // The kernel's socket buffers fill before the node buffers anything.
+    while (!(await node.metrics.metrics()).includes('slow_client')) {
+      const { id } = await insertIncident(context, { text: 'a'.repeat(1_000_000) });
+      expect((await client.takeMessage('changes')).incidents[0].id).toBe(id);
+    }
+    expect(await client.takeAllMessages()).toEqual([]);
+    expect(await node.metrics.metrics()).toContain('{reason="slow_client"} 1');
+  },
+);
+
+test('closes connections with the service restart code at shutdown', async () => {
+  const node = await startRealtimeNode(context);
+  const client = await node.subscribeClient();
+  await node.http.close();
+  expect(await client.closeCode).toBe(1012);
+});
