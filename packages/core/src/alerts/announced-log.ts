@@ -15,11 +15,11 @@ export type AnnouncedLog = z.infer<typeof announcedLogSchema>;
 
 const RETENTION_MS = 2 * HOUR_MS;
 
-/** Returns `log` itself when no entry is old enough. */
+/** Returns `log` itself when its first entry, the oldest, is retained. */
 export function purgeAnnouncedLog(log: AnnouncedLog, nowMs: number): AnnouncedLog {
   const isRetained = (entry: AnnouncedLog[number]): boolean =>
     nowMs - entry.announcedAt < RETENTION_MS;
-  return log.every(isRetained) ? log : log.filter(isRetained);
+  return log[0] === undefined || isRetained(log[0]) ? log : log.filter(isRetained);
 }
 
 /** Whether the log has an entry at `distanceStepM` or a nearer step; by default, at any step. */

@@ -41,6 +41,10 @@ export const SUBJECT_LABELS: Record<IncidentSubject, BilingualName> = {
   strong_wind: { zh: '強風', en: 'Strong wind' },
   ice: { zh: '路面結冰', en: 'Ice' },
   signal_fault: { zh: '號誌故障', en: 'Traffic light fault' },
+  lighting_fault: { zh: '路燈不亮', en: 'Street lights out' },
+  stopped_vehicle: { zh: '車輛停放', en: 'Stopped vehicle' },
+  dangerous_vehicle: { zh: '危險車輛', en: 'Unsafe vehicle' },
+  fire: { zh: '火警', en: 'Fire' },
   mobile_roadworks: { zh: '移動施工', en: 'Moving roadworks' },
 };
 

@@ -1,0 +1,77 @@
+/** Relates a placement to the vehicle: along the path where that is known, else by the sector rule. */
+import type CheapRuler from 'cheap-ruler';
+import type { RoadPlacement } from '../api/incident.ts';
+import { getDistanceM } from '../geo/geometry.ts';
+import { locateOnPath, snapPlacement } from '../roads/path-locator.ts';
+import type { PathGap } from '../roads/probable-path.ts';
+import type { RoadAhead } from '../roads/road-ahead.ts';
+import type { Edge } from '../roads/road-edge.ts';
+import type { Vehicle } from './alert-view.ts';
+import { locateInSector } from './sector-rule.ts';
+
+export interface Viewpoint {
+  vehicle: Vehicle;
+  ruler: CheapRuler;
+  radiusM: number;
+  roadAhead: RoadAhead;
+  /** Where the path stops at a tile that did not load in time. */
+  gaps: PathGap[];
+  /** The tiles around the vehicle are still expected, so the sector rule would be premature. */
+  isAwaitingTiles: boolean;
+}
+
+export interface Approach {
+  relation: 'path' | 'sector' | 'nearby';
+  /** To the end that the vehicle reaches first: along the path, or else in a straight line. */
+  distanceM: number;
+  /** To the far end of an extent. */
+  endDistanceM: number;
+  isEntered: boolean;
+  isInRadius: boolean;
+  /** Null unless `relation` is `path`. */
+  edge: Edge | null;
+}
+
+export function getApproach(
+  { vehicle, ruler, radiusM, roadAhead }: Viewpoint,
+  placement: RoadPlacement,
+  accuracyM: number,
+): Approach {
+  const { distanceM, isAhead, isEntered } = locateInSector(vehicle, ruler, placement);
+  const isInRadius = distanceM <= radiusM;
+  const location = locateOnPath(roadAhead, placement, accuracyM);
+  if (location === null) {
+    const endDistanceM = distanceM + (placement.extent?.lengthM ?? 0);
+    const relation = isAhead ? 'sector' : 'nearby';
+    return { relation, distanceM, endDistanceM, isEntered, isInRadius, edge: null };
+  }
+  return {
+    relation: 'path',
+    distanceM: Math.max(0, location.startM),
+    endDistanceM: location.endM,
+    isEntered: location.startM < 0,
+    isInRadius,
+    edge: location.edge,
+  };
+}
+
+/**
+ * Whether the placement is on the driver's own road. The sector rule decides wherever the map
+ * cannot, so that missing map data never causes silence.
+ */
+export function isOnOwnRoad(
+  { roadAhead, gaps, isAwaitingTiles }: Viewpoint,
+  placement: RoadPlacement,
+  accuracyM: number,
+  { relation, distanceM, isInRadius }: Approach,
+): boolean {
+  if (relation !== 'sector' || !isInRadius) return relation === 'path';
+  if (roadAhead.hypotheses.length === 0) return !isAwaitingTiles;
+  const roadPositions = snapPlacement(roadAhead, placement, accuracyM);
+  if (roadPositions?.length === 0) return true;
+  return gaps.some(
+    (gap) =>
+      (roadPositions === null || gap.distanceM < distanceM) &&
+      getDistanceM(gap.position, placement) < distanceM,
+  );
+}

@@ -1,0 +1,72 @@
+/** Names the last exit before a closure or a long traffic queue, in time to take it. */
+import { isReportedCleared } from '../incidents/severity.ts';
+import { locateOnPath } from '../roads/path-locator.ts';
+import type { RoadAhead } from '../roads/road-ahead.ts';
+import type { Alert } from './alert.ts';
+import { isAnnounced } from './announced-log.ts';
+import type { Announcement, AnnouncementContext } from './announcement.ts';
+import { isVehicleQueueing, type TrafficQueue } from './traffic-queues.ts';
+import type { Exit } from './watched-items.ts';
+
+type ExitAhead = NonNullable<Announcement['lastExit']>;
+
+const LAST_EXIT_STEP_M = 2000;
+/** A driver needs this long to hear the advice and to change lanes. */
+const MIN_DECISION_S = 12;
+const MIN_LONG_TRAFFIC_QUEUE_M = 3000;
+
+function isClosure(alert: Alert): boolean {
+  return (
+    alert.type === 'incident' &&
+    alert.incident.summary.isClosure === true &&
+    !isReportedCleared(alert.incident)
+  );
+}
+
+function isLong({ members }: TrafficQueue): boolean {
+  return members.some(
+    ({ endDistanceM }) => endDistanceM - members[0].distanceM >= MIN_LONG_TRAFFIC_QUEUE_M,
+  );
+}
+
+function findLastExit(
+  roadAhead: RoadAhead,
+  exits: readonly Exit[],
+  alert: Alert,
+): ExitAhead | null {
+  let lastExit: ExitAhead | null = null;
+  for (const exit of exits) {
+    const distanceM = locateOnPath(roadAhead, exit)?.startM ?? Infinity;
+    if (distanceM <= alert.distanceM && distanceM > (lastExit?.distanceM ?? 0)) {
+      lastExit = { name: exit.name, distanceM };
+    }
+  }
+  return lastExit;
+}
+
+export function listLastExitAnnouncements(
+  roadAhead: RoadAhead,
+  exits: readonly Exit[],
+  trafficQueues: readonly TrafficQueue[],
+  context: AnnouncementContext,
+): Announcement[] {
+  const announce = (alert: Alert, sharedLogIds: string[]): Announcement[] => {
+    if (alert.relation !== 'path' || alert.isEntered) return [];
+    const lastExit = findLastExit(roadAhead, exits, alert);
+    if (lastExit === null) return [];
+    const logId = `exit:${lastExit.name.zh}:${isClosure(alert) ? 'closure' : 'congestion'}`;
+    const isDue =
+      lastExit.distanceM <= LAST_EXIT_STEP_M + context.leadM &&
+      lastExit.distanceM >= context.speedMps * MIN_DECISION_S &&
+      !isAnnounced(context.log, logId);
+    return isDue ? [{ alert, distanceStepM: LAST_EXIT_STEP_M, logId, sharedLogIds, lastExit }] : [];
+  };
+  const longQueues = isVehicleQueueing(context) ? [] : trafficQueues.filter(isLong);
+  return [
+    ...context.alerts.filter(isClosure).flatMap((alert) => announce(alert, [])),
+    // Section speeds locate no tail, so a second announcement would add nothing.
+    ...longQueues.flatMap(({ members: [tail], logIds }) =>
+      announce(tail, tail.type === 'sections' ? logIds : []),
+    ),
+  ];
+}

@@ -1,0 +1,39 @@
+import { UNKNOWN_ROAD_NAME, type RouteDirection } from '../api/incident.ts';
+import type { RoadDescription } from '../incidents/incident-text.ts';
+import { getMilepostKm, type RoadPosition } from '../roads/road-edge.ts';
+import type { Alert } from './alert.ts';
+import type { CurrentRoad } from './alert-view.ts';
+
+const OPPOSITE_DIRECTIONS: Record<RouteDirection, RouteDirection> = {
+  north: 'south',
+  south: 'north',
+  east: 'west',
+  west: 'east',
+};
+
+export function describeRoadPosition(position: RoadPosition): CurrentRoad {
+  const { way, isReversed } = position.edge;
+  const name = way.routeName ?? way.name;
+  return {
+    osmWayId: way.osmWayId,
+    roadClass: way.roadClass,
+    roadName: name?.zh ?? UNKNOWN_ROAD_NAME,
+    roadNameEn: name?.en ?? UNKNOWN_ROAD_NAME,
+    direction: way.direction && (isReversed ? OPPOSITE_DIRECTIONS[way.direction] : way.direction),
+    milepostKm: getMilepostKm(position),
+  };
+}
+
+/** Uses the matched road for an alert that names none. Returns null when neither has a name. */
+export function describeAlertRoad(alert: Alert): RoadDescription | null {
+  if (alert.type === 'sections') {
+    const [{ route, direction }] = alert.sections;
+    return { roadName: route.zh, roadNameEn: route.en, direction, milepostKm: null };
+  }
+  if (alert.type === 'incident' && alert.incident.roadName !== UNKNOWN_ROAD_NAME) {
+    return alert.incident;
+  }
+  if (alert.edge === null) return null;
+  const road = describeRoadPosition({ edge: alert.edge, offsetM: 0 });
+  return road.roadName === UNKNOWN_ROAD_NAME ? null : { ...road, milepostKm: null };
+}

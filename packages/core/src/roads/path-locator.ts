@@ -1,0 +1,154 @@
+/** Whether a placement lies on the road ahead, and how far along it. */
+import type { Extent, RoadPlacement } from '../api/incident.ts';
+import { getHeadingDifference, type LonLat } from '../geo/geometry.ts';
+import type { PathStep, ProbablePath } from './probable-path.ts';
+import type { RoadAhead, Span } from './road-ahead.ts';
+import { isControlledAccess } from './road-attributes.ts';
+import { getEndPoint, projectOntoEdge, type Edge, type Projection } from './road-edge.ts';
+import { listProjections, type RoadGraph } from './road-graph.ts';
+import { getTileId, getTileKey } from './tile-grid.ts';
+
+/** Distances from the vehicle. `startM` is negative inside an extent. */
+export interface PathLocation extends Span {
+  edge: Edge;
+}
+
+/** A placement is on the path when road positions that hold this probability lead to it. */
+const MIN_PATH_PROBABILITY = 0.35;
+const WAY_SNAP_RADIUS_M = 40;
+/** Covers the simplification of an extent's path. */
+const EXTENT_TOLERANCE_M = 30;
+const MAX_JUNCTION_RADIUS_M = 100;
+/** Projections this close in distance are one point, on several edges. */
+const TIE_TOLERANCE_M = 1;
+
+/** An incident at a street junction names no way, and concerns each street that meets there. */
+function isJunction({ osmWayId, heading }: RoadPlacement, accuracyM: number): boolean {
+  return (
+    osmWayId === null && heading === null && accuracyM > 0 && accuracyM <= MAX_JUNCTION_RADIUS_M
+  );
+}
+
+function findRoadPositions(
+  graph: RoadGraph,
+  placement: RoadPlacement,
+  accuracyM: number,
+): Projection[] | null {
+  const { osmWayId, heading } = placement;
+  if (osmWayId === null && !isJunction(placement, accuracyM)) return [];
+  if (!graph.has(getTileKey(getTileId(placement)))) return null;
+  const radiusM = osmWayId === null ? accuracyM : WAY_SNAP_RADIUS_M;
+  const projections = listProjections(graph, placement, radiusM, osmWayId ?? undefined)
+    .filter((item) => heading === null || getHeadingDifference(heading, item.heading) < 90)
+    .sort((first, second) => first.distanceM - second.distanceM);
+  return projections.filter(({ distanceM, edge: { way } }) =>
+    osmWayId === null
+      ? !isControlledAccess(way) && !way.isTunnel
+      : distanceM <= projections[0]!.distanceM + TIE_TOLERANCE_M,
+  );
+}
+
+/**
+ * Returns the placement's road positions, the nearest first: none when it has no confident one,
+ * and null when its tile is not loaded.
+ */
+export function snapPlacement(
+  { network, snapCache }: RoadAhead,
+  placement: RoadPlacement,
+  accuracyM: number,
+): Projection[] | null {
+  let projections = snapCache.get(placement);
+  if (projections === undefined) {
+    projections = findRoadPositions(network.graph, placement, accuracyM);
+    snapCache.set(placement, projections);
+  }
+  return projections;
+}
+
+/** Returns the whole extent, measured from the start of `edge`, if it covers a part of `edge`. */
+function measureExtent(edge: Edge, { path, lengthM }: Extent, isTwoWay: boolean): Span | null {
+  const { ruler } = edge;
+  const project = (edgePoint: LonLat): Projection & { alongExtentM: number } => {
+    const { point, index } = ruler.pointOnLine(path, edgePoint);
+    const alongExtentM = ruler.lineDistance([...path.slice(0, index + 1), point]);
+    return { ...projectOntoEdge(edge, point), alongExtentM };
+  };
+  const first = project(edge.points[0]!);
+  if (first.distanceM > EXTENT_TOLERANCE_M) return null;
+  const last = project(getEndPoint(edge));
+  if (last.distanceM > EXTENT_TOLERANCE_M || last.offsetM <= first.offsetM) return null;
+  const isForward = last.alongExtentM > first.alongExtentM;
+  if (!isForward && !isTwoWay) return null;
+  const behindM = isForward ? first.alongExtentM : ruler.lineDistance(path) - first.alongExtentM;
+  const startM = first.offsetM - behindM;
+  return { startM, endM: Math.max(last.offsetM, startM + lengthM) };
+}
+
+interface PathHit {
+  step: PathStep;
+  span: Span;
+}
+
+function findExtentOnPath(
+  { spanCache }: RoadAhead,
+  path: ProbablePath,
+  placement: RoadPlacement,
+  extent: Extent,
+): PathHit | null {
+  let hit: PathHit | null = null;
+  for (const osmWayId of extent.osmWayIds) {
+    const steps = path.stepsByWayId.get(osmWayId);
+    if (steps === undefined) continue;
+    const spans = spanCache.get(placement) ?? new Map<string, Span | null>();
+    spanCache.set(placement, spans);
+    for (const step of steps) {
+      if (hit !== null && hit.step.startM <= step.startM) continue;
+      let span = spans.get(step.edge.id);
+      if (span === undefined) {
+        span = measureExtent(step.edge, extent, placement.heading === null);
+        spans.set(step.edge.id, span);
+      }
+      if (span !== null) hit = { step, span };
+    }
+  }
+  return hit;
+}
+
+function findPointOnPath(
+  roadAhead: RoadAhead,
+  { stepsByWayId }: ProbablePath,
+  placement: RoadPlacement,
+  accuracyM: number,
+): PathHit | null {
+  if (placement.osmWayId !== null && !stepsByWayId.has(placement.osmWayId)) return null;
+  for (const { edge, offsetM } of snapPlacement(roadAhead, placement, accuracyM) ?? []) {
+    const step = stepsByWayId.get(edge.way.osmWayId)?.find((item) => item.edge.id === edge.id);
+    if (step !== undefined) return { step, span: { startM: offsetM, endM: offsetM } };
+  }
+  return null;
+}
+
+/** Returns null for a placement that is behind the vehicle or on another road. */
+export function locateOnPath(
+  roadAhead: RoadAhead,
+  placement: RoadPlacement,
+  accuracyM = 0,
+): PathLocation | null {
+  const { hypotheses } = roadAhead;
+  let location: PathLocation | null = null;
+  let totalProbability = 0;
+  for (let index = 0; index < hypotheses.length; index++) {
+    const { path, offsetM, probability } = hypotheses[index]!;
+    const hit =
+      placement.extent === null
+        ? findPointOnPath(roadAhead, path, placement, accuracyM)
+        : findExtentOnPath(roadAhead, path, placement, placement.extent);
+    if (hit === null) continue;
+    const edgeStartM = hit.step.startM - offsetM;
+    const endM = edgeStartM + hit.span.endM;
+    if (endM < 0) continue;
+    totalProbability += probability * hit.step.likelihood;
+    location ??= { edge: hit.step.edge, startM: edgeStartM + hit.span.startM, endM };
+  }
+  return totalProbability >= MIN_PATH_PROBABILITY ? location : null;
+}

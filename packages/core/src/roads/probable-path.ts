@@ -1,0 +1,92 @@
+/** The most probable path from an edge, with the branches that one plausible choice reaches. */
+import { toPosition, type Position } from '../geo/geometry.ts';
+import { isControlledAccess, type RoadAttributes } from './road-attributes.ts';
+import { getEndPoint, type Edge } from './road-edge.ts';
+import { BRANCH_LIKELIHOOD, listPlausibleTurns, type RoadNetwork } from './turn-model.ts';
+
+export interface PathStep {
+  edge: Edge;
+  /** From the start of the path's first edge. */
+  startM: number;
+  likelihood: number;
+}
+
+/** Where a path stops because the next tile is not loaded. */
+export interface PathGap {
+  tileKey: number;
+  position: Position;
+  distanceM: number;
+}
+
+export interface ProbablePath {
+  /** The most probable path alone, in the order of travel. */
+  mainSteps: PathStep[];
+  /** Includes the branches. */
+  stepsByWayId: ReadonlyMap<number, PathStep[]>;
+  tileKeys: ReadonlySet<number>;
+  gaps: PathGap[];
+}
+
+/** Longer than a tunnel or the distance between two exits, either of which can exceed 12 km. */
+export const MAX_PATH_LENGTH_M = 20_000;
+const ROUTE_PATH_LENGTH_M = 6000;
+const STREET_PATH_LENGTH_M = 3000;
+
+/** The path reaches as far as a vehicle is likely to stay on that type of road. */
+function getPathLengthM(way: RoadAttributes, isBranch: boolean): number {
+  if (isBranch) return STREET_PATH_LENGTH_M;
+  if (isControlledAccess(way) || way.isTunnel) return MAX_PATH_LENGTH_M;
+  return way.routeName === null ? STREET_PATH_LENGTH_M : ROUTE_PATH_LENGTH_M;
+}
+
+/** The path extends at least `minLengthM` beyond `firstEdge`, where the road does. */
+export function findProbablePath(
+  network: RoadNetwork,
+  firstEdge: Edge,
+  minLengthM: number,
+): ProbablePath {
+  const mainSteps: PathStep[] = [];
+  const stepsByWayId = new Map<number, PathStep[]>();
+  const tileKeys = new Set<number>();
+  const gaps: PathGap[] = [];
+  const visitedEdgeIds = new Set<string>();
+  const branchStarts: PathStep[] = [{ edge: firstEdge, startM: 0, likelihood: 1 }];
+
+  // The loop also visits the branches that it appends.
+  for (const branchStart of branchStarts) {
+    const isBranch = branchStart.edge !== firstEdge;
+    let road = branchStart.edge.way;
+    let step: PathStep | undefined = branchStart;
+    while (step !== undefined && !visitedEdgeIds.has(step.edge.id)) {
+      const { edge, startM, likelihood }: PathStep = step;
+      visitedEdgeIds.add(edge.id);
+      if (!isBranch) mainSteps.push(step);
+      const waySteps = stepsByWayId.get(edge.way.osmWayId);
+      if (waySteps === undefined) stepsByWayId.set(edge.way.osmWayId, [step]);
+      else waySteps.push(step);
+      tileKeys.add(edge.endTileKey);
+
+      const endM: number = startM + edge.lengthM;
+      if (!edge.way.isRoundabout) road = edge.way;
+      if (endM - firstEdge.lengthM > Math.max(minLengthM, getPathLengthM(road, isBranch))) break;
+      const turns = listPlausibleTurns(network, edge, road);
+      if (turns === null) {
+        const position = toPosition(getEndPoint(edge));
+        gaps.push({ tileKey: edge.endTileKey, position, distanceM: endM });
+        break;
+      }
+      step = undefined;
+      for (const turn of turns) {
+        const next: PathStep = {
+          edge: turn.edge,
+          startM: endM,
+          likelihood: likelihood * turn.likelihood,
+        };
+        if (next.likelihood < BRANCH_LIKELIHOOD) continue;
+        if (step === undefined) step = next;
+        else branchStarts.push(next);
+      }
+    }
+  }
+  return { mainSteps, stepsByWayId, tileKeys, gaps };
+}
