@@ -70,6 +70,13 @@ export const KIND_COLORS: Record<IncidentKind, { fill: string; glyph: string }> 
   temporary: { fill: '#0B7A6B', glyph: '#FFFFFF' },
 };
 
+export const SPEED_COLORS = {
+  free: '#2E9E5B',
+  dense: '#D9B300',
+  slow: '#F07318',
+  queued: '#D01C2E',
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 4, panel: 6 } as const;
 export const CONTROL_SIZE = { regular: 44, driving: 64 } as const;

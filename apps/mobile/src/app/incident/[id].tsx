@@ -1,0 +1,1 @@
+export { IncidentDetailScreen as default } from '../../features/incident-detail/incident-detail-screen';

@@ -1,0 +1,38 @@
+import { defineTranslations } from '../../i18n/translator';
+
+export const translations = defineTranslations({
+  en: {
+    title: 'Filters',
+    mode: 'Show incidents',
+    ahead: 'Ahead',
+    around: 'Around',
+    aheadDescription: 'Only in your direction of travel',
+    aroundDescription: 'In every direction',
+    slowNote: 'Below 10 km/h, Ahead shows everything around you.',
+    radius: 'Radius ({{unit}})',
+    kinds: 'Kinds',
+    kindsNote: 'A kind that is off is neither shown nor spoken.',
+    conditions: 'Traffic conditions',
+    speedLayer: 'Freeway speeds',
+    speedLayerDescription: 'Colour freeways by their current speed',
+    speedCameras: 'Fixed speed cameras',
+    speedCamerasDescription: 'Show them and announce the speed limit',
+  },
+  'zh-TW': {
+    title: '篩選',
+    mode: '顯示模式',
+    ahead: '前方',
+    around: '周圍',
+    aheadDescription: '只看同向的前方路況',
+    aroundDescription: '各個方向都顯示',
+    slowNote: '時速低於 10 公里時，「前方」模式會改為顯示周圍路況。',
+    radius: '顯示範圍（{{unit}}）',
+    kinds: '路況類型',
+    kindsNote: '關閉的類型不會顯示，也不會語音播報。',
+    conditions: '車速與測速照相',
+    speedLayer: '國道車速',
+    speedLayerDescription: '以顏色標示各路段的即時車速',
+    speedCameras: '固定式測速照相',
+    speedCamerasDescription: '顯示位置並播報速限',
+  },
+});

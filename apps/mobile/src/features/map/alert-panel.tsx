@@ -1,0 +1,114 @@
+import type { AlertContent } from '@traffic/core/alerts/alert-view';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { KindIcon } from '../../ui/kind-icon';
+import { Panel } from '../../ui/panel';
+import { RouteShield } from '../../ui/route-shield';
+import { Digits, Text } from '../../ui/text';
+import { SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useOpenIncident } from '../incident-detail/use-open-incident';
+import { useAlertView } from './use-alert-view';
+
+const DISTANCE_FONT_SIZE = 56;
+/** The panel's text is already large, and must leave room for the map. */
+const MAX_PANEL_FONT_SCALE = 1.25;
+
+/** Each digit has a cell of the same width, so that the number stays still as it counts down. */
+function Countdown({ value, unit }: NonNullable<AlertContent['distance']>): ReactNode {
+  return (
+    <View style={styles.countdown} testID="alert-distance">
+      {[...value].map((character, index) => (
+        <Digits
+          key={index}
+          size={DISTANCE_FONT_SIZE}
+          color="amber"
+          maxFontSizeMultiplier={1}
+          style={character !== '.' && styles.digitCell}
+        >
+          {character}
+        </Digits>
+      ))}
+      <Text variant="heading" color="amber" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+        {` ${unit}`}
+      </Text>
+    </View>
+  );
+}
+
+/** The next incident, traffic queue or camera. Renders nothing on a clear road. */
+export function AlertPanel({ style }: { style?: ViewStyle }): ReactNode {
+  const { colors } = useTheme();
+  const openIncident = useOpenIncident();
+  const alert = useAlertView((view) => view.nextAlert);
+  if (!alert) return null;
+
+  const { incidentId, kind, title, distance, roadName, roadLine, detail } = alert;
+  const footer = [roadLine, distance && detail].filter(Boolean).join(' · ');
+  const panel = (
+    <Panel>
+      <View style={styles.main}>
+        <KindIcon kind={kind} size={72} />
+        <View style={styles.fill}>
+          <Text
+            variant={distance ? 'heading' : 'title'}
+            color={distance ? 'panelText' : 'amber'}
+            maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {distance && <Countdown {...distance} />}
+          {!distance && detail !== '' && (
+            <Text
+              variant="heading"
+              color="panelText"
+              maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+              numberOfLines={2}
+            >
+              {detail}
+            </Text>
+          )}
+        </View>
+      </View>
+      {footer !== '' && (
+        <View style={[styles.footer, { borderColor: colors.panelFrame }]}>
+          <RouteShield roadName={roadName} />
+          <Text
+            variant="bodyStrong"
+            color="panelText"
+            maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {footer}
+          </Text>
+        </View>
+      )}
+    </Panel>
+  );
+
+  const containerProps = {
+    'aria-label': [title, distance?.text, roadLine, detail].filter(Boolean).join(', '),
+    testID: 'alert-panel',
+    style,
+    children: panel,
+  };
+  if (incidentId === null) return <View accessible role="img" {...containerProps} />;
+  return <Touchable onPress={() => openIncident(incidentId)} {...containerProps} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  main: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.md },
+  countdown: { flexDirection: 'row', alignItems: 'baseline', marginTop: -6, marginBottom: -12 },
+  digitCell: { width: DISTANCE_FONT_SIZE * 0.66, textAlign: 'center' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 40,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,114 @@
+/** The imperative side of the browser's `MapView`. */
+import { toLonLat } from '@traffic/core/geo/geometry';
+import {
+  Map as MapLibreMap,
+  setWorkerUrl,
+  type AddLayerObject,
+  type GeoJSONSource,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import {
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type MapCamera,
+  type MapOverlay,
+  type MapViewport,
+} from './map-view-props';
+
+/** Metro does not bundle the worker, so it is served from `public/`. */
+const WORKER_URL = '/maplibre-gl-worker.mjs';
+const MAX_ANIMATED_ZOOM_CHANGE = 4.5;
+
+interface BrowserMapOptions {
+  container: HTMLElement;
+  label: string;
+  isInteractive: boolean;
+  onGesture: () => void;
+  onViewportChange: (viewport: MapViewport) => void;
+  onLoadFailure: () => void;
+}
+
+export interface BrowserMap {
+  map: MapLibreMap;
+  setStyle(style: string | StyleSpecification): void;
+  setOverlays(overlays: readonly MapOverlay[]): void;
+  moveCamera(camera: MapCamera): void;
+}
+
+/** Throws when the browser has no WebGL 2. */
+export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
+  setWorkerUrl(WORKER_URL);
+  const map = new MapLibreMap({
+    container: options.container,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    interactive: options.isInteractive,
+    dragRotate: false,
+    touchPitch: false,
+    maxPitch: 0,
+    renderWorldCopies: false,
+    attributionControl: false,
+    locale: { 'Map.Title': options.label },
+    // Offline, an expired response in the HTTP cache is better than none.
+    transformRequest: (url) => ({ url, cache: navigator.onLine ? 'default' : 'force-cache' }),
+  });
+  map.touchZoomRotate.disableRotation();
+
+  let overlays: readonly MapOverlay[] = [];
+  let isStyleLoaded = false;
+
+  function drawOverlay({ id, features, layers }: MapOverlay): void {
+    const data = { type: 'FeatureCollection' as const, features };
+    const source = map.getSource<GeoJSONSource>(id);
+    if (source) {
+      void source.setData(data);
+      return;
+    }
+    map.addSource(id, { type: 'geojson', data });
+    // The two MapLibre packages declare the same layer types from different package versions.
+    for (const layer of layers) map.addLayer({ ...layer, source: id } as AddLayerObject);
+  }
+
+  map.on('style.load', () => {
+    isStyleLoaded = true;
+    overlays.forEach(drawOverlay);
+  });
+  // A tile that fails later leaves its parent tile on screen, and needs no handling.
+  map.on('error', () => {
+    if (!isStyleLoaded) options.onLoadFailure();
+  });
+  map.on('movestart', (event) => {
+    if (event.originalEvent) options.onGesture();
+  });
+  map.on('moveend', () => {
+    const [[west, south], [east, north]] = map.getBounds().toArray();
+    const box = { west, south, east, north };
+    options.onViewportChange({ box, zoom: map.getZoom(), bearing: map.getBearing() });
+  });
+
+  return {
+    map,
+    setStyle(style) {
+      isStyleLoaded = false;
+      map.setStyle(style, { diff: false });
+    },
+    setOverlays(nextOverlays) {
+      const changedOverlays = nextOverlays.filter((overlay) => !overlays.includes(overlay));
+      overlays = nextOverlays;
+      if (isStyleLoaded) changedOverlays.forEach(drawOverlay);
+    },
+    moveCamera({ center, zoom, bearing, durationMs }) {
+      map.easeTo({
+        center: toLonLat(center),
+        zoom,
+        bearing,
+        // A long move would download the tiles of every zoom level and area on its way.
+        animate:
+          Math.abs(zoom - map.getZoom()) <= MAX_ANIMATED_ZOOM_CHANGE &&
+          map.getBounds().contains(toLonLat(center)),
+        duration: durationMs,
+        easing: (progress) => progress,
+      });
+    },
+  };
+}

@@ -1,0 +1,4 @@
+/** Only a browser has a document. */
+export function DocumentMetadata(): null {
+  return null;
+}
