@@ -1,3 +1,4 @@
+/// <reference types="node" />
 /**
  * Adds the kind icons and the digits' font to the widget extension that expo-widgets generates, so
  * that the Live Activity matches the map. List it before expo-widgets: mods run in reverse order.
@@ -68,9 +69,16 @@ const withLiveActivityResources: ConfigPlugin = (expoConfig) =>
     writeIconCatalog(path.join(targetDirectory, CATALOG_NAME));
     installFont(targetDirectory);
 
-    const resourcePaths = [CATALOG_NAME, FONT_FILE_NAME].map((name) => `${TARGET_NAME}/${name}`);
-    if (!resourcePaths.some((resourcePath) => project.hasFile(resourcePath))) {
-      project.addBuildPhase(resourcePaths, 'PBXResourcesBuildPhase', 'Resources', targetKey);
+    if (project.hasFile(CATALOG_NAME)) return config;
+    project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetKey);
+    for (const filepath of [CATALOG_NAME, FONT_FILE_NAME]) {
+      configPlugins.IOSConfig.XcodeUtils.addResourceFileToGroup({
+        project,
+        filepath,
+        groupName: TARGET_NAME,
+        targetUuid: targetKey,
+        isBuildFile: true,
+      });
     }
     return config;
   });

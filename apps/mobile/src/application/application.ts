@@ -7,6 +7,7 @@ import {
   createConditionsService,
   type ConditionsService,
 } from '../features/conditions/conditions-service';
+import { createDrivingService, type DrivingService } from '../features/driving/driving-service';
 import { createIncidentSync, type IncidentSync } from '../features/incident-sync/incident-sync';
 import { createVoiceService, type VoiceService } from '../features/voice/voice-service';
 import type { Adapters } from './adapters';
@@ -17,6 +18,7 @@ export interface Application extends BaseServices, Pick<Adapters, 'localNotifier
   conditions: ConditionsService;
   community: CommunityServices;
   voice: VoiceService;
+  driving: DrivingService;
   /** Stops every timer, watch and connection. */
   dispose: () => void;
 }
@@ -31,6 +33,13 @@ export async function createApplication(adapters: Adapters): Promise<Application
   ]);
   const community = await createCommunityServices({ ...base, incidentSync }, adapters);
   const voice = createVoiceService(adapters, base);
+  const driving = await createDrivingService(adapters, {
+    ...base,
+    incidentSync,
+    conditions,
+    voice,
+    stillThere: community.stillThere,
+  });
 
   return {
     ...base,
@@ -39,6 +48,7 @@ export async function createApplication(adapters: Adapters): Promise<Application
     conditions,
     community,
     voice,
+    driving,
     dispose: () => disposers.splice(0).forEach((disposer) => disposer()),
   };
 }

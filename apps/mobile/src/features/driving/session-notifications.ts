@@ -32,6 +32,7 @@ export function createSessionNotifications(
   }
   session.store.subscribe(notifyIfPaused);
   device.subscribe(notifyIfPaused);
+  notifyIfPaused();
 
   return {
     notifyAutomaticStop() {

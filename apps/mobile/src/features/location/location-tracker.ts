@@ -9,9 +9,14 @@ import { logFailure } from '../../application/log-failure';
 import type { LocationAccess, LocationProvider } from '../../platform/location/location-provider';
 import type { Unsubscribe } from '../../platform/subscription';
 
+export interface LocationState {
+  access: LocationAccess;
+  /** The newest location fix, however old it is. */
+  fix: LocationFix | null;
+}
+
 export interface LocationTracker {
-  /** `fix` is the newest location fix, however old it is. */
-  store: StoreApi<{ access: LocationAccess; fix: LocationFix | null }>;
+  store: StoreApi<LocationState>;
   /** Emits each delivery that holds a new fix, before `store` changes. */
   fixBatches: EventSource<LocationFix[]>;
   /** Accepts a delivery of the background task, in any order and with duplicates. */
@@ -35,7 +40,7 @@ export async function createLocationTracker(
   services: Pick<BaseServices, 'clock' | 'settings' | 'device' | 'ticks' | 'addDisposer'>,
 ): Promise<LocationTracker> {
   const { clock, settings, device } = services;
-  const store: LocationTracker['store'] = createStore(() => ({
+  const store = createStore<LocationState>(() => ({
     access: { permission: 'undetermined', isPrecise: true, areServicesEnabled: true },
     fix: null,
   }));

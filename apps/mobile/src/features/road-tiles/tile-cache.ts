@@ -5,7 +5,7 @@ import { createSerialExecutor } from '../../application/serial-executor';
 import type { TileStorage } from '../../platform/tile-storage/tile-storage';
 
 export interface CachedTile {
-  datasetVersion: string;
+  datasetVersion: number;
   bytes: Uint8Array;
 }
 
@@ -16,14 +16,14 @@ export interface TileCache {
 
 interface CacheEntry {
   tileKey: number;
-  datasetVersion: string;
+  datasetVersion: number;
   sizeBytes: number;
 }
 
 /** The tile count bounds the time that listing the storage takes at launch. */
 const DEFAULT_LIMITS = { maxSizeBytes: 40_000_000, maxTileCount: 2000 };
 
-const STORAGE_KEY_PATTERN = /^(\d+)-(.+)$/;
+const STORAGE_KEY_PATTERN = /^(\d+)-(\d+)$/;
 
 function getStorageKey({ tileKey, datasetVersion }: CacheEntry): string {
   return `${tileKey}-${datasetVersion}`;
@@ -59,9 +59,9 @@ export function createTileCache(storage: TileStorage, limits = DEFAULT_LIMITS): 
     const storedTiles = await storage.listEntries();
     storedTiles.sort((first, second) => first.writtenAt - second.writtenAt);
     for (const { key, sizeBytes } of storedTiles) {
-      const [, tileKey, datasetVersion] = STORAGE_KEY_PATTERN.exec(key) ?? [];
-      if (datasetVersion) await addEntry({ tileKey: Number(tileKey), datasetVersion, sizeBytes });
-      else await storage.remove(key);
+      const [, tileKey, datasetVersion] = STORAGE_KEY_PATTERN.exec(key)?.map(Number) ?? [];
+      if (tileKey === undefined || datasetVersion === undefined) await storage.remove(key);
+      else await addEntry({ tileKey, datasetVersion, sizeBytes });
     }
   });
 

@@ -33,7 +33,7 @@ export function renderLiveActivity(
   // Past its stale date the app has stopped, and the last distance would be wrong.
   const { status, kind, title, subtitle, distance } = environment.isStale
     ? {
-        status: 'stale',
+        status: 'stale' as const,
         kind: null,
         title: props.expiredTitle,
         subtitle: props.expiredSubtitle,
@@ -41,12 +41,19 @@ export function renderLiveActivity(
       }
     : props;
 
+  const statusSymbols = {
+    alert: 'exclamationmark.triangle.fill',
+    clear: 'road.lanes',
+    waiting: 'location.viewfinder',
+    stale: 'antenna.radiowaves.left.and.right.slash',
+  } as const;
+
   const renderIcon = (size: number) => {
     const modifiers = [frame({ width: size, height: size }), accessibilityLabel(title)];
     if (kind) return <Image assetName={kind} modifiers={[resizable(), ...modifiers]} />;
     return (
       <Image
-        systemName={status === 'stale' ? 'antenna.radiowaves.left.and.right.slash' : 'road.lanes'}
+        systemName={statusSymbols[status]}
         color={status === 'stale' ? colors.amber : colors.panelSecondaryText}
         size={size * 0.7}
         modifiers={modifiers}
@@ -117,8 +124,7 @@ export function renderLiveActivity(
       </VStack>
     ),
     compactLeading: renderIcon(22),
-    compactTrailing:
-      renderDistance(17) || (status === 'clear' ? null : renderText(title, 13, colors.amber)),
+    compactTrailing: renderDistance(17) || (kind && renderText(title, 13, colors.amber)),
     minimal: renderIcon(22),
     expandedLeading: <HStack modifiers={[padding({ leading: 8 })]}>{renderIcon(44)}</HStack>,
     expandedTrailing: <HStack modifiers={[padding({ trailing: 8 })]}>{renderDistance(36)}</HStack>,

@@ -1,14 +1,12 @@
-import type { IncidentKind } from '@traffic/core/api/incident';
+import type { LiveActivityContent } from '@traffic/core/alerts/alert-view';
 
 /** Translated and formatted, because the widget extension runs none of the app's modules. */
-export interface LiveActivityView {
-  status: 'alert' | 'clear' | 'stale';
-  /** Null unless `status` is `alert`. */
-  kind: IncidentKind | null;
-  title: string;
+export interface LiveActivityView extends Pick<
+  LiveActivityContent,
+  'status' | 'kind' | 'title' | 'distance'
+> {
   /** The road and direction, or the reason for a stale state. */
   subtitle: string;
-  distance: { value: string; unit: string } | null;
   /** What the system shows instead once the app has stopped sending updates. */
   expiredTitle: string;
   expiredSubtitle: string;
