@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts';
 
 declare module '../database/database.ts' {
   interface Tables {
-    sectionSpeeds: { measuredAt: Date; speedsKmh: SectionSpeeds['speedsKmh'] };
+    sectionSpeeds: { polledAt: Date; measuredAt: Date; speedsKmh: SectionSpeeds['speedsKmh'] };
   }
 }
 
@@ -14,6 +14,26 @@ export const SECTION_SPEEDS_CHANNEL = 'section_speeds';
 export async function readSectionSpeeds(database: Database): Promise<SectionSpeeds> {
   const row = await database.selectFrom('sectionSpeeds').selectAll().executeTakeFirstOrThrow();
   return { measuredAt: row.measuredAt.getTime(), speedsKmh: row.speedsKmh };
+}
+
+/** Records a poll at `nowMs`, unless any node has made one within `minIntervalMs` of that time. */
+export async function claimPoll(
+  database: Database,
+  nowMs: number,
+  minIntervalMs: number,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('sectionSpeeds')
+    .set({ polledAt: new Date(nowMs) })
+    .where((builder) =>
+      builder('polledAt', '<=', new Date(nowMs - minIntervalMs)).or(
+        'polledAt',
+        '>',
+        new Date(nowMs + minIntervalMs),
+      ),
+    )
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 export async function writeSectionSpeeds(database: Database, speeds: SectionSpeeds): Promise<void> {

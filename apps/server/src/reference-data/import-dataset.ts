@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@traffic/core/time/clock';
 import type pg from 'pg';
+import { insertConditions } from '../conditions/conditions-repository.ts';
 import { createDatabase } from '../database/database.ts';
-import { findDatasetVersion } from '../roads/road-repository.ts';
+import { findDatasetVersion, listWaysInBox } from '../roads/road-repository.ts';
+import { buildConditions } from './conditions/build-conditions.ts';
 import {
   copyWays,
   deleteObsoleteDatasets,
@@ -19,6 +21,8 @@ export interface ImportResult {
   wayCount: number;
   routeCount: number;
   facilityCount: number;
+  /** The camera rows and the sections that lie on no known road, each with its reason. */
+  unsnappedRows: string[];
 }
 
 const PROGRESS_INTERVAL_WAY_COUNT = 50_000;
@@ -40,6 +44,7 @@ export function importDataset(
       ((await findDatasetVersion(database)) ?? 0) + 1,
     );
 
+    await deleteObsoleteDatasets(client);
     let wayCount = 0;
     await copyWays(
       client,
@@ -49,8 +54,13 @@ export function importDataset(
         return toWayRow(way, network, datasetVersion);
       }),
     );
+    reportProgress(`Snapping ${data.cameras.length} cameras and ${data.sections.length} sections`);
+    const { conditions, unsnappedRows } = await buildConditions(data, network, (box) =>
+      listWaysInBox(database, box, datasetVersion),
+    );
     await database.transaction().execute(async (transaction) => {
       await insertDataset(transaction, datasetVersion, network);
+      await insertConditions(transaction, datasetVersion, conditions);
       await replaceTownships(transaction, await readTownships());
     });
     await deleteObsoleteDatasets(client);
@@ -59,6 +69,7 @@ export function importDataset(
       wayCount,
       routeCount: network.routes.size,
       facilityCount: network.facilities.length,
+      unsnappedRows,
     };
   });
 }

@@ -11,6 +11,7 @@ export async function importDirectory(
 ): Promise<void> {
   const data = await readReferenceDirectory(referenceDirectory, reportProgress);
   const result = await importDataset(pool, data, reportProgress);
+  for (const row of result.unsnappedRows) reportProgress(`Not snapped: ${row}`);
   reportProgress(
     `Dataset ${result.datasetVersion} is in service: ${result.wayCount} ways, ` +
       `${result.routeCount} routes, ${result.facilityCount} facilities`,

@@ -1,12 +1,11 @@
 /** Serves the road tiles that the phone matches its position against. */
-import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
 import { DATASET_PATH, datasetResponseSchema } from '@traffic/core/api/dataset';
 import { ApiError } from '@traffic/core/api/errors';
 import { TILES_PER_AXIS } from '@traffic/core/roads/tile-grid';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { ServerContext } from '../server-context.ts';
+import { compressBody, sendCompressedBody } from './compressed-response.ts';
 import { findDatasetVersion, listDatasetVersions } from './road-repository.ts';
 import { buildRoadTile } from './road-tile-service.ts';
 
@@ -35,8 +34,7 @@ export function registerRoads({ http, database }: ServerContext): void {
       if (!(await listDatasetVersions(database)).includes(datasetVersion)) {
         throw new ApiError('not_found', `datasetVersion ${datasetVersion} is not served`);
       }
-      // The copy releases zlib's 16 KB output buffer.
-      return new Uint8Array(await promisify(gzip)(tile));
+      return compressBody(tile);
     },
   });
 
@@ -64,16 +62,13 @@ export function registerRoads({ http, database }: ServerContext): void {
         params: tileParametersSchema,
       },
     },
-    async ({ params, headers }, reply) => {
+    async ({ params }, reply) => {
       const key = `${params.datasetVersion}/${params.x}/${params.y}`;
       const tile = await compressedTiles.forceFetch(key, { context: params });
       reply
         .type('application/x-protobuf')
-        .header('cache-control', 'public, max-age=31536000, immutable')
-        .header('vary', [reply.getHeader('vary') ?? [], 'accept-encoding'].flat().join(', '));
-      if (!headers['accept-encoding']?.includes('gzip'))
-        return reply.send(await promisify(gunzip)(tile));
-      return reply.header('content-encoding', 'gzip').send(tile);
+        .header('cache-control', 'public, max-age=31536000, immutable');
+      return sendCompressedBody(reply, tile);
     },
   );
 }

@@ -11,6 +11,8 @@ export interface RouteDesignation {
 
 const NUMBER = String.raw`(\d{1,2}(?!\d)|[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])`;
 const ROUTE_PATTERN = new RegExp(`^(國道?|台)${NUMBER}號?([甲乙丙丁戊己庚]?)`);
+/** Within a text, 國 and 台 also occur in street names: 建國一路, 新台五路. */
+const ROUTE_MENTION_PATTERN = /(?:國道|台(?=\d|.{1,4}線)).{0,5}/g;
 const FIRST_EXPRESSWAY_NUMBER = 61;
 
 /** Reads the route that `text` starts with, in any spelling: 國1, 國道一號, 臺６１線. */
@@ -27,6 +29,12 @@ export function parseRouteDesignation(text: string): RouteDesignation | null {
 export function formatRouteName({ routeClass, ref, isViaduct }: RouteDesignation): string {
   if (routeClass !== 'freeway') return `台${ref}線`;
   return `國道${ref}${/\d$/.test(ref) ? '號' : ''}${isViaduct ? '高架' : ''}`;
+}
+
+/** Returns the canonical name of the first route anywhere in `text`. */
+export function findRouteName(text: string): string | null {
+  const mentions = normalizeName(text).matchAll(ROUTE_MENTION_PATTERN);
+  return mentions.map(([mention]) => parseRouteName(mention)).find(Boolean) ?? null;
 }
 
 /** Returns the canonical name of the route that `text` starts with. */

@@ -10,8 +10,8 @@ import {
 import { roundCoordinate, roundHeading, simplifyPath } from './path-geometry.ts';
 import { COMPASS_HEADING, type Carriageway, type Route, type RouteVertex } from './route.ts';
 
-/** Mileposts are up to 500 m apart, so a road continues that far beyond its last one. */
-const END_TOLERANCE_KM = 0.5;
+/** Mileposts are up to 500 m apart, so a road continues beyond its last one. */
+const END_TOLERANCE_KM = 0.6;
 const MIN_COVERED_RANGE_FRACTION = 0.5;
 const MIN_EXTENT_KM = 0.01;
 const COMPASS_WINDOW_KM = 2;

@@ -10,7 +10,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
 
     -- One row, which each poll replaces.
-    CREATE TABLE section_speeds (measured_at timestamptz NOT NULL, speeds_kmh jsonb NOT NULL);
-    INSERT INTO section_speeds VALUES ('epoch', '{}');
+    CREATE TABLE section_speeds (
+      polled_at timestamptz NOT NULL,
+      measured_at timestamptz NOT NULL,
+      speeds_kmh jsonb NOT NULL
+    );
+    INSERT INTO section_speeds VALUES ('epoch', 'epoch', '{}');
   `.execute(database);
 }

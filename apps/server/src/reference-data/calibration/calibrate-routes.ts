@@ -1,12 +1,19 @@
 /** Builds each route's carriageways from its ways and its mileposts. */
 import type { RouteDirection } from '@traffic/core/api/incident';
+import { getBearing, getHeadingDifference } from '@traffic/core/geo/geometry';
 import type { RoadClass } from '@traffic/core/roads/road-attributes';
 import {
   formatRouteName,
   parseRouteDesignation,
   type RouteDesignation,
 } from '../../roads/route-names.ts';
-import { OPPOSITE_DIRECTION, type Route, type RouteVertex } from '../../roads/route.ts';
+import { getVertexPosition } from '../../roads/route-placement.ts';
+import {
+  COMPASS_HEADING,
+  OPPOSITE_DIRECTION,
+  type Route,
+  type RouteVertex,
+} from '../../roads/route.ts';
 import type { ReferenceMilepost, ReferenceWay } from '../reference-data.ts';
 import { createMissingRoadCandidate, listCandidates } from './milepost-candidates.ts';
 import { matchMileposts } from './milepost-matching.ts';
@@ -25,6 +32,7 @@ const MIN_MILEPOST_INTERVAL_KM = 0.29;
 const SEARCH_RADIUS_M = 120;
 /** A viaduct has no mileposts of its own, and strays from the freeway whose mileposts it uses. */
 const VIADUCT_SEARCH_RADIUS_M = 200;
+const MAX_SIGNED_HEADING_DIFFERENCE = 110;
 
 /** Groups mileposts by kilometre, in ascending order. */
 function groupMileposts(mileposts: ReferenceMilepost[]): ReferenceMilepost[][] {
@@ -40,20 +48,19 @@ function groupMileposts(mileposts: ReferenceMilepost[]): ReferenceMilepost[][] {
 }
 
 /**
- * Odd routes are signed north and south, even routes east and west. A branch, such as 國道3甲, is
- * signed along its longer axis.
+ * Kilometres increase southbound on odd routes and eastbound on even ones, unless the route as a
+ * whole clearly runs the other way. A freeway's branch, such as 國道3甲, is signed east and west.
  */
 function getIncreasingDirection(
-  { ref }: RouteDesignation,
+  { ref, routeClass }: RouteDesignation,
   vertices: RouteVertex[],
 ): RouteDirection {
-  const [first, last] = [vertices[0]!, vertices.at(-1)!];
-  const [eastward, northward] = [last[0] - first[0], last[1] - first[1]];
-  const isEastWest = /\d$/.test(ref)
-    ? Number(ref) % 2 === 0
-    : Math.abs(eastward) > Math.abs(northward);
-  if (isEastWest) return eastward >= 0 ? 'east' : 'west';
-  return northward > 0 ? 'north' : 'south';
+  const isEastWest = parseInt(ref) % 2 === 0 || (routeClass === 'freeway' && /\D/.test(ref));
+  const direction = isEastWest ? 'east' : 'south';
+  const bearing = getBearing(getVertexPosition(vertices[0]!), getVertexPosition(vertices.at(-1)!));
+  const isReversed =
+    getHeadingDifference(bearing, COMPASS_HEADING[direction]) > MAX_SIGNED_HEADING_DIFFERENCE;
+  return isReversed ? OPPOSITE_DIRECTION[direction] : direction;
 }
 
 function calibrateRoute(
@@ -116,7 +123,7 @@ export function calibrateRoutes(
       const nodeIds = new Set([...routeWays].flatMap((way) => way.nodeIds));
       // Roundabouts, bridges and stretches shared with another route often lack the route's `ref`.
       const isConnector = (way: ReferenceWay): boolean =>
-        !designation.isViaduct &&
+        (!designation.isViaduct || (way.ref === undefined && !way.isLink)) &&
         (nodeIds.has(way.nodeIds[0]!) || nodeIds.has(way.nodeIds.at(-1)!));
       const ways = majorWays.flatMap((way) => {
         if (!routeWays.has(way))

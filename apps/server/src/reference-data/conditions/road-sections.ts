@@ -1,0 +1,104 @@
+/** Snaps the Freeway Bureau's sections to their carriageways. */
+import type { RoadSection } from '@traffic/core/api/conditions';
+import { createRuler, toPosition, type LonLat } from '@traffic/core/geo/geometry';
+import { toBilingualName } from '../../roads/english-name.ts';
+import { placeMilepost, placeRange, selectCarriageway } from '../../roads/route-placement.ts';
+import type { Carriageway } from '../../roads/route.ts';
+import type { IndexedRoute } from '../calibration/indexed-route.ts';
+import type { ReferenceSection } from '../reference-data.ts';
+
+const MAX_SHAPE_END_DISTANCE_M = 100;
+const MAX_SHAPE_DISTANCE_M = 30;
+const MIN_SNAPPED_PERCENT = 80;
+const SHAPE_SAMPLE_COUNT = 50;
+/** The published shapes of consecutive sections overlap, or leave a gap, by up to this much. */
+const MAX_BOUNDARY_ERROR_KM = 1;
+
+interface SectionRange {
+  reference: ReferenceSection;
+  route: IndexedRoute;
+  carriageway: Carriageway;
+  startKm: number;
+  endKm: number;
+}
+
+/** The shape's ends replace the published kilometres, which can be hundreds of metres off. */
+function resolveRange(reference: ReferenceSection, route: IndexedRoute): SectionRange {
+  const carriageway = selectCarriageway(route, reference.direction, reference.startKm);
+  const findKm = (point: LonLat | undefined): number | null =>
+    point ? route.findKm(toPosition(point), MAX_SHAPE_END_DISTANCE_M, carriageway) : null;
+  return {
+    reference,
+    route,
+    carriageway,
+    startKm: findKm(reference.shape?.[0]) ?? reference.startKm,
+    endKm: findKm(reference.shape?.at(-1)) ?? reference.endKm,
+  };
+}
+
+/** Starts a section where its predecessor ends, so that each kilometre has exactly one speed. */
+function joinPredecessor(range: SectionRange, ranges: SectionRange[]): SectionRange {
+  const predecessor = ranges.find(
+    ({ carriageway, reference, endKm }) =>
+      carriageway === range.carriageway &&
+      reference.endName === range.reference.startName &&
+      Math.abs(endKm - range.startKm) <= MAX_BOUNDARY_ERROR_KM &&
+      endKm < range.endKm === carriageway.isIncreasing,
+  );
+  return { ...range, startKm: predecessor?.endKm ?? range.startKm };
+}
+
+function getSnappedPercent({ route, carriageway }: SectionRange, shape: LonLat[]): number {
+  const ruler = createRuler(shape[0]![1]);
+  const intervalM = ruler.lineDistance(shape) / SHAPE_SAMPLE_COUNT;
+  const snappedSamples = Array.from({ length: SHAPE_SAMPLE_COUNT }, (_value, index) =>
+    route.findKm(
+      toPosition(ruler.along(shape, (index + 0.5) * intervalM)),
+      MAX_SHAPE_DISTANCE_M,
+      carriageway,
+    ),
+  ).filter((km) => km !== null && placeMilepost(carriageway, km)?.osmWayId);
+  return (100 * snappedSamples.length) / SHAPE_SAMPLE_COUNT;
+}
+
+function snapSection(range: SectionRange): { section: RoadSection | null; failure: string | null } {
+  const { reference, carriageway, startKm, endKm } = range;
+  const placement = placeRange(carriageway, startKm, endKm);
+  if (!placement?.extent)
+    return { section: null, failure: `the route has no mileposts from ${startKm}K to ${endKm}K` };
+  const snappedPercent =
+    reference.shape === null ? null : getSnappedPercent(range, reference.shape);
+  let failure: string | null = null;
+  if (snappedPercent === null) failure = 'it has no shape, and is placed by its kilometres';
+  else if (snappedPercent < MIN_SNAPPED_PERCENT) {
+    failure = `${snappedPercent}% of its shape is within ${MAX_SHAPE_DISTANCE_M} m of its carriageway in OpenStreetMap`;
+  }
+  const section = {
+    id: reference.id,
+    ...placement,
+    extent: placement.extent,
+    route: toBilingualName(reference.route),
+    direction: carriageway.direction,
+    startName: toBilingualName(reference.startName),
+    endName: toBilingualName(reference.endName),
+    startKm,
+    endKm,
+  };
+  return { section, failure };
+}
+
+export function buildRoadSections(
+  references: ReferenceSection[],
+  routes: Map<string, IndexedRoute>,
+): { reference: ReferenceSection; section: RoadSection | null; failure: string | null }[] {
+  const ranges = references.flatMap((reference) => {
+    const route = routes.get(reference.route);
+    return route === undefined ? [] : [resolveRange(reference, route)];
+  });
+  return references.map((reference) => {
+    const range = ranges.find((candidate) => candidate.reference === reference);
+    if (range === undefined)
+      return { reference, section: null, failure: 'the route has no mileposts' };
+    return { reference, ...snapSection(joinPredecessor(range, ranges)) };
+  });
+}
