@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 
 /** One row, which describes the last successful poll. */
@@ -15,9 +16,16 @@ declare module '../database/database.ts' {
   }
 }
 
-/** Serializes polls until `transaction` ends. */
-export function lockFeedState(transaction: Database): Promise<FeedState> {
-  return transaction.selectFrom('feedState').selectAll().forUpdate().executeTakeFirstOrThrow();
+/** Runs `operation` while no other feed job runs on any node. */
+export function withFeedLock(database: Database, operation: () => Promise<void>): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('feed'))`.execute(transaction);
+    await operation();
+  });
+}
+
+export function getFeedState(database: Database): Promise<FeedState> {
+  return database.selectFrom('feedState').selectAll().executeTakeFirstOrThrow();
 }
 
 export async function saveFeedState(database: Database, state: FeedState): Promise<void> {
@@ -26,6 +34,5 @@ export async function saveFeedState(database: Database, state: FeedState): Promi
 
 /** Returns the time of the newest official data, or null before the first successful poll. */
 export async function getFeedUpdatedAt(database: Database): Promise<number | null> {
-  const state = await database.selectFrom('feedState').select('updatedAt').executeTakeFirst();
-  return state?.updatedAt?.getTime() ?? null;
+  return (await getFeedState(database)).updatedAt?.getTime() ?? null;
 }

@@ -14,24 +14,27 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       official_ref text PRIMARY KEY,
       record json NOT NULL,
       content_hash text NOT NULL,
+      modified_at timestamptz,
       revision bigint NOT NULL,
       first_received_at timestamptz NOT NULL,
       edited_at timestamptz NOT NULL,
       rewritten_at timestamptz,
-      relevant_until timestamptz NOT NULL,
-      absence_count integer NOT NULL,
+      ends_at timestamptz NOT NULL,
+      absence_count integer NOT NULL DEFAULT 0,
       absent_since timestamptz,
       location json,
       location_key text
     );
 
+    -- No foreign key to incidents: a row must survive the retention of its incident.
     CREATE TABLE feed_publications (
       incident_id uuid PRIMARY KEY,
       record_ref text NOT NULL REFERENCES feed_records ON DELETE CASCADE,
       content_hash text NOT NULL,
       revision bigint NOT NULL,
       expires_at timestamptz NOT NULL,
-      last_status text NOT NULL
+      status text NOT NULL,
+      last_incident_status text
     );
     CREATE INDEX feed_publications_record_index ON feed_publications (record_ref);
   `.execute(database);

@@ -1,0 +1,58 @@
+import type { IncidentSummary } from '@traffic/core/api/incident';
+import type { IncidentLocation } from '../geocoding/incident-location.ts';
+import type { RecordDescription } from './parsing/parse-record.ts';
+import type { TrackedRecord } from './record-history.ts';
+import { findRecordActiveUntil } from './record-lifetime.ts';
+
+/** A parsed and geocoded record, at one instant. */
+export interface FeedEvent extends TrackedRecord {
+  description: RecordDescription;
+  location: IncidentLocation;
+  summary: IncidentSummary;
+  /** As Incident Detail shows it. */
+  text: string;
+  /** By its lifetime and schedule alone; null when those do not cover the instant. */
+  activeUntil: number | null;
+  isAbsent: boolean;
+}
+
+/** Consecutive successful polls without a record, after which its incident expires. */
+export const MAX_ABSENCE_COUNT = 3;
+const MAX_TEXT_LENGTH = 500;
+
+function truncateText(text: string): string {
+  if (text.length <= MAX_TEXT_LENGTH) return text;
+  return `${text.slice(0, MAX_TEXT_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+}
+
+function createSummary(
+  { summary, trafficQueue }: RecordDescription,
+  location: IncidentLocation,
+): IncidentSummary {
+  const statedLengthM =
+    trafficQueue !== null && 'lengthM' in trafficQueue ? trafficQueue.lengthM : undefined;
+  return {
+    ...summary,
+    trafficQueueLengthM: statedLengthM ?? location.trafficQueue?.placement.extent?.lengthM,
+    landmark: location.landmark,
+    endLandmark: location.endLandmark,
+  };
+}
+
+export function createFeedEvent(
+  tracked: TrackedRecord & { absenceCount?: number },
+  description: RecordDescription,
+  location: IncidentLocation,
+  nowMs: number,
+): FeedEvent {
+  const { record, absenceCount = 0 } = tracked;
+  return {
+    ...tracked,
+    description,
+    location,
+    summary: createSummary(description, location),
+    text: truncateText(record.format === 'police_radio' ? record.comment : record.text),
+    activeUntil: findRecordActiveUntil(tracked, description, nowMs),
+    isAbsent: absenceCount >= MAX_ABSENCE_COUNT,
+  };
+}

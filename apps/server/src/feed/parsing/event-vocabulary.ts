@@ -1,0 +1,91 @@
+/** What a report is about. Patterns match compact text, and the first matching row wins. */
+import type { IncidentKind, IncidentSubject } from '@traffic/core/api/incident';
+
+/** The feed's `roadtype`. `by_text` leaves the decision to the tables below. */
+export const KIND_BY_CATEGORY = new Map<string, IncidentKind | 'notice' | 'by_text'>([
+  ['事故', 'accident'],
+  ['道路施工', 'roadworks'],
+  ['阻塞', 'congestion'],
+  ['交通障礙', 'safety'],
+  ['號誌故障', 'safety'],
+  ['災變', 'safety'],
+  ['交通管制', 'temporary'],
+  ['正常', 'notice'],
+  ['其他', 'by_text'],
+]);
+
+/** Reports that describe no event on a road. `categories` limits a row to those categories. */
+export const NOTICES: { pattern: RegExp; categories?: string[] }[] = [
+  { pattern: /\(演練\)|非路況|^\.?測試/ },
+  { pattern: /儀控|專用道已?開啟|開放路肩|通行路肩/, categories: ['交通管制', '其他'] },
+  { pattern: /停車場[^。]{0,16}滿|滿場|車位已滿/, categories: ['其他'] },
+  { pattern: /震度|級地震|特報|警報|照明測試/, categories: ['其他'] },
+];
+
+const VEHICLE = '(?:車輛?|自小|[大小][客貨]|重機)';
+
+export const SUBJECTS: [IncidentSubject, RegExp][] = [
+  [
+    'wrong_way_vehicle',
+    /(?:(?<!腳踏|自行|單|代步|牽機|牽)車輛?|自小|[大小][客貨]|重機)[^.,人狗]{0,4}逆向(?!停|行走)|逆向(?:行駛|車|駕駛|開|騎)/,
+  ],
+  ['vehicle_fire', new RegExp(`火燒車|${VEHICLE}[^.,邊坡旁]{0,4}(?:起火|自燃|著火|燃燒)`)],
+  ['overturned_vehicle', /翻覆|翻車|側翻|翻倒/],
+  [
+    'signal_fault',
+    /(?:號誌|紅綠燈|燈號)[^,。]{0,8}(?:故障|不亮|未亮|異常|閃|連鎖|長紅|秒|太短|斷)/,
+  ],
+  ['lighting_fault', /(?:路燈|照明)[^,。]{0,4}(?:不亮|沒亮|未亮|故障)/],
+  ['landslide', /坍方|落石|土石|崩塌|山崩|走山|泥流/],
+  ['fallen_tree', /樹木?[^.,]{0,2}倒|倒[塌伏]?的?路?樹/],
+  ['flooding', /積水|淹水|溢淹|淹沒/],
+  ['ice', /結冰|積雪|雪鏈|雪鍊|下雪/],
+  ['fog', /[濃大起有]霧|霧[氣很大]/],
+  ['strong_wind', /強陣?風|[側陣]風|風很?[大強]/],
+  ['heavy_rain', /[大豪下暴]雨(?!則|順延|取消)|雨[勢很]/],
+  ['fire', /火警|火災|起火|失火/],
+  [
+    'road_damage',
+    /坑洞|破洞|[塌下凹]陷|路面(?:不平|破損|隆起)|(?:伸縮縫|[孔溝]蓋)[^.,]{0,2}[損開翹凸]/,
+  ],
+  ['spill', /油漬|漏油|油污|泥漿/],
+  ['broken_down_vehicle', new RegExp(`拋錨|故障[車小大自]|爆胎|${VEHICLE}故障`)],
+  ['animal', /動物|[狗犬貓猴鴨鵝鴿鷹龜]|[隻頭小大山黃水][牛羊豬鳥]|鳥類/],
+  [
+    'prohibited_vehicle',
+    /(?:機車|摩托車|重機|腳踏車|自行車|單車|電動車)[^.,]{0,5}(?:闖|騎|往[東西南北])|騎著?(?:機車|重機|腳踏車|車)/,
+  ],
+  ['pedestrian', /行人|有人走|(?:民眾|[男女]子|老[人先]|阿[伯婆])[^.,]{0,8}走/],
+  [
+    'dangerous_vehicle',
+    /[未沒]有?開[^.,]{0,2}燈|[車尾向]燈[^.,]{0,2}(?:不亮|沒開|沒亮|故障)|遠光燈|蛇行|變換車道|(?:危險|疲勞)駕駛|沿[路途線]掉|[慢低龜]速行駛|忽快忽慢|搖搖晃晃|偏離車道|逼車/,
+  ],
+  [
+    'obstacle',
+    /掉落|散落|[輪胎]胎?皮|輪胎|障礙物|異物|[鐵木][片板棍條塊桶架頭箱]|棧板|紙箱|帆布|石[頭塊]|[鋁樓]梯|保桿|保險桿|零件|太空包|塑膠/,
+  ],
+  ['smoke', /濃煙|冒煙|煙霧/],
+  ['stopped_vehicle', /停放|停靠|違停|停等|下乘客/],
+];
+
+/** Subjects that add to these kinds. Elsewhere the same words name the job: 落石防護工程. */
+export const SUBJECTS_BY_KIND: Partial<Record<IncidentKind, IncidentSubject[]>> = {
+  accident: ['wrong_way_vehicle', 'vehicle_fire', 'overturned_vehicle'],
+  roadworks: [],
+  congestion: ['fog'],
+  temporary: ['ice', 'fire'],
+};
+
+export const MOBILE_ROADWORKS =
+  /移動|割草|除草|清掃|撿拾|撿垃圾|巡查|巡檢|綠美化|路容|修剪|澆水|公路設施維護/;
+
+/** Sorts the category 其他 and unknown categories. A report that matches no row is a notice. */
+export const KINDS_BY_TEXT: [IncidentKind, RegExp][] = [
+  ['accident', /事故|追撞|車禍|自撞|撞上/],
+  ['temporary', /[遶繞]境|路跑|馬拉松|遊行|活動|演練|預警性/],
+  ['roadworks', /施工(?!封閉,導致)|工程(?!車|分局)/],
+  ...SUBJECTS.map(([, pattern]): [IncidentKind, RegExp] => ['safety', pattern]),
+  ['congestion', /車多|壅塞|回堵|塞車/],
+  ['temporary', /封閉|管制/],
+  ['safety', /路肩|車道|[內中外][線側]|危險|小心|影響|通知/],
+];

@@ -1,0 +1,136 @@
+import type { BoundingBox, LonLat, Position } from '@traffic/core/geo/geometry';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/database.ts';
+import type { WayTable } from '../roads/road-tables.ts';
+import type { RouteFacility } from './facility-mentions.ts';
+import type { StreetSelector } from './street-mentions.ts';
+
+export interface Township extends BoundingBox, Position {
+  county: string;
+  name: string;
+  /** In square degrees. `lat` and `lon` are the centroid. */
+  area: number;
+}
+
+export interface SearchArea {
+  county: string;
+  township: string | null;
+  box: BoundingBox;
+}
+
+export interface StreetWay extends Pick<
+  WayTable,
+  'osmWayId' | 'roadClass' | 'isLink' | 'isOneWay' | 'nodeIds'
+> {
+  path: LonLat[];
+  /** Within the township, or the county when the area has no township. */
+  isInArea: boolean;
+}
+
+/** The point of a street's way that is nearest to a way of the cross street. */
+export interface CrossingPoint extends Position {
+  osmWayId: number;
+  name: string | null;
+  nameEn: string | null;
+  crossName: string | null;
+  crossNameEn: string | null;
+  gapM: number;
+  isInArea: boolean;
+}
+
+const DEGREES_PER_METRE = 1 / 105_000;
+/** Boundaries follow streets, and the outlines are accurate to about 100 m. */
+const BOUNDARY_TOLERANCE_DEGREES = 200 * DEGREES_PER_METRE;
+
+function intersectsBox({ west, south, east, north }: BoundingBox): RawBuilder<boolean> {
+  return sql`geometry && ST_MakeEnvelope(${west}, ${south}, ${east}, ${north}, 4326)`;
+}
+
+function matchesSelector(selector: StreetSelector): RawBuilder<boolean> {
+  if ('name' in selector) return sql`search_names @> ARRAY[${selector.name}]`;
+  if ('route' in selector) return sql`routes @> ARRAY[${selector.route}]`;
+  if ('ref' in selector) return sql`${selector.ref} = ANY(string_to_array(ref, ';'))`;
+  return sql`road_class = 'motorway' AND NOT is_link`;
+}
+
+function isInArea(
+  geometry: RawBuilder<unknown>,
+  { county, township }: SearchArea,
+): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM townships
+    WHERE county = ${county} AND townships.name = coalesce(${township}, townships.name)
+      AND ST_DWithin(townships.geometry, ${geometry}, ${BOUNDARY_TOLERANCE_DEGREES}))`;
+}
+
+export async function listTownships(database: Database): Promise<Township[]> {
+  const { rows } = await sql<Township>`
+    SELECT county, name, ST_Area(geometry) AS area,
+      ST_X(ST_Centroid(geometry)) AS lon, ST_Y(ST_Centroid(geometry)) AS lat,
+      ST_XMin(geometry) AS west, ST_YMin(geometry) AS south,
+      ST_XMax(geometry) AS east, ST_YMax(geometry) AS north
+    FROM townships`.execute(database);
+  return rows;
+}
+
+export function listRouteFacilities(database: Database, route: string): Promise<RouteFacility[]> {
+  return database
+    .selectFrom('roadFacilities')
+    .select(['kind', 'name', 'nameEn', 'km', 'endKm', 'ramps'])
+    .where('route', '=', route)
+    .orderBy('km')
+    .execute();
+}
+
+export async function listSearchNames(database: Database, box: BoundingBox): Promise<string[]> {
+  const { rows } = await sql<{ names: string[] | null }>`
+    SELECT json_agg(name) AS names
+    FROM (SELECT DISTINCT unnest(search_names) AS name FROM road_ways WHERE ${intersectsBox(box)}) AS names
+  `.execute(database);
+  return rows[0]?.names ?? [];
+}
+
+export function listStreetWays(
+  database: Database,
+  street: StreetSelector,
+  area: SearchArea,
+): Promise<StreetWay[]> {
+  return database
+    .selectFrom('roadWays')
+    .select(['osmWayId', 'roadClass', 'isLink', 'isOneWay'])
+    .select(sql<number[]>`to_json(node_ids)`.as('nodeIds'))
+    .select(sql<LonLat[]>`ST_AsGeoJSON(geometry, 6)::json -> 'coordinates'`.as('path'))
+    .select(isInArea(sql`road_ways.geometry`, area).as('isInArea'))
+    .where(matchesSelector(street))
+    .where(intersectsBox(area.box))
+    .orderBy('osmWayId')
+    .execute();
+}
+
+/** A viaduct crosses the street below it, although they share no node. */
+export async function listCrossingPoints(
+  database: Database,
+  [street, crossStreet]: [StreetSelector, StreetSelector],
+  area: SearchArea,
+  maxGapM: number,
+): Promise<CrossingPoint[]> {
+  const selectWays = (selector: StreetSelector): RawBuilder<unknown> => sql`
+    SELECT osm_way_id, name, name_en, geometry FROM road_ways
+    WHERE ${matchesSelector(selector)} AND ${intersectsBox(area.box)}`;
+  const { rows } = await sql<CrossingPoint>`
+    WITH street AS MATERIALIZED (${selectWays(street)}),
+      cross_street AS MATERIALIZED (
+        SELECT *, ST_Expand(geometry, ${maxGapM * DEGREES_PER_METRE}) AS box FROM (${selectWays(crossStreet)}) AS ways)
+    SELECT street.osm_way_id, street.name, street.name_en,
+      cross_street.name AS cross_name, cross_street.name_en AS cross_name_en,
+      ST_X(point) AS lon, ST_Y(point) AS lat,
+      ST_Distance(point, cross_street.geometry) / ${DEGREES_PER_METRE} AS gap_m,
+      ${isInArea(sql`point`, area)} AS is_in_area
+    FROM street
+    JOIN cross_street ON street.geometry && cross_street.box
+      AND street.osm_way_id <> cross_street.osm_way_id
+    CROSS JOIN ST_ClosestPoint(street.geometry, cross_street.geometry) AS point
+    WHERE ST_DWithin(point, cross_street.geometry, ${maxGapM * DEGREES_PER_METRE})
+    ORDER BY gap_m, street.osm_way_id, cross_street.osm_way_id`.execute(database);
+  return rows;
+}

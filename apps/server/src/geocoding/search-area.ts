@@ -1,0 +1,55 @@
+/** The county and township in which a record's street names are looked up. */
+import { getBoxAround, getDistanceM, type Position } from '@traffic/core/geo/geometry';
+import type { Database } from '../database/database.ts';
+import type { LocationDescription } from '../feed/parsing/location.ts';
+import { findCounty } from '../roads/road-repository.ts';
+import type { SearchArea, Township } from './gazetteer-repository.ts';
+import { mergeBoxes } from './gazetteer.ts';
+import { COUNTY_DEFAULT_POINTS } from './street-vocabulary.ts';
+
+/** Reporters often name the adjacent district, and a bridge lies in two. */
+const SEARCH_MARGIN_M = 1500;
+const CENTROID_TOLERANCE_M = 250;
+
+/** Returns the record's own coordinates, unless they are the default point of a district or city. */
+export function findOwnPosition(
+  { positionHint }: LocationDescription,
+  townships: readonly Township[],
+): Position | null {
+  const isDefault =
+    positionHint === null ||
+    [...COUNTY_DEFAULT_POINTS, ...townships].some(
+      (point) => getDistanceM(point, positionHint) <= CENTROID_TOLERANCE_M,
+    );
+  return isDefault ? null : positionHint;
+}
+
+async function selectCounty(
+  database: Database,
+  { county, township, isFiledUnderRoute, positionHint }: LocationDescription,
+  townships: readonly Township[],
+): Promise<string | null> {
+  if (county !== null) return county;
+  const namesakes = townships.filter(({ name }) => name === township);
+  if (namesakes.length === 1) return namesakes[0]?.county ?? null;
+  // The default point of a route is its kilometre 0, which may lie in any county.
+  return positionHint === null || isFiledUnderRoute ? null : findCounty(database, positionHint);
+}
+
+export async function findSearchArea(
+  database: Database,
+  description: LocationDescription,
+  townships: readonly Township[],
+): Promise<SearchArea | null> {
+  const county = await selectCounty(database, description, townships);
+  const countyTownships = townships.filter((township) => township.county === county);
+  if (county === null || countyTownships.length === 0) return null;
+  const township = countyTownships.find(({ name }) => name === description.township);
+  const { west, south, east, north } = township ?? mergeBoxes(countyTownships);
+  const corners = [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+  const box = mergeBoxes(corners.map((corner) => getBoxAround(corner, SEARCH_MARGIN_M)));
+  return { county, township: township?.name ?? null, box };
+}

@@ -1,0 +1,187 @@
+/** Positions on named streets: a junction, a range between two, or the whole of a short street. */
+import type { BilingualName, RoadPlacement } from '@traffic/core/api/incident';
+import {
+  getBearing,
+  getBoxAround,
+  getDistanceM,
+  getHeadingDifference,
+  type Position,
+} from '@traffic/core/geo/geometry';
+import { findCrossing, type Crossing, type StreetSearch } from './crossings.ts';
+import { listStreetWays } from './gazetteer-repository.ts';
+import { mergeBoxes } from './gazetteer.ts';
+import type { LocationMatch } from './incident-location.ts';
+import type { StreetDescription, StreetSelector } from './street-mentions.ts';
+import { createStreetGeometry, findStreetEnds, type StreetGeometry } from './street-placement.ts';
+
+export interface StreetQuery extends StreetSearch, StreetDescription {
+  /** The heading that 往北 or 往豐原 means at `position`; null when the text gives none. */
+  getHeading: (position: Position) => number | null;
+  /** The text limits the event to one direction, even if it does not say which. */
+  isOneDirection: boolean;
+  /** The event fills the street, as congestion does, rather than lying somewhere along it. */
+  coversStreet: boolean;
+  trafficQueueTail: StreetSelector | null;
+}
+
+type Placements = Pick<LocationMatch, 'placement' | 'oppositePlacement'>;
+
+const MAX_CROSS_STREET_COUNT = 3;
+const NEAR_CROSSING_ACCURACY_M = 150;
+const DESTINATION_ACCURACY_M = 500;
+const OWN_POSITION_ACCURACY_M = 60;
+const MIN_EXTENT_M = 50;
+const MAX_EXTENT_M = 10_000;
+/** A longer street says too little about the position of an accident on it. */
+const MAX_VAGUE_EXTENT_M = 2000;
+const MAX_COVERED_EXTENT_M = 7000;
+const MAX_HEADING_DIFFERENCE = 75;
+
+function toRoadName(
+  name: BilingualName | undefined,
+): Pick<LocationMatch, 'roadName' | 'roadNameEn'> {
+  return name === undefined ? {} : { roadName: name.zh, roadNameEn: name.en };
+}
+
+async function loadGeometry(
+  query: StreetQuery,
+  start: Position,
+  end = start,
+): Promise<StreetGeometry> {
+  const marginM = 300 + getDistanceM(start, end) / 2;
+  const box = mergeBoxes([getBoxAround(start, marginM), getBoxAround(end, marginM)]);
+  return createStreetGeometry(
+    await listStreetWays(query.database, query.street, { ...query.area, box }),
+  );
+}
+
+/** `isTravelOrder`: traffic runs from `start` to `end`, unless the stated heading says otherwise. */
+function placeBetween(
+  query: StreetQuery,
+  geometry: StreetGeometry,
+  [start, end]: [Position, Position],
+  isTravelOrder: boolean,
+): Placements | null {
+  const heading = query.getHeading(start);
+  const difference = heading === null ? 90 : getHeadingDifference(heading, getBearing(start, end));
+  const isBackward = difference >= 180 - MAX_HEADING_DIFFERENCE;
+  const isForward = !isBackward && (difference <= MAX_HEADING_DIFFERENCE || isTravelOrder);
+  const [placement, oppositePlacement = null] = [
+    isBackward ? null : geometry.placeExtent(start, end),
+    isForward ? null : geometry.placeExtent(end, start),
+  ].filter((candidate) => candidate !== null);
+  return placement === undefined ? null : { placement, oppositePlacement };
+}
+
+async function geocodeRange(query: StreetQuery): Promise<LocationMatch | null> {
+  if (query.range === null) return null;
+  const start = await findCrossing(query, query.street, query.range[0]);
+  const end = start && (await findCrossing(query, query.street, query.range[1]));
+  if (!start || !end) return null;
+  const distanceM = getDistanceM(start, end);
+  if (distanceM < MIN_EXTENT_M || distanceM > MAX_EXTENT_M) return null;
+  const placements = placeBetween(
+    query,
+    await loadGeometry(query, start, end),
+    [start, end],
+    query.isOneDirection,
+  );
+  return (
+    placements && {
+      type: 'intersection',
+      ...placements,
+      ...(start.roadName?.zh === end.roadName?.zh && toRoadName(start.roadName)),
+      landmark: start.crossName,
+      endLandmark: end.crossName,
+    }
+  );
+}
+
+async function findHeading(query: StreetQuery, position: Position): Promise<number | null> {
+  const heading = query.getHeading(position);
+  if (heading !== null || query.destination === null) return heading;
+  const destination = await findCrossing(query, query.street, query.destination);
+  const isDistinct =
+    destination !== null && getDistanceM(position, destination) > NEAR_CROSSING_ACCURACY_M;
+  return isDistinct ? getBearing(position, destination) : null;
+}
+
+async function placeTrafficQueue(
+  query: StreetQuery,
+  head: RoadPlacement,
+): Promise<LocationMatch['trafficQueue']> {
+  if (query.trafficQueueTail === null || head.heading === null) return null;
+  const tail = await findCrossing(query, query.street, query.trafficQueueTail);
+  if (tail === null || getDistanceM(tail, head) > MAX_EXTENT_M) return null;
+  if (getHeadingDifference(getBearing(tail, head), head.heading) > 90) return null;
+  const placement = (await loadGeometry(query, tail, head)).placeExtent(tail, head);
+  return placement && { placement, tailKm: null };
+}
+
+/** With no heading, the position has no way, so that it warns drivers on both streets. */
+async function placeCrossing(
+  query: StreetQuery,
+  crossing: Crossing,
+  minAccuracyM: number,
+): Promise<LocationMatch> {
+  const { lat, lon } = crossing;
+  const heading = await findHeading(query, crossing);
+  const directed =
+    heading === null ? null : (await loadGeometry(query, crossing)).placePoint(crossing, heading);
+  const placement = directed ?? { lat, lon, heading: null, osmWayId: null, extent: null };
+  return {
+    type: 'intersection',
+    placement,
+    accuracyM: Math.max(minAccuracyM, crossing.radiusM),
+    ...toRoadName(crossing.roadName),
+    landmark: crossing.crossName,
+    trafficQueue: await placeTrafficQueue(query, placement),
+  };
+}
+
+async function geocodeCrossing(query: StreetQuery): Promise<LocationMatch | null> {
+  for (const crossStreet of query.crossStreets.slice(0, MAX_CROSS_STREET_COUNT)) {
+    const crossing = await findCrossing(query, query.street, crossStreet);
+    if (crossing !== null)
+      return placeCrossing(query, crossing, query.isApproximate ? NEAR_CROSSING_ACCURACY_M : 0);
+  }
+  return null;
+}
+
+async function geocodeWholeStreet(query: StreetQuery): Promise<LocationMatch | null> {
+  const { database, street, area, ownPosition, coversStreet } = query;
+  if (!('name' in street)) return null;
+  const allWays = await listStreetWays(database, street, area);
+  const isStructure = /(?:橋|隧道|地下道)$/.test(street.name);
+  const ways = isStructure ? allWays : allWays.filter(({ isInArea }) => isInArea);
+  const ends = findStreetEnds(ways);
+  if (ends === null) return null;
+  const geometry = createStreetGeometry(ways);
+  const placement = ownPosition && geometry.placePoint(ownPosition, query.getHeading(ownPosition));
+  if (placement) return { type: 'street', placement, accuracyM: OWN_POSITION_ACCURACY_M };
+  const distanceM = getDistanceM(...ends);
+  const isCovered = coversStreet && query.crossStreets.length === 0 && !query.hasHouseNumber;
+  if (distanceM > (isCovered ? MAX_COVERED_EXTENT_M : MAX_VAGUE_EXTENT_M)) return null;
+  const heading = await findHeading(query, {
+    lat: (ends[0].lat + ends[1].lat) / 2,
+    lon: (ends[0].lon + ends[1].lon) / 2,
+  });
+  const placements = placeBetween({ ...query, getHeading: () => heading }, geometry, ends, false);
+  return placements && { type: 'street', ...placements, accuracyM: Math.round(distanceM / 2) };
+}
+
+/** `興楠路往國1 車多`: the traffic waits on the approach to its destination. */
+async function geocodeApproach(query: StreetQuery): Promise<LocationMatch | null> {
+  if (!query.coversStreet || query.destination === null) return null;
+  const crossing = await findCrossing(query, query.street, query.destination);
+  return crossing && placeCrossing(query, crossing, DESTINATION_ACCURACY_M);
+}
+
+export async function geocodeStreet(query: StreetQuery): Promise<LocationMatch | null> {
+  return (
+    (await geocodeRange(query)) ??
+    (await geocodeCrossing(query)) ??
+    (await geocodeWholeStreet(query)) ??
+    (await geocodeApproach(query))
+  );
+}

@@ -1,0 +1,130 @@
+/** Finds the streets in a text, and the role of each. Pure. */
+import { normalizeName } from '../roads/names.ts';
+import { parseRouteName } from '../roads/route-names.ts';
+import { scanNames, type NameMention } from './scan-names.ts';
+import { STREET_ALIASES } from './street-vocabulary.ts';
+
+/** Selects ways by one of their search names, by route, by county road number, or all freeways. */
+export type StreetSelector =
+  { name: string } | { route: string } | { ref: string } | { isFreeway: true };
+
+export interface StreetDescription {
+  street: StreetSelector;
+  /** Cross streets at the event, in the order of the text. */
+  crossStreets: StreetSelector[];
+  /** 福國路~劍潭路, in the order of travel. */
+  range: [StreetSelector, StreetSelector] | null;
+  /** 往國1, 往太平路方向. */
+  destination: StreetSelector | null;
+  /** The event is near the cross street rather than at it: 近光華路, 過育才街. */
+  isApproximate: boolean;
+  hasHouseNumber: boolean;
+}
+
+type StreetMention = NameMention<StreetSelector>;
+
+const LANE = /^(\d{1,4}巷)(\d{1,4}弄)?(口)?/;
+const UNKNOWN_STREET = /\p{Script=Han}(?:(?<![道公叉過馬線])路(?![段口肩面燈況])|街|大道)/u;
+/** Streets after these words are affected by the event, and do not locate it. */
+const CONSEQUENCE = /事故|造成|導致|尾端|後方|管制|火警|車多(?!回堵)/;
+const RANGE_GAP = /^(?:路?口|上方|[.()]){0,2}[~至到][過近]?$/;
+
+function findSelector(
+  name: string,
+  streetNames: ReadonlySet<string>,
+  nextCharacter: string,
+): StreetSelector | undefined {
+  if (streetNames.has(name)) return { name };
+  if (name.endsWith('橋')) {
+    const otherName = name.endsWith('大橋')
+      ? name.replace(/大橋$/, '橋')
+      : name.replace(/橋$/, '大橋');
+    return otherName.length > 2 && streetNames.has(otherName) ? { name: otherName } : undefined;
+  }
+  if (/\d/.test(nextCharacter) && /[\d道]$/.test(name)) return undefined;
+  if (name === '國道' || name === '高速公路')
+    return nextCharacter === '客' ? undefined : { isFreeway: true };
+  const route =
+    /^(?:國道?|台)(?:\d\d?|[一三十])[甲乙丙丁]?[號線]?$/.test(name) && parseRouteName(name);
+  if (route) return { route };
+  const ref = /^(?:[縣市]道(\d{3}[甲乙]?)線?|(\d{3}[甲乙]?)[縣市]道)$/.exec(name);
+  return ref === null ? undefined : { ref: ref[1] ?? ref[2] ?? '' };
+}
+
+/** Appends a 巷 and a 弄 to the name that they follow. */
+function appendLane(mention: StreetMention): StreetMention {
+  const [, lane, alley = ''] = LANE.exec(mention.textAfter) ?? [];
+  if (lane === undefined || !('name' in mention.value)) return mention;
+  const suffix = lane + alley;
+  return {
+    ...mention,
+    value: { name: mention.value.name + suffix },
+    textAfter: mention.textAfter.slice(suffix.length),
+  };
+}
+
+/** In `泰林路142巷口` and `民權東路+19巷口`, the lane is the cross street of the street that it leaves. */
+function findLaneEntrance({ value, textAfter }: StreetMention): StreetSelector | null {
+  const lane = /(?<!\d)\d{1,4}巷(?=口|前)/.exec(textAfter)?.[0];
+  return lane !== undefined && 'name' in value ? { name: value.name + lane } : null;
+}
+
+export function findStreetMentions(
+  phrase: string,
+  streetNames: ReadonlySet<string>,
+): StreetMention[] {
+  const text = STREET_ALIASES.reduce(
+    (result, [pattern, name]) => result.replace(pattern, name),
+    normalizeName(phrase.replaceAll('\n', '。')),
+  );
+  return scanNames(text, (name, endIndex) =>
+    findSelector(name, streetNames, text.charAt(endIndex)),
+  );
+}
+
+/** Returns null when the text names no street, or starts with one that is not in `streetNames`. */
+export function describeStreets(
+  phrase: string,
+  streetNames: ReadonlySet<string>,
+): StreetDescription | null {
+  // 台19甲線仁壽路: the street is a part of the route before it.
+  const [first, ...others] = findStreetMentions(phrase, streetNames).filter(
+    ({ value, textAfter }, index, all) =>
+      'name' in value || index === all.length - 1 || !/^(?:[南北東西][下上向行])?$/.test(textAfter),
+  );
+  if (
+    first === undefined ||
+    UNKNOWN_STREET.test(first.textBefore) ||
+    first.textBefore.endsWith('往')
+  )
+    return null;
+  const laneEntrance = findLaneEntrance(first);
+  const endIndex = others.findIndex(
+    ({ textBefore }) => CONSEQUENCE.test(textBefore) || textBefore.includes('。'),
+  );
+  const mentions = (endIndex < 0 ? others : others.slice(0, endIndex)).map(appendLane);
+  const rangeIndex = mentions.findIndex(
+    ({ textBefore }, index) =>
+      index > 0 &&
+      (RANGE_GAP.test(textBefore) || (textBefore === '往' && /往[東西南北]/.test(first.textAfter))),
+  );
+  const [rangeStart, rangeEnd] = rangeIndex < 0 ? [] : mentions.slice(rangeIndex - 1);
+  const isDestination = ({ textBefore }: StreetMention): boolean => /[往上]$/.test(textBefore);
+  const crossMentions = mentions.filter(
+    (mention) => mention === rangeEnd || !isDestination(mention),
+  );
+  const [crossMention] = crossMentions;
+  const hasHouseNumber = /\d號/.test(first.textAfter);
+  return {
+    street: (laneEntrance === null ? appendLane(first) : first).value,
+    crossStreets: [laneEntrance ?? [], crossMentions.map(({ value }) => value)].flat(),
+    range: rangeStart && rangeEnd ? [rangeStart.value, rangeEnd.value] : null,
+    destination: mentions.find(isDestination)?.value ?? null,
+    isApproximate:
+      laneEntrance === null &&
+      (hasHouseNumber ||
+        /[近過~至到]$/.test(crossMention?.textBefore ?? '') ||
+        /^(?:[前~至到]|附近)/.test(crossMention?.textAfter ?? '')),
+    hasHouseNumber,
+  };
+}

@@ -1,0 +1,27 @@
+/** How broadcasters name streets and urban expressways, and the feed's default points. */
+import type { Position } from '@traffic/core/geo/geometry';
+
+/** Rewrites abbreviations and common misspellings to the names in OpenStreetMap. */
+export const STREET_ALIASES: [pattern: RegExp, name: string][] = [
+  [/(?:水源快速?|水快)(?:道路)?/g, '水源快速道路'],
+  [/新北環快/g, '新北環河快速道路'],
+  [/(?:環河快速?|環快)(?:道路)?/g, '環河快速道路'],
+  [/洲美快(?:速道路|速)?/g, '洲美快速道路'],
+  [/信義快(?:速道路|速)?/g, '信義快速道路'],
+  [/(?:市民(?:大道)?高架|(?<![北雄中南園])市高(?!架|速))(?:道路|橋)?/g, '市民大道高架道路'],
+  [/(?:建國(?:[南北]路)?高架|建高)(?:道路|橋)?/g, '建國快速道路'],
+  [/(?:基隆路?高架|基高)(?:道路|橋)?/g, '基隆路高架道路'],
+  [/新生(?:北路)?高(?:架道路|架橋|架)?/g, '新生高架道路'],
+  [/環東(?![路街大])/g, '環東大道'],
+  [/台[1一]線?高架(?:道路|橋)?/g, '台一線高架道路'],
+  [/麥帥一、二橋/g, '麥帥一橋'],
+  [/車行地下(?!道)/g, '車行地下道'],
+  [/凱道/g, '凱達格蘭大道'],
+];
+
+/** The points that the feed gives a record with no `areaNm`. Its other defaults are centroids. */
+export const COUNTY_DEFAULT_POINTS: (Position & { county: string })[] = [
+  { county: '台北市', lat: 25.09108, lon: 121.5598 },
+  { county: '台中市', lat: 24.2, lon: 120.52 },
+  { county: '台南市', lat: 23.08, lon: 120.17 },
+];
