@@ -1,17 +1,24 @@
 /** Databases that development, tests and benchmarks create beside the one that DATABASE_URL names. */
 import { userInfo } from 'node:os';
 import { sql } from 'kysely';
+import { CommandError } from '../src/commands/run-command.ts';
 import { withDatabase } from '../src/database/database.ts';
 
 const SERVER_URL =
   process.env.DATABASE_URL ??
   `postgres://${process.env.PGUSER ?? userInfo().username}@127.0.0.1:5432/postgres`;
 
-export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(SERVER_URL);
-  if (url.pathname === `/${databaseName}`) {
-    throw new Error(`DATABASE_URL names the reserved database ${databaseName}; name another one`);
+function assertNotUserDatabase(databaseName: string): void {
+  if (new URL(SERVER_URL).pathname === `/${databaseName}`) {
+    throw new CommandError(
+      `DATABASE_URL names the reserved database ${databaseName}. Name another one.`,
+    );
   }
+}
+
+export function getDatabaseUrl(databaseName: string): string {
+  assertNotUserDatabase(databaseName);
+  const url = new URL(SERVER_URL);
   url.pathname = `/${databaseName}`;
   return url.href;
 }
@@ -35,6 +42,7 @@ export async function ensureDatabase(databaseName: string, templateName?: string
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
+  assertNotUserDatabase(databaseName);
   await withDatabase(SERVER_URL, (database) =>
     sql`DROP DATABASE IF EXISTS ${sql.id(databaseName)} WITH (FORCE)`.execute(
       database.withoutPlugins(),

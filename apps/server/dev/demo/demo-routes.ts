@@ -64,7 +64,7 @@ export const DEMO_ROUTES: Record<DemoRouteName, DemoRoute> = {
     centreline: freewayCentreline,
     directions: ['south', 'north'],
     carriagewayOffsetM: 12,
-    attributes: { roadClass: 'motorway', ref: '1', name: '中山高速公路', maxSpeedKmh: 100 },
+    attributes: { roadClass: 'motorway', ref: '1', name: '中山高速公路' },
     interchanges: Object.entries(FREEWAY_TOWNS).map(([name, point]) => ({
       name,
       km: findNearestKm(freewayCentreline, toPosition(point)),
@@ -80,7 +80,7 @@ export const DEMO_ROUTES: Record<DemoRouteName, DemoRoute> = {
     ]),
     directions: ['south', 'north'],
     carriagewayOffsetM: 15,
-    attributes: { roadClass: 'motorway', ref: '5', name: '蔣渭水高速公路', maxSpeedKmh: 90 },
+    attributes: { roadClass: 'motorway', ref: '5', name: '蔣渭水高速公路' },
     interchanges: [
       { name: '石碇', km: 4 },
       { name: '坪林', km: 13 },
@@ -94,21 +94,21 @@ export const DEMO_ROUTES: Record<DemoRouteName, DemoRoute> = {
     centreline: cityCentreline,
     directions: ['east', 'west'],
     carriagewayOffsetM: 6,
-    attributes: { roadClass: 'trunk', ref: '64', isBridge: true, layer: 1, maxSpeedKmh: 80 },
+    attributes: { roadClass: 'trunk', ref: '64', isBridge: true, layer: 1 },
     interchanges: [],
   },
   台4線: {
     centreline: cityCentreline,
     directions: ['east', 'west'],
     carriagewayOffsetM: 0,
-    attributes: { roadClass: 'primary', ref: '4', name: '中山路', maxSpeedKmh: 50 },
+    attributes: { roadClass: 'primary', ref: '4', name: '中山路' },
     interchanges: [],
   },
   台9線: {
     centreline: createCentreline(mountainControlPoints),
     directions: ['south', 'north'],
     carriagewayOffsetM: 0,
-    attributes: { roadClass: 'primary', ref: '9', name: '北宜公路', maxSpeedKmh: 40 },
+    attributes: { roadClass: 'primary', ref: '9', name: '北宜公路' },
     interchanges: [],
   },
 };
