@@ -9,7 +9,7 @@ export default defineConfig({
           name: 'server',
           include: ['apps/server/test/**/*.test.ts', 'bench/**/*.test.ts'],
           exclude: ['apps/server/test/s3/**'],
-          globalSetup: ['apps/server/test/support/global-setup.ts'],
+          globalSetup: ['apps/server/test/support/test-databases.ts'],
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

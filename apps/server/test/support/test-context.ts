@@ -1,24 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { pino } from 'pino';
 import { Registry } from 'prom-client';
-import { inject } from 'vitest';
-import { dropDatabase, ensureDatabase } from '../../dev/local-databases.ts';
 import { createDatabase, createPool } from '../../src/database/database.ts';
 import { createHttpServer } from '../../src/http/http-server.ts';
 import type { ScheduledJob } from '../../src/jobs/job-scheduler.ts';
 import { createFakeClock } from './fake-clock.ts';
-
-/** Clones the migrated template. */
-export async function createTestDatabase() {
-  const templateName = inject('templateName');
-  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-  const databaseUrl = await ensureDatabase(databaseName, templateName);
-  return { databaseUrl, drop: () => dropDatabase(databaseName) };
-}
+import { createTestDatabase } from './test-databases.ts';
 
 /** A `ServerContext` on a database of its own, with a fake clock and jobs that run on demand. */
-export async function createTestContext() {
-  const { databaseUrl, drop } = await createTestDatabase();
+export async function createTestContext({ hasDemoNetwork = false } = {}) {
+  const { databaseUrl, drop } = await createTestDatabase({ hasDemoNetwork });
   const pool = createPool(databaseUrl);
   const logEntries: Record<string, unknown>[] = [];
   const logger = pino({}, { write: (line) => void logEntries.push(JSON.parse(line)) });
