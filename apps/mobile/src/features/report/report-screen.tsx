@@ -22,7 +22,7 @@ function PositionProblemScreen({ problem }: { problem: PositionProblem }): React
     if (problem === 'locating' || problem === 'outsideTaiwan') return undefined;
     return openSystemSettings && permission !== 'undetermined'
       ? { label: t('openSystemSettings'), onPress: () => void openSystemSettings() }
-      : { label: t('allowLocation'), onPress: () => void location.requestPermission('foreground') };
+      : { label: t('allowLocation'), onPress: () => void location.requestPermissions() };
   }
 
   return (

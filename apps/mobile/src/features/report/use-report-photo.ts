@@ -23,18 +23,19 @@ export function useReportPhoto(): ReportPhoto {
   const [isBusy, setIsBusy] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
-  // The permission changes in the system's prompt and in its settings.
+  // The user may have changed the permission in the system's settings.
   const isForeground = useStore(device, (state) => state.isForeground);
   useEffect(() => {
-    if (isBusy || !isForeground) return;
+    if (!isForeground) return;
     camera.isPermissionDenied().then(setIsCameraDenied, logFailure('read the camera permission'));
-  }, [camera, isBusy, isForeground]);
+  }, [camera, isForeground]);
 
   async function takePhoto(): Promise<void> {
     setIsBusy(true);
     try {
       const photo = await camera.takePhoto();
       if (photo) setUri(await photoCompressor.compressPhoto(photo));
+      else setIsCameraDenied(await camera.isPermissionDenied());
     } catch (error) {
       logFailure('take a photo')(error);
       toasts.showToast(t('photoFailed'), 'error');
