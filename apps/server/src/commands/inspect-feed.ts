@@ -8,6 +8,7 @@ import { decodePoliceRadioResponse } from '../feed/police-radio/decode-response.
 import type { FeedResponse } from '../feed/traffic-feed.ts';
 import { createGeocoder } from '../geocoding/geocoder.ts';
 import { findDatasetVersion } from '../roads/road-repository.ts';
+import { readDatabaseUrl } from './environment.ts';
 import { CommandError, runCommand } from './run-command.ts';
 
 const USAGE = 'Usage: npm run feed:inspect -- FILE --time 2026-01-26T08:35:07+08:00';
@@ -37,10 +38,7 @@ await runCommand(async () => {
   for (const { officialRef, reason } of malformedRecords) {
     console.error(`Skipped malformed record ${officialRef ?? '(no UID)'}: ${reason}`);
   }
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl)
-    throw new CommandError('Set DATABASE_URL to the database that has the road data.');
-  await withDatabase(databaseUrl, async (database) => {
+  await withDatabase(readDatabaseUrl(), async (database) => {
     const datasetVersion = await findDatasetVersion(database).catch(
       (error: Error & { code?: string }) => {
         if (error.code === UNDEFINED_TABLE_CODE) return null;

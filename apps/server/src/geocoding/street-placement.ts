@@ -1,7 +1,6 @@
 /** Points and extents on the ways of one street. Pure. */
 import type { RoadPlacement } from '@traffic/core/api/incident';
 import {
-  createRuler,
   getDistanceM,
   getHeadingDifference,
   toLonLat,
@@ -14,7 +13,7 @@ import {
   type GraphSegment,
 } from '../reference-data/calibration/route-graph.ts';
 import type { SegmentProjection } from '../reference-data/calibration/segment-index.ts';
-import { roundHeading, simplifyPath } from '../roads/path-geometry.ts';
+import { roundHeading, placePath } from '../roads/path-geometry.ts';
 import type { StreetWay } from './gazetteer-repository.ts';
 
 export interface StreetGeometry {
@@ -49,17 +48,9 @@ function toPlacement(
 ): RoadPlacement {
   const segments = listSegments(path);
   const vertices = [toLonLat(start), ...segments.map((segment) => segment.start), toLonLat(end)];
-  return {
-    lat: start.lat,
-    lon: start.lon,
-    heading: roundHeading(start.bearing),
-    osmWayId: start.segment.way.osmWayId,
-    extent: {
-      path: simplifyPath(vertices),
-      lengthM: Math.round(createRuler(start.lat).lineDistance(vertices)),
-      osmWayIds: [...new Set([start.segment, ...segments].map(({ way }) => way.osmWayId))],
-    },
-  };
+  return placePath(vertices, [
+    ...new Set([start.segment, ...segments].map(({ way }) => way.osmWayId)),
+  ]);
 }
 
 export function createStreetGeometry(ways: readonly StreetWay[]): StreetGeometry {

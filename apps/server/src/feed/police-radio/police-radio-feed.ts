@@ -1,5 +1,6 @@
 /** The `TrafficFeed` adapter for the Police Broadcasting Service (警廣即時路況). */
 import { z } from 'zod';
+import { fetchBody } from '../../http/fetch-body.ts';
 import type { TrafficFeed } from '../traffic-feed.ts';
 import { decodePoliceRadioResponse } from './decode-response.ts';
 
@@ -25,25 +26,8 @@ export function createPoliceRadioFeed({
 }: PoliceRadioFeedOptions): TrafficFeed {
   return {
     async fetchResponse() {
-      // The publisher answers `Accept: application/json` with HTTP 406.
-      const response = await fetch(url, {
-        headers: { accept: '*/*' },
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      if (!response.ok || response.body === null) {
-        await response.body?.cancel();
-        throw new Error(`POLICE_FEED_URL returned HTTP ${response.status}`);
-      }
-      const chunks: Uint8Array[] = [];
-      let sizeBytes = 0;
-      for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
-        sizeBytes += chunk.length;
-        if (sizeBytes > maxSizeBytes) {
-          throw new Error(`POLICE_FEED_URL returned more than ${maxSizeBytes} bytes`);
-        }
-        chunks.push(chunk);
-      }
-      return decodePoliceRadioResponse(Buffer.concat(chunks));
+      const body = await fetchBody(url, 'POLICE_FEED_URL', { timeoutMs, maxSizeBytes });
+      return decodePoliceRadioResponse(body);
     },
   };
 }
