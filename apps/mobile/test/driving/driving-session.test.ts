@@ -1,10 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
 import { createFakeLocation } from '../support/fake-location';
+import { createMemoryStorage } from '../support/memory-storage';
 import { buildStreetIncident } from './fake-server';
 import { startDrive } from './simulated-drive';
 
 const incidents = [buildStreetIncident(1300)];
 const getState = ({ application }) => application.driving.store.getState();
+
+beforeEach(() => jest.useFakeTimers());
 
 test('Stop ends the location task, the Live Activity and the wake lock', async () => {
   const { application, adapters, vehicle } = await startDrive();
@@ -52,6 +55,17 @@ test('a launch long after a crash removes the location task and the Live Activit
   expect(drive.adapters.liveActivity.end).toHaveBeenCalledTimes(1);
 });
 
+test('the Live Activity ends after 8 hours, and the driving session continues', async () => {
+  const state = { startedAt: Date.now() - 8 * HOUR_MS + MINUTE_MS, lastActiveAt: Date.now() };
+  const storage = createMemoryStorage({ 'driving-session': JSON.stringify({ state, version: 1 }) });
+  const { adapters, vehicle } = await startDrive({ overrides: { storage } });
+  await vehicle.driveTo(100);
+  expect(adapters.liveActivity.end).not.toHaveBeenCalled();
+  await vehicle.standStill(60, 5);
+  expect(adapters.liveActivity.end).toHaveBeenCalledTimes(1);
+  expect(adapters.location.backgroundUpdates.isRunning).toBe(true);
+});
+
 test('a Live Activity that cannot start in the background starts in the foreground', async () => {
   const drive = await startDrive();
   const { appState, liveActivity } = drive.adapters;
@@ -70,13 +84,15 @@ test('a Live Activity that cannot start in the background starts in the foregrou
 test('without "Always", the screen stays awake and leaving the app sends a warning', async () => {
   const location = createFakeLocation({ permission: 'foreground' });
   const drive = await startDrive({ overrides: { location } });
-  const { appState, screenWakeLock, localNotifier } = drive.adapters;
+  const { appState, screenWakeLock, localNotifier, liveActivity } = drive.adapters;
   expect(getState(drive)).toMatchObject({ isSessionActive: true, isForegroundOnly: true });
   expect(location.backgroundUpdates.start).not.toHaveBeenCalled();
   expect(screenWakeLock.acquire).toHaveBeenCalledTimes(1);
 
   appState.setForeground(false);
+  await jest.advanceTimersByTimeAsync(0);
   expect(localNotifier.show.mock.calls).toMatchObject([[{ title: 'Alerts are paused' }]]);
+  expect(liveActivity.views.at(-1)).toMatchObject({ status: 'stale', title: 'Not updating' });
 
   location.access.permission = 'always';
   appState.setForeground(true);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { OnboardingScreen } from '../../src/features/onboarding/onboarding-screen';
 import { createFakeLocation } from '../support/fake-location';
 import { renderScreens } from '../support/render-screen';
@@ -35,7 +35,7 @@ test.each([
     await pressButton('Next');
     expect(screen.getByText(/car charger/)).toBeVisible();
     await pressButton('Next');
-    await application.driving.startSession();
+    await act(() => application.driving.startSession());
     expect(prompts).toEqual([]);
     expect(location.getAccess).not.toHaveBeenCalled();
     expect(location.watchFixes).not.toHaveBeenCalled();

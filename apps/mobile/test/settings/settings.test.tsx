@@ -37,7 +37,7 @@ describe('Settings', () => {
     const { settings } = (await renderScreen(SettingsScreen)).application;
     await pressControl('checkbox', '500 m');
     expect(settings.getState().alertDistancesM).toEqual([1000, 500, 300]);
-    for (const name of ['1 km', '500 m', '300 m']) await pressControl('checkbox', name);
+    for (const name of ['1.0 km', '500 m', '300 m']) await pressControl('checkbox', name);
     expect(settings.getState().alertDistancesM).toEqual([300]);
     expect(screen.getByText('Keep at least one alert distance.')).toBeOnTheScreen();
   });
@@ -75,7 +75,17 @@ describe("notices about the device's settings", () => {
       [0.19, true, 0],
     ]) {
       adapters.battery.getStatus.mockResolvedValue({ level, isCharging });
-      await act(() => jest.advanceTimersByTimeAsync(11_000));
+      jest.setSystemTime(Date.now() + 11_000);
+      await act(async () =>
+        adapters.location.emitFix({
+          lat: 25,
+          lon: 121.5,
+          timeMs: Date.now(),
+          speedMps: 0,
+          heading: null,
+          accuracyM: 5,
+        }),
+      );
       expect(screen.queryAllByText(/car charger/)).toHaveLength(expectedCount);
     }
   });

@@ -70,7 +70,8 @@ async function createDrivingContext(
     roadTiles,
     announcedLogStore,
     liveActivity:
-      adapters.liveActivity && createLiveActivityController(adapters.liveActivity, dependencies),
+      adapters.liveActivity &&
+      createLiveActivityController(adapters.liveActivity, session, dependencies),
     notifications: createSessionNotifications(adapters.localNotifier, session, dependencies),
   };
 }
@@ -93,8 +94,6 @@ export async function createDrivingService(
   const store = createStore(() => ({ view: alertState.view, ...readSessionFlags() }));
   session.store.subscribe(() => store.setState(readSessionFlags()));
 
-  // A Live Activity outlives a crash. A resumed driving session adopts it instead.
-  if (!store.getState().isSessionActive) context.liveActivity?.setContent(null);
   keepScreenAwakeWhileDriving(adapters.screenWakeLock, session, context.device);
 
   const { dispatchEvent, effects, views } = createAlertRunner(alertState, context.clock);

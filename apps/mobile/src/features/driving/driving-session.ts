@@ -10,11 +10,12 @@ import { createTranslator } from '../../i18n/translator';
 import { isLocationAvailable } from '../location/location-tracker';
 import { translations } from './translations';
 
-export interface DrivingSessionState {
+interface DrivingSessionState {
   /** Null without a driving session. */
   startedAt: number | null;
   /** The location task is not running, so alerts pause while the app is not visible. */
   isForegroundOnly: boolean;
+  isPaused: boolean;
 }
 
 export interface DrivingSession {
@@ -49,10 +50,18 @@ export async function createDrivingSession(
   const store = createStore<DrivingSessionState>(() => ({
     startedAt: canResume ? storedSession.getState().startedAt : null,
     isForegroundOnly: false,
+    isPaused: false,
   }));
   const isActive = () => store.getState().startedAt !== null;
   const getTranslator = () => createTranslator(translations, settings.getState().language);
   const runSerially = createSerialExecutor();
+
+  function setForegroundOnly(isForegroundOnly: boolean): void {
+    store.setState({
+      isForegroundOnly,
+      isPaused: isForegroundOnly && !device.getState().isForeground,
+    });
+  }
 
   function synchronizeTask(): Promise<void> {
     return runSerially('synchronize the location task', async () => {
@@ -68,14 +77,14 @@ export async function createDrivingSession(
           await backgroundUpdates?.stop();
         }
       } finally {
-        store.setState({ isForegroundOnly: isActive() && !isTaskRunning });
+        setForegroundOnly(isActive() && !isTaskRunning);
       }
     });
   }
 
   function setStartedAt(startedAt: number | null): Promise<void> {
     storedSession.setState({ startedAt, lastActiveAt: clock.now() });
-    store.setState({ startedAt, isForegroundOnly: false });
+    store.setState({ startedAt, isForegroundOnly: false, isPaused: false });
     return synchronizeTask();
   }
 
@@ -83,9 +92,10 @@ export async function createDrivingSession(
     if (isActive() && access !== previous.access) void synchronizeTask();
   });
   device.subscribe(({ isForeground }, previous) => {
+    if (isForeground === previous.isForeground || !store.getState().isForegroundOnly) return;
+    setForegroundOnly(true);
     // Android starts a foreground service only while the app is visible.
-    const canRetry = isForeground && !previous.isForeground;
-    if (canRetry && store.getState().isForegroundOnly) void synchronizeTask();
+    if (isForeground) void synchronizeTask();
   });
   ticks.subscribe((nowMs) => {
     const elapsedMs = nowMs - storedSession.getState().lastActiveAt;

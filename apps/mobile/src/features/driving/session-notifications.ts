@@ -13,7 +13,7 @@ export interface SessionNotifications {
 export function createSessionNotifications(
   notifier: LocalNotifier | null,
   session: DrivingSession,
-  { settings, device, toasts }: Pick<BaseServices, 'settings' | 'device' | 'toasts'>,
+  { settings, toasts }: Pick<BaseServices, 'settings' | 'toasts'>,
 ): SessionNotifications {
   const getTranslator = () => createTranslator(translations, settings.getState().language);
 
@@ -24,15 +24,10 @@ export function createSessionNotifications(
       .catch(logFailure('show a notification'));
   }
 
-  let wasPaused = false;
-  function notifyIfPaused(): void {
-    const isPaused = session.store.getState().isForegroundOnly && !device.getState().isForeground;
-    if (isPaused && !wasPaused) showNotification('paused');
-    wasPaused = isPaused;
-  }
-  session.store.subscribe(notifyIfPaused);
-  device.subscribe(notifyIfPaused);
-  notifyIfPaused();
+  if (session.store.getState().isPaused) showNotification('paused');
+  session.store.subscribe(({ isPaused }, previous) => {
+    if (isPaused && !previous.isPaused) showNotification('paused');
+  });
 
   return {
     notifyAutomaticStop() {

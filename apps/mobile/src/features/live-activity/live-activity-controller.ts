@@ -7,10 +7,11 @@ import type {
   LiveActivityPresenter,
   LiveActivityView,
 } from '../../platform/live-activity/live-activity-presenter';
+import type { DrivingSession } from '../driving/driving-session';
 import { translations } from './translations';
 
 export interface LiveActivityController {
-  /** Null ends the activity, including one that an earlier process left. */
+  /** Null ends the activity. */
   setContent: (content: LiveActivityContent | null) => void;
 }
 
@@ -19,8 +20,15 @@ function toView(content: LiveActivityContent, language: Language): LiveActivityV
   return { status, kind, title, distance, subtitle: roadLine || detail, ...translations[language] };
 }
 
+function createPausedView(language: Language): LiveActivityView {
+  const texts = translations[language];
+  const { expiredTitle: title, expiredSubtitle: subtitle } = texts;
+  return { status: 'stale', kind: null, distance: null, title, subtitle, ...texts };
+}
+
 export function createLiveActivityController(
   presenter: LiveActivityPresenter,
+  session: DrivingSession,
   { settings, device }: Pick<BaseServices, 'settings' | 'device'>,
 ): LiveActivityController {
   const runSerially = createSerialExecutor();
@@ -32,7 +40,10 @@ export function createLiveActivityController(
       status = 'ended';
       return presenter.end();
     }
-    const view = toView(newContent, settings.getState().language);
+    const { language } = settings.getState();
+    const view = session.store.getState().isPaused
+      ? createPausedView(language)
+      : toView(newContent, language);
     if (status === 'started') return presenter.update(view, newContent.staleAt);
     if (status === 'refused') return;
     // iOS refuses in the background, and when the user has turned Live Activities off.
@@ -52,6 +63,12 @@ export function createLiveActivityController(
     status = 'ended';
     setContent(content);
   });
+  // The system is about to suspend a paused app, which would freeze the last distance.
+  session.store.subscribe(({ isPaused }, previous) => {
+    if (isPaused !== previous.isPaused) setContent(content);
+  });
+  // An activity outlives a crash. A resumed driving session adopts it instead.
+  if (session.store.getState().startedAt === null) setContent(null);
 
   return { setContent };
 }

@@ -95,7 +95,7 @@ export function renderLiveActivity(
   const renderDescription = (titleSize: number) => (
     <VStack alignment="leading" spacing={2}>
       {renderText(title, titleSize, status === 'stale' ? colors.amber : colors.panelText)}
-      {renderText(subtitle, titleSize * 0.75, colors.panelSecondaryText)}
+      {subtitle ? renderText(subtitle, titleSize * 0.75, colors.panelSecondaryText) : null}
     </VStack>
   );
 
