@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import type { SignInResponse } from '@traffic/core/api/auth';
 import type { Language } from '@traffic/core/settings/settings';
 import { getDate, runTransaction, type CommunityContext } from '../community/community-context.ts';
-import { lockKeys } from '../community/rate-limit-repository.ts';
+import { lockKeys } from '../community/advisory-lock-repository.ts';
 import { generateReferralCode, REDEMPTION_PERIOD_MS } from '../referrals/referral-rules.ts';
 import { findDeletedUser } from '../users/deleted-identity-repository.ts';
 import { toProfile } from '../users/profile.ts';

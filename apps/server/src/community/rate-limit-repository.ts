@@ -1,4 +1,4 @@
-import { sql, type GeneratedAlways } from 'kysely';
+import type { GeneratedAlways } from 'kysely';
 import type { Database } from '../database/database.ts';
 
 interface RateLimitEvent {
@@ -11,14 +11,6 @@ declare module '../database/database.ts' {
   interface Tables {
     rateLimitEvents: RateLimitEvent & { id: GeneratedAlways<number> };
   }
-}
-
-/** Takes an advisory lock per key until the transaction ends, in an order that cannot deadlock. */
-export async function lockKeys(transaction: Database, keys: readonly string[]): Promise<void> {
-  await sql`
-    SELECT pg_advisory_xact_lock(hashtextextended(key, 0))
-    FROM unnest(${keys.toSorted()}::text[]) AS key
-  `.execute(transaction);
 }
 
 /** Returns when the key has fewer than `maxCount` events again; undefined if it has now. */

@@ -1,8 +1,9 @@
 /** Rolling-window limits, kept in PostgreSQL so that they hold across nodes. */
 import { ApiError } from '@traffic/core/api/errors';
 import { SECOND_MS } from '@traffic/core/time/clock';
+import { lockKeys } from './advisory-lock-repository.ts';
 import { getDate, runTransaction, type CommunityContext } from './community-context.ts';
-import { findReleaseTime, insertRateLimitEvents, lockKeys } from './rate-limit-repository.ts';
+import { findReleaseTime, insertRateLimitEvents } from './rate-limit-repository.ts';
 import { RATE_LIMITS, type RateLimitName } from './rate-limits.ts';
 
 /** Maps each limit to whom it applies: an address or an account. Stored only as a keyed hash. */

@@ -5,7 +5,7 @@ import { getDate, type CommunityContext } from '../community/community-context.t
 import type { Database } from '../database/database.ts';
 import { createNotFoundError, requireIncident } from '../reports/incident-visibility.ts';
 import { removeIncident } from '../reports/report-removal.ts';
-import { listPublishableReports } from '../reports/report-repository.ts';
+import { listCurrentReports } from '../reports/report-repository.ts';
 import { findUser, updateUser, type UserRow } from '../users/user-repository.ts';
 import { changeVoteCount, reverseVotes } from '../votes/vote-counting.ts';
 import { dismissFlags } from '../votes/vote-repository.ts';
@@ -59,9 +59,10 @@ const ACTIONS = {
     if (user.role === 'moderator') {
       throw new ApiError('forbidden', `User ${userId} is a moderator; revoke the role first`);
     }
-    if (!(await setSuspension(database, user, getDate(transaction)))) return false;
+    const now = getDate(transaction);
+    if (!(await setSuspension(database, user, now))) return false;
     await reverseVotes(transaction, userId);
-    for (const report of await listPublishableReports(database, userId)) {
+    for (const report of await listCurrentReports(database, userId, now)) {
       await removeIncident(transaction, report);
     }
     return true;

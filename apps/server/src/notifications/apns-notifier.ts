@@ -35,6 +35,7 @@ export function createApnsNotifier(
         new Error(`APNs returned status ${failure.status}: ${failure.response?.reason}`)
       );
     },
-    close: () => provider.shutdown(),
+    // `shutdown` is typed as returning a promise, but only calls its callback.
+    close: () => new Promise((resolve) => void provider.shutdown(resolve)),
   };
 }

@@ -1,6 +1,6 @@
 /** A device belongs to an authentication session, so sign-out stops its notifications. */
 import type { PushDevice } from '@traffic/core/api/users';
-import { lockKeys } from '../community/rate-limit-repository.ts';
+import { lockKeys } from '../community/advisory-lock-repository.ts';
 import type { Database } from '../database/database.ts';
 
 declare module '../database/database.ts' {

@@ -85,19 +85,17 @@ export function listOwnReports(
   return selectPage(query, 'incidents', cursor);
 }
 
-/** Returns the reports that are on the map, or that can return to it without a moderator. */
-export function listPublishableReports(
+/** Returns the reports that are on the map, can still return to it, or await a moderator. */
+export function listCurrentReports(
   database: Database,
   authorId: string,
+  now: Date,
 ): Promise<IncidentRow[]> {
-  return (
-    database
-      .selectFrom('incidents')
-      .selectAll()
-      .where('authorId', '=', authorId)
-      .where('status', 'in', ['active', 'hidden', 'merged'])
-      // Merged reports come first, so that none replaces another report of the same author.
-      .orderBy(sql`merged_into_id IS NULL`)
-      .execute()
-  );
+  return database
+    .selectFrom('incidents')
+    .selectAll()
+    .where('authorId', '=', authorId)
+    .where('status', '<>', 'removed')
+    .where((builder) => builder('expiresAt', '>', now).or('status', '=', 'hidden'))
+    .execute();
 }

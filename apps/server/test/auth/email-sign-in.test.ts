@@ -1,0 +1,163 @@
+import { once } from 'node:events';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, expect, test } from 'vitest';
+import { createSmtpMailer } from '../../src/auth/smtp-mailer.ts';
+import { countResults, createApiClient, runInParallel } from '../community/api-client.ts';
+import { dumpTables, findTablesContaining } from '../community/database-dump.ts';
+import { createTestCommunity } from '../community/test-community.ts';
+
+const messages = [];
+const smtpServer = new SMTPServer({
+  disabledCommands: ['STARTTLS'],
+  disableReverseLookup: true,
+  allowInsecureAuth: true,
+  onAuth: ({ username, password }, _session, callback) =>
+    callback(password === 'p@ss' ? null : new Error('Wrong password'), { user: username }),
+  onRcptTo: ({ address }, _session, callback) =>
+    callback(address.startsWith('refused') ? new Error(`No mailbox ${address}`) : null),
+  onData: (stream, _session, callback) =>
+    simpleParser(stream).then((message) => callback(void messages.push(message))),
+});
+await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+afterAll(() => smtpServer.close());
+const mailer = createSmtpMailer({
+  url: `smtp://sender:p%40ss@127.0.0.1:${smtpServer.server.address().port}`,
+  from: '路況警示 <no-reply@example.com>',
+});
+const community = await createTestCommunity({ mailer });
+const { signedOut, clock } = community;
+const clients = [signedOut, (await community.createNode()).signedOut];
+
+const sendCode = (email, client = signedOut) =>
+  client.requestEmailCode({ email, language: 'zh-TW' });
+const verifyCode = (email, code, client = signedOut) =>
+  client.signInWithEmail({ email, code, language: 'zh-TW' });
+const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
+
+async function receiveCode(email) {
+  expect(await sendCode(email)).toEqual({ statusCode: 200 });
+  return messages.at(-1).text.match(/\d{6}/)[0];
+}
+
+test('signs in with an address and a code as people type them', async () => {
+  const code = await receiveCode('　Ｍing.Wang ＠Example。COM ');
+  expect(messages.at(-1)).toMatchObject({
+    to: { text: 'ming.wang@example.com' },
+    from: { value: [{ name: '路況警示', address: 'no-reply@example.com' }] },
+    subject: `${code} 是你的「路況警示」登入驗證碼`,
+  });
+  const fullWidthCode = [...code].map((digit) => '０１２３４５６７８９'[digit]).join(' ');
+  const { token, isNewUser } = await verifyCode('MING.WANG@example.com', fullWidthCode);
+  expect(isNewUser).toBe(true);
+  expect(await createApiClient(community.http, token).getProfile()).toMatchObject({
+    email: 'ming.wang@example.com',
+    displayName: expect.stringMatching(/^駕駛\d{4}$/),
+    referralCode: expect.stringMatching(/^[A-Z0-9]{6}$/),
+    role: 'driver',
+    adFree: false,
+  });
+});
+
+test('the response and the message are the same with and without an account', async () => {
+  const user = await community.createUser();
+  const results = [];
+  for (const email of [user.email, 'no-account@example.com']) {
+    const response = await signedOut.requestEmailCode({ email, language: 'en' });
+    const [code, subject] = messages.at(-1).subject.split(/(?<=^\d{6})/);
+    results.push({ response, subject, refusal: await verifyCode(email, getWrongCode(code)) });
+  }
+  expect(results[0]).toEqual(results[1]);
+  expect(results[0].subject).toBe(' is your Traffic Alert sign-in code');
+  const signIn = await verifyCode(user.email, await receiveCode(user.email));
+  expect(signIn).toMatchObject({ isNewUser: false, profile: { id: user.id } });
+});
+
+test('a code is stored hashed, and works for its own address for 10 minutes', async () => {
+  const code = await receiveCode('first@example.com');
+  const lateCode = await receiveCode('late@example.com');
+  const tables = await dumpTables(community.pool);
+  expect(tables.email_codes).not.toContain(code);
+  expect(findTablesContaining(tables, 'first@example.com')).toEqual([]);
+  expect(findTablesContaining(tables, '127.0.0.1')).toEqual([]);
+
+  expect((await verifyCode('other@example.com', code)).code).toBe('invalid_email_code');
+  clock.advanceTime(10 * MINUTE_MS - 1);
+  expect((await verifyCode('first@example.com', code)).statusCode).toBe(200);
+  clock.advanceTime(1);
+  expect((await verifyCode('late@example.com', lateCode)).code).toBe('invalid_email_code');
+});
+
+test('one code verified in parallel on two nodes makes one authentication session', async () => {
+  const email = 'parallel@example.com';
+  const code = await receiveCode(email);
+  const responses = await runInParallel(10, (index) => verifyCode(email, code, clients[index % 2]));
+  expect(countResults(responses)).toEqual({ ok: 1, invalid_email_code: 9 });
+  const sessions = 'authentication_sessions JOIN users ON users.id = user_id WHERE email = $1';
+  expect(await community.countRows(sessions, email)).toBe(1);
+});
+
+test('parallel guesses share hourly and daily limits, which a new code does not reset', async () => {
+  const email = 'guessed@example.com';
+  for (const retryAfterMs of [HOUR_MS, DAY_MS - HOUR_MS]) {
+    const wrongCode = getWrongCode(await receiveCode(email));
+    const guesses = await runInParallel(14, (index) =>
+      verifyCode(email, wrongCode, clients[index % 2]),
+    );
+    expect(countResults(guesses)).toEqual({
+      invalid_email_code: 10,
+      email_attempt_limit_reached: 4,
+    });
+    expect(await verifyCode(email, await receiveCode(email))).toMatchObject({
+      statusCode: 429,
+      retryAfterS: retryAfterMs / 1000,
+    });
+    clock.advanceTime(retryAfterMs);
+  }
+  expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(200);
+});
+
+test('an address gets 5 codes an hour, and its tagged variants 30 a day', async () => {
+  const sends = await runInParallel(8, (index) =>
+    sendCode('flood@example.com', clients[index % 2]),
+  );
+  expect(countResults(sends)).toEqual({ ok: 5, email_send_limit_reached: 3 });
+  const taggedSends = await runInParallel(27, (index) => sendCode(`flood+${index}@example.com`));
+  expect(countResults(taggedSends)).toEqual({ ok: 25, email_send_limit_reached: 2 });
+});
+
+test.each([
+  ['email_send_limit_reached', sendCode],
+  ['email_attempt_limit_reached', (email, client) => verifyCode(email, '000000', client)],
+])('an IPv6 /64 gets %s after 1000 requests', async (errorCode, sendRequest) => {
+  clock.advanceTime(DAY_MS);
+  const sendFrom = (address, name) =>
+    sendRequest(`${name}@example.com`, createApiClient(community.http, undefined, address));
+  await community.runJob('delete-expired-rows');
+  await sendFrom('2001:db8::1', 'a');
+  await community.pool.query(`
+    INSERT INTO rate_limit_events (key_hash, expires_at)
+    SELECT key_hash, expires_at FROM rate_limit_events, generate_series(1, 998)`);
+  expect((await sendFrom('2001:db8::2', 'b')).code).not.toBe(errorCode);
+  expect((await sendFrom('2001:db8::3', 'c')).code).toBe(errorCode);
+  expect((await sendFrom('2001:db8:0:1::1', 'd')).code).not.toBe(errorCode);
+});
+
+test('an SMTP refusal uses none of the send limit, and is logged without the address', async () => {
+  await runInParallel(5, () => sendCode('refused@example.com'));
+  expect((await sendCode('refused@example.com')).code).toBe('email_delivery_failed');
+  const logText = JSON.stringify(community.logEntries);
+  expect(logText).toContain('SMTP RCPT TO failed with EENVELOPE, reply code 550');
+  expect(logText).not.toContain('example.com');
+});
+
+test.each([
+  'a@example.com\r\nBcc: b@example.com',
+  'a@example.com,b@example.com',
+  'a\0@example.com',
+])('sends nothing to %j', async (email) => {
+  const messageCount = messages.length;
+  expect(await sendCode(email)).toMatchObject({ statusCode: 400, code: 'invalid_email' });
+  expect(messages).toHaveLength(messageCount);
+});
