@@ -58,7 +58,9 @@ function translateWord(word: string): string {
 }
 
 function formatRef(ref: string): string {
-  return ref.replace(/\D$/, (suffix) => 'ABCDEFG'.charAt(BRANCH_SUFFIXES.indexOf(suffix)));
+  return ref
+    .replace('臨', ' Temporary ')
+    .replace(/\D$/, (suffix) => 'ABCDEFG'.charAt(BRANCH_SUFFIXES.indexOf(suffix)));
 }
 
 function translateName(name: string): string[] {

@@ -1,7 +1,11 @@
+import type { RoadPlacement } from '@traffic/core/api/incident';
 import {
   createRuler,
+  getBearing,
+  getDistanceM,
   normalizeHeading,
   toLonLat,
+  toPosition,
   type LonLat,
   type Position,
 } from '@traffic/core/geo/geometry';
@@ -38,9 +42,24 @@ export function interpolateNumber(start: number, end: number, fraction: number):
   return start + fraction * (end - start);
 }
 
-export function simplifyPath(path: LonLat[]): LonLat[] {
+function simplifyPath(path: LonLat[]): LonLat[] {
   const points = path.map(([x, y]) => ({ x, y }));
-  return simplify(points, SIMPLIFICATION_TOLERANCE_DEGREES, true).map(({ x, y }) => [x, y]);
+  return simplify(points, SIMPLIFICATION_TOLERANCE_DEGREES, true).map(({ x, y }) => [
+    roundCoordinate(x),
+    roundCoordinate(y),
+  ]);
+}
+
+/** Returns the placement whose extent is `path`, which is in the direction of travel. */
+export function placePath(path: LonLat[], osmWayIds: number[]): RoadPlacement {
+  const positions = path.map(toPosition);
+  const lengthM = positions
+    .slice(1)
+    .reduce((sum, position, index) => sum + getDistanceM(positions[index]!, position), 0);
+  const extent = { path: simplifyPath(path), lengthM: Math.round(lengthM), osmWayIds };
+  const start = toPosition(extent.path[0]!);
+  const heading = roundHeading(getBearing(start, toPosition(extent.path[1]!)));
+  return { ...start, heading, osmWayId: osmWayIds[0] ?? null, extent };
 }
 
 export function projectOntoPath(path: LonLat[], position: Position): Projection {

@@ -3,14 +3,14 @@ import { normalizeName, parseChineseNumber } from './names.ts';
 
 export interface RouteDesignation {
   routeClass: 'freeway' | 'expressway' | 'provincial_highway';
-  /** 1, 3甲, 61. */
+  /** 1, 3甲, 61, or 8臨37 for a temporary road. */
   ref: string;
   /** A viaduct that has the kilometres of the freeway beside it. */
   isViaduct: boolean;
 }
 
 const NUMBER = String.raw`(\d{1,2}(?!\d)|[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])`;
-const ROUTE_PATTERN = new RegExp(`^(國道?|台)${NUMBER}號?([甲乙丙丁戊己庚]?)`);
+const ROUTE_PATTERN = new RegExp(`^(國道?|台)${NUMBER}號?(臨\\d{1,3}|[甲乙丙丁戊己庚]?)`);
 /** Within a text, 國 and 台 also occur in street names: 建國一路, 新台五路. */
 const ROUTE_MENTION_PATTERN = /(?:國道|台(?=\d|.{1,4}線)).{0,5}/g;
 const FIRST_EXPRESSWAY_NUMBER = 61;

@@ -2,12 +2,11 @@
 import type { RoadPlacement, RouteDirection } from '@traffic/core/api/incident';
 import {
   getBearing,
-  getDistanceM,
   getHeadingDifference,
   type LonLat,
   type Position,
 } from '@traffic/core/geo/geometry';
-import { roundCoordinate, roundHeading, simplifyPath } from './path-geometry.ts';
+import { interpolateNumber, placePath, roundCoordinate, roundHeading } from './path-geometry.ts';
 import { COMPASS_HEADING, type Carriageway, type Route, type RouteVertex } from './route.ts';
 
 /** Mileposts are up to 500 m apart, so a road continues beyond its last one. */
@@ -36,7 +35,7 @@ function interpolateVertex(part: RouteVertex[], index: number, km: number): Rout
   const [start, end] = [part[index]!, part[index + 1]!];
   const fraction = Math.min(1, Math.max(0, (km - start[2]) / (end[2] - start[2]) || 0));
   const interpolate = (axis: 0 | 1 | 2): number =>
-    start[axis] + fraction * (end[axis] - start[axis]);
+    interpolateNumber(start[axis], end[axis], fraction);
   return [
     roundCoordinate(interpolate(0)),
     roundCoordinate(interpolate(1)),
@@ -91,18 +90,9 @@ export function placeRange(
     return isShort ? placeMilepost(carriageway, (lowKm + highKm) / 2) : null;
   }
   const vertices = carriageway.isIncreasing ? slices.flat() : slices.flat().reverse();
-  const start = vertices[0] && placeMilepost(carriageway, vertices[0][2]);
-  if (!start) return null;
-  const positions = vertices.map(getVertexPosition);
-  const lengthM = positions
-    .slice(1)
-    .reduce((sum, position, index) => sum + getDistanceM(positions[index]!, position), 0);
-  const extent = {
-    path: simplifyPath(vertices.map(([lon, lat]): LonLat => [lon, lat])),
-    lengthM: Math.round(lengthM),
-    osmWayIds: [...new Set(vertices.map((vertex) => vertex[3]))].filter((id) => id !== null),
-  };
-  return { ...start, extent };
+  const osmWayIds = [...new Set(vertices.map((vertex) => vertex[3]))].filter((id) => id !== null);
+  const path = vertices.map(([lon, lat]): LonLat => [lon, lat]);
+  return { ...placePath(path, osmWayIds), osmWayId: vertices[0]![3] };
 }
 
 /**

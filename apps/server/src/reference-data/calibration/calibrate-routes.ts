@@ -102,6 +102,25 @@ function calibrateRoute(
   };
 }
 
+function weighWays(
+  designation: RouteDesignation,
+  routeWays: Set<ReferenceWay>,
+  majorWays: ReferenceWay[],
+): WeightedWay[] {
+  const nodeIds = new Set([...routeWays].flatMap((way) => way.nodeIds));
+  // Roundabouts, bridges and stretches shared with another route often lack the route's `ref`.
+  const isConnector = (way: ReferenceWay): boolean =>
+    (!designation.isViaduct || way.ref === undefined) &&
+    (nodeIds.has(way.nodeIds[0]!) || nodeIds.has(way.nodeIds.at(-1)!));
+  return majorWays
+    .filter((way) => routeWays.has(way) || isConnector(way))
+    .map((way) => {
+      if (!routeWays.has(way)) return { way, costFactor: CONNECTOR_COST_FACTOR };
+      const isMainLine = way.roadClass === MAIN_LINE_CLASS[designation.routeClass];
+      return { way, costFactor: isMainLine ? 1 : SIDE_ROAD_COST_FACTOR };
+    });
+}
+
 export function calibrateRoutes(
   majorWays: ReferenceWay[],
   mileposts: ReferenceMilepost[],
@@ -111,27 +130,17 @@ export function calibrateRoutes(
     majorWays.flatMap((way) => listTaggedRoutes(way).map((route) => ({ route, way }))),
     ({ route }) => route,
   );
-  return [...new Set([...milepostsByRoute.keys(), ...membershipsByRoute.keys()])].flatMap(
-    (name) => {
-      const designation = parseRouteDesignation(name);
-      if (designation === null) throw new Error(`Milepost route ${name} is not a route name`);
-      const surfaceName = formatRouteName({ ...designation, isViaduct: false });
-      const routeMileposts = milepostsByRoute.get(name) ?? milepostsByRoute.get(surfaceName);
-      if (routeMileposts === undefined) return [];
-
-      const routeWays = new Set(membershipsByRoute.get(name)?.map(({ way }) => way));
-      const nodeIds = new Set([...routeWays].flatMap((way) => way.nodeIds));
-      // Roundabouts, bridges and stretches shared with another route often lack the route's `ref`.
-      const isConnector = (way: ReferenceWay): boolean =>
-        (!designation.isViaduct || (way.ref === undefined && !way.isLink)) &&
-        (nodeIds.has(way.nodeIds[0]!) || nodeIds.has(way.nodeIds.at(-1)!));
-      const ways = majorWays.flatMap((way) => {
-        if (!routeWays.has(way))
-          return isConnector(way) ? [{ way, costFactor: CONNECTOR_COST_FACTOR }] : [];
-        const isMainLine = way.roadClass === MAIN_LINE_CLASS[designation.routeClass];
-        return [{ way, costFactor: isMainLine ? 1 : SIDE_ROAD_COST_FACTOR }];
-      });
-      return calibrateRoute(designation, ways, routeMileposts) ?? [];
-    },
-  );
+  const routeNames = new Set([...milepostsByRoute.keys(), ...membershipsByRoute.keys()]);
+  return [...routeNames].flatMap((name) => {
+    const designation = parseRouteDesignation(name);
+    if (designation === null) throw new Error(`Milepost route ${name} is not a route name`);
+    // A viaduct uses the mileposts of its parent route, and a temporary road uses its ways.
+    const parentRef = designation.ref.replace(/臨.*/, '');
+    const parentName = formatRouteName({ ...designation, ref: parentRef, isViaduct: false });
+    const routeMileposts = milepostsByRoute.get(name) ?? milepostsByRoute.get(parentName);
+    if (routeMileposts === undefined) return [];
+    const memberships = membershipsByRoute.get(name) ?? membershipsByRoute.get(parentName);
+    const ways = weighWays(designation, new Set(memberships?.map(({ way }) => way)), majorWays);
+    return calibrateRoute(designation, ways, routeMileposts) ?? [];
+  });
 }

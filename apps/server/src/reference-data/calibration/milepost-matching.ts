@@ -2,7 +2,7 @@
  * Matches a route's mileposts to one carriageway with the Viterbi algorithm. The cheapest sequence
  * may skip a milepost (an outlier) or start a new part (a gap, or a jump in the kilometres).
  */
-import { createRuler, getDistanceM, toLonLat, type LonLat } from '@traffic/core/geo/geometry';
+import { createRuler, toLonLat, type LonLat } from '@traffic/core/geo/geometry';
 import { interpolateNumber, roundCoordinate } from '../../roads/path-geometry.ts';
 import type { RouteVertex } from '../../roads/route.ts';
 import {
@@ -30,11 +30,6 @@ interface State {
   connection: Connection | null;
 }
 
-/** Returns the distance between two mileposts that their kilometres do not account for. */
-function getJumpM(from: Candidate, to: Candidate): number {
-  return Math.max(0, getDistanceM(from, to) - (to.km - from.km) * 1000);
-}
-
 function findCheapestSequence(graph: RouteGraph, candidatesByMilepost: Candidate[][]): State[] {
   const statesByMilepost = candidatesByMilepost.map((candidates) =>
     candidates.map((candidate): State => ({
@@ -47,14 +42,11 @@ function findCheapestSequence(graph: RouteGraph, candidatesByMilepost: Candidate
   // The cheapest sequence whose last part has ended before the current milepost.
   let best: { cost: number; state: State | null } = { cost: 0, state: null };
   for (const [index, states] of statesByMilepost.entries()) {
-    const { cost: endedCost, state: endedState } = best;
+    const newPart = { cost: best.cost + NEW_PART_COST, previous: best.state, connection: null };
     best = { ...best, cost: best.cost + UNMATCHED_MILEPOST_COST };
     for (const state of states) {
+      if (newPart.cost < state.cost) Object.assign(state, newPart);
       const { candidate } = state;
-      const newPartCost =
-        endedCost + NEW_PART_COST + getJumpM(endedState?.candidate ?? candidate, candidate);
-      if (newPartCost < state.cost)
-        Object.assign(state, { cost: newPartCost, previous: endedState, connection: null });
       const cost = state.cost + candidate.cost;
       if (cost < best.cost) best = { cost, state };
 

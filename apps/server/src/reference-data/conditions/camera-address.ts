@@ -8,6 +8,8 @@ export interface CameraAddress {
   text: string;
   route: string | null;
   km: number | null;
+  /** On the surface road beside or beneath the route. */
+  isSideRoad: boolean;
   ranges: [startKm: number, endKm: number][];
 }
 
@@ -33,6 +35,7 @@ export function parseCameraAddress(address: string): CameraAddress {
     text,
     route: isViaduct ? `${surfaceRoute}高架` : surfaceRoute,
     km: milepost && toKm(milepost[1], milepost[2]),
+    isSideRoad: /側車道|平面|[橋道架]下(?!行|坡)/.test(text) && !surfaceRoute?.startsWith('國道'),
     ranges: [...text.matchAll(RANGE_PATTERN)]
       .filter(([range]) => MILEPOST_PATTERN.test(range))
       .map((match) => [toKm(match[1], match[2]), toKm(match[3], match[4])]),

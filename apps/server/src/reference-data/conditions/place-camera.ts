@@ -1,7 +1,6 @@
 /** Chooses the evidence by which a row of the camera list is placed. */
 import { getBoxAround, type BoundingBox } from '@traffic/core/geo/geometry';
 import type { Way } from '../../roads/road-repository.ts';
-import { parseRouteDesignation } from '../../roads/route-names.ts';
 import type { IndexedRoute } from '../calibration/indexed-route.ts';
 import type { CameraDescription, CameraPlacement } from './camera-description.ts';
 import { placeCameraOnRoute, placeZoneRanges } from './route-cameras.ts';
@@ -27,21 +26,17 @@ async function placeZone(
   );
 }
 
+/** The coordinates refine the address's kilometre where they agree with it. */
 function placeByMilepost(
   { address, position, directions }: CameraDescription,
-  route: IndexedRoute,
+  route: IndexedRoute | undefined,
 ): CameraPlacement[] {
-  const projectedKm = position && route.findKm(position, CAMERA_TOLERANCE.maxDistanceM);
-  const isAgreeing =
-    projectedKm !== null &&
-    Math.abs(projectedKm - (address.km ?? projectedKm)) <= MAX_MILEPOST_ERROR_KM;
-  const km = isAgreeing ? projectedKm : address.km;
   // With no kilometre, the address may name the route as the cross street, or name a ramp.
-  const isMainLine = address.km !== null && !/側車道|平面|橋下|高架/.test(address.text);
-  const isFreeway =
-    parseRouteDesignation(route.name)?.routeClass === 'freeway' && address.km !== null;
-  if (km === null || (isAgreeing && !isMainLine && !isFreeway)) return [];
-  return placeCameraOnRoute(route, directions, km);
+  if (route === undefined || address.km === null) return [];
+  const projectedKm =
+    (position && route.findKm(position, CAMERA_TOLERANCE.maxDistanceM)) ?? address.km;
+  const isAgreeing = Math.abs(projectedKm - address.km) <= MAX_MILEPOST_ERROR_KM;
+  return placeCameraOnRoute(route, directions, isAgreeing ? projectedKm : address.km);
 }
 
 /** Returns no placement when the camera lies on no known road. */
@@ -51,9 +46,12 @@ export async function placeCamera(
   listWays: WayLister,
 ): Promise<CameraPlacement[]> {
   const route = routes.get(camera.address.route ?? '');
-  let placements = camera.isAverageSpeedZone ? await placeZone(camera, route, listWays) : [];
-  if (placements.length === 0 && route !== undefined) placements = placeByMilepost(camera, route);
-  if (placements.length > 0 || camera.position === null) return placements;
-  const ways = await listWays(getBoxAround(camera.position, CAMERA_TOLERANCE.maxDistanceM));
-  return placeCameraOnStreet(camera, camera.position, ways);
+  const zonePlacements = camera.isAverageSpeedZone ? await placeZone(camera, route, listWays) : [];
+  if (zonePlacements.length > 0) return zonePlacements;
+  const mainLinePlacements = placeByMilepost(camera, route);
+  if (mainLinePlacements.length > 0 && !camera.address.isSideRoad) return mainLinePlacements;
+  const position = mainLinePlacements[0] ?? camera.position;
+  if (position === null) return [];
+  const ways = await listWays(getBoxAround(position, CAMERA_TOLERANCE.maxDistanceM));
+  return placeCameraOnStreet(camera, position, ways);
 }

@@ -1,7 +1,9 @@
 /** Snaps the Freeway Bureau's sections to their carriageways. */
 import type { RoadSection } from '@traffic/core/api/conditions';
-import { createRuler, toPosition, type LonLat } from '@traffic/core/geo/geometry';
+import type { RoadPlacement } from '@traffic/core/api/incident';
+import { createRuler, toPosition, type LonLat, type Position } from '@traffic/core/geo/geometry';
 import { toBilingualName } from '../../roads/english-name.ts';
+import { placePath } from '../../roads/path-geometry.ts';
 import { placeMilepost, placeRange, selectCarriageway } from '../../roads/route-placement.ts';
 import type { Carriageway } from '../../roads/route.ts';
 import type { IndexedRoute } from '../calibration/indexed-route.ts';
@@ -48,31 +50,42 @@ function joinPredecessor(range: SectionRange, ranges: SectionRange[]): SectionRa
   return { ...range, startKm: predecessor?.endKm ?? range.startKm };
 }
 
-function getSnappedPercent({ route, carriageway }: SectionRange, shape: LonLat[]): number {
+/** Returns points at equal distances along `shape`. */
+export function sampleShape(shape: LonLat[]): Position[] {
   const ruler = createRuler(shape[0]![1]);
   const intervalM = ruler.lineDistance(shape) / SHAPE_SAMPLE_COUNT;
-  const snappedSamples = Array.from({ length: SHAPE_SAMPLE_COUNT }, (_value, index) =>
-    route.findKm(
-      toPosition(ruler.along(shape, (index + 0.5) * intervalM)),
-      MAX_SHAPE_DISTANCE_M,
-      carriageway,
-    ),
-  ).filter((km) => km !== null && placeMilepost(carriageway, km)?.osmWayId);
+  return Array.from({ length: SHAPE_SAMPLE_COUNT }, (_value, index) =>
+    toPosition(ruler.along(shape, (index + 0.5) * intervalM)),
+  );
+}
+
+function getSnappedPercent({ route, carriageway }: SectionRange, shape: LonLat[]): number {
+  const snappedSamples = sampleShape(shape)
+    .map((position) => route.findKm(position, MAX_SHAPE_DISTANCE_M, carriageway))
+    .filter((km) => km !== null && placeMilepost(carriageway, km)?.osmWayId);
   return (100 * snappedSamples.length) / SHAPE_SAMPLE_COUNT;
+}
+
+/** A section beyond the route's mileposts keeps its published shape. */
+function placeShape(shape: LonLat[] | null): RoadPlacement | null {
+  return shape && placePath(shape, []);
 }
 
 function snapSection(range: SectionRange): { section: RoadSection | null; failure: string | null } {
   const { reference, carriageway, startKm, endKm } = range;
-  const placement = placeRange(carriageway, startKm, endKm);
-  if (!placement?.extent)
-    return { section: null, failure: `the route has no mileposts from ${startKm}K to ${endKm}K` };
-  const snappedPercent =
-    reference.shape === null ? null : getSnappedPercent(range, reference.shape);
-  let failure: string | null = null;
-  if (snappedPercent === null) failure = 'it has no shape, and is placed by its kilometres';
-  else if (snappedPercent < MIN_SNAPPED_PERCENT) {
-    failure = `${snappedPercent}% of its shape is within ${MAX_SHAPE_DISTANCE_M} m of its carriageway in OpenStreetMap`;
+  const rangePlacement = placeRange(carriageway, startKm, endKm);
+  const placement = rangePlacement?.extent ? rangePlacement : placeShape(reference.shape);
+  if (!placement?.extent) {
+    return {
+      section: null,
+      failure: `it has no shape, and the route has no mileposts from ${startKm}K to ${endKm}K`,
+    };
   }
+  const snappedPercent = getSnappedPercent(range, reference.shape ?? placement.extent.path);
+  const failure =
+    snappedPercent < MIN_SNAPPED_PERCENT
+      ? `${snappedPercent}% of its shape is within ${MAX_SHAPE_DISTANCE_M} m of its carriageway in OpenStreetMap`
+      : null;
   const section = {
     id: reference.id,
     ...placement,

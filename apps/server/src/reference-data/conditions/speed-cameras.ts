@@ -1,7 +1,7 @@
 /** Converts the rows of the camera list to the API's cameras. */
 import { hash } from 'node:crypto';
 import type { SpeedCamera } from '@traffic/core/api/conditions';
-import { getDistanceM } from '@traffic/core/geo/geometry';
+import { getDistanceM, getHeadingDifference } from '@traffic/core/geo/geometry';
 import type { IndexedRoute } from '../calibration/indexed-route.ts';
 import type { ReferenceCamera } from '../reference-data.ts';
 import {
@@ -33,10 +33,21 @@ function mergeDirections(placements: CameraPlacement[]): CameraPlacement[] {
   return isOnePoint ? [{ ...first, heading: null }] : placements;
 }
 
-function describeFailure({ position, address }: CameraDescription, placementCount: number): string {
-  if (placementCount > 0) return `this part of ${address.route} is not in OpenStreetMap`;
-  if (position === null) return 'it has no coordinates and no usable kilometre';
-  return `no road at ${position.lat}, ${position.lon} agrees with its address and direction`;
+function describeFailure(
+  { position, address, directions }: CameraDescription,
+  placements: CameraPlacement[],
+): string | null {
+  if (placements.length === 0) {
+    if (position === null) return 'it has no coordinates and no usable kilometre';
+    return `no road at ${position.lat}, ${position.lon} agrees with its address and direction`;
+  }
+  if (placements.every(({ osmWayId }) => osmWayId === null)) {
+    return `this part of ${address.route} is not in OpenStreetMap`;
+  }
+  const heading = placements[0]?.heading ?? 0;
+  if (directions.length !== 1 || getHeadingDifference(directions[0]!.heading, heading) <= 90)
+    return null;
+  return `it is placed on the carriageway with that sign, whose heading there is ${heading}°`;
 }
 
 export async function buildSpeedCameras(
@@ -62,11 +73,10 @@ export async function buildSpeedCameras(
       isAverageSpeedZone,
       accuracyM: isAverageSpeedZone && placement.extent === null ? UNKNOWN_ENTRY_ACCURACY_M : 0,
     }));
-    const isSnapped = placements.some(({ osmWayId }) => osmWayId !== null);
     return {
       row,
       cameras,
-      failure: isSnapped ? null : describeFailure(description, placements.length),
+      failure: describeFailure(description, placements),
     };
   });
 }

@@ -43,11 +43,10 @@ function selectSnap(address: CameraAddress, snaps: Snap[]): Snap | undefined {
     if (distanceM > MAX_UNNAMED_ROAD_DISTANCE_M) return Infinity;
     return cost;
   };
+  const isExpresswayAddress = !address.isSideRoad && /快速|高架|國道|匝道/.test(address.text);
   const getLevelCost = ({ way }: Snap): number => {
     const isExpressway = way.roadClass === 'motorway' || way.roadClass === 'trunk';
-    return isExpressway === /快速|高架|國道|匝道/.test(address.text)
-      ? 0
-      : UNMENTIONED_EXPRESSWAY_COST;
+    return isExpressway === isExpresswayAddress ? 0 : UNMENTIONED_EXPRESSWAY_COST;
   };
   return snaps
     .map((snap) => ({ ...snap, cost: getCost(snap) + getLevelCost(snap) }))

@@ -1,11 +1,6 @@
 /** Places an average-speed zone at the portals of the tunnel that its address names. */
-import {
-  createRuler,
-  getBearing,
-  getHeadingDifference,
-  toPosition,
-} from '@traffic/core/geo/geometry';
-import { roundHeading, simplifyPath } from '../../roads/path-geometry.ts';
+import { getBearing, getHeadingDifference, toPosition } from '@traffic/core/geo/geometry';
+import { placePath } from '../../roads/path-geometry.ts';
 import type { Way } from '../../roads/road-repository.ts';
 import type { CameraDescription, CameraPlacement } from './camera-description.ts';
 
@@ -34,12 +29,11 @@ export function placeTunnelZone(
     const bearing = getBearing(entry, toPosition(path.at(-1)!));
     if (directions.length === 1 && getHeadingDifference(bearing, directions[0]!.heading) > 90)
       return [];
-    const extent = {
-      path: simplifyPath(path),
-      lengthM: Math.round(createRuler(entry.lat).lineDistance(path)),
-      osmWayIds: [...boreWays].map((way) => way.osmWayId),
-    };
-    const heading = roundHeading(getBearing(entry, toPosition(path[1]!)));
-    return [{ ...entry, heading, osmWayId: entryWay.osmWayId, extent }];
+    return [
+      placePath(
+        path,
+        [...boreWays].map((way) => way.osmWayId),
+      ),
+    ];
   });
 }

@@ -12,8 +12,9 @@ import type { ReferenceFacility } from '../reference-data.ts';
 const MAX_ROUTE_DISTANCE_M = 800;
 /** Published kilometres are whole numbers. */
 const MAX_REFINEMENT_KM = 1.5;
+const MEAN_TRUNCATION_KM = 0.3;
 /** The lists repeat a facility for each of its sides and ramps. */
-const MAX_DUPLICATE_DISTANCE_KM = 3;
+const MAX_DUPLICATE_DISTANCE_KM = 4;
 /** An exit typically leaves this far before the centre of its interchange. */
 const RAMP_OFFSET_KM = 0.45;
 const MAX_RAMP_DISTANCE_KM = 1.6;
@@ -29,14 +30,20 @@ export function createFacility(
   return { ...fields, nameEn: getEnglishName(fields.name), route: route.name, lat, lon };
 }
 
-/** Coordinates refine the kilometre where they agree with it, and replace a false kilometre 0. */
+function isFreeway(route: Route): boolean {
+  return parseRouteDesignation(route.name)?.routeClass === 'freeway';
+}
+
+/**
+ * On a freeway, coordinates refine the kilometre where they agree with it. On an expressway they
+ * can be 2 km off, so they only replace a false kilometre 0.
+ */
 function resolveKm(route: IndexedRoute, { km, position }: ReferenceFacility): number {
-  const projectedKm = position && route.findKm(position, MAX_ROUTE_DISTANCE_M);
-  if (projectedKm === null) return km;
+  const projectedKm = (position && route.findKm(position, MAX_ROUTE_DISTANCE_M)) ?? km;
   const errorKm = Math.abs(projectedKm - km);
-  return errorKm <= MAX_REFINEMENT_KM || (km === 0 && errorKm > MAX_DUPLICATE_DISTANCE_KM)
-    ? projectedKm
-    : km;
+  if (km === 0 && errorKm > MAX_REFINEMENT_KM) return projectedKm;
+  if (isFreeway(route)) return errorKm <= MAX_REFINEMENT_KM ? projectedKm : km;
+  return km < route.endKm ? Math.min(route.endKm, km + MEAN_TRUNCATION_KM) : km;
 }
 
 export function placeInterchanges(
@@ -44,7 +51,9 @@ export function placeInterchanges(
   references: ReferenceFacility[],
   ramps: Ramp[],
 ): Facility[] {
+  // Of duplicate rows, one with a real kilometre is kept.
   const drafts = references
+    .toSorted((first, second) => Number(first.km === 0) - Number(second.km === 0))
     .map((reference) => ({
       kind: reference.kind,
       name: normalizeSpelling(reference.name),
@@ -66,14 +75,12 @@ export function placeInterchanges(
       .filter((draft) => getErrorKm(draft) <= MAX_RAMP_DISTANCE_KM)
       .sort((first, second) => getErrorKm(first) - getErrorKm(second))[0];
   });
-  // The coordinates of expressway interchanges can be 2 km off, so their ramps locate them.
-  const isLocatedByRamps = parseRouteDesignation(route.name)?.routeClass !== 'freeway';
   return drafts.flatMap((draft) => {
     const ownRamps = rampsByDraft.get(draft) ?? [];
     const meanKm =
       ownRamps.reduce((sum, ramp) => sum + estimateCentreKm(ramp), 0) / ownRamps.length;
     const km =
-      isLocatedByRamps && ownRamps.length > 0
+      !isFreeway(route) && ownRamps.length > 0
         ? roundKm(Math.min(route.endKm, Math.max(route.startKm, meanKm)))
         : draft.km;
     return createFacility(route, { ...draft, km, endKm: null, ramps: ownRamps }) ?? [];

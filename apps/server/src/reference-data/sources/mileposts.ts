@@ -40,25 +40,21 @@ const markerRowSchema = z.object({
 });
 
 const provincialRowSchema = z.object({
-  // A temporary road such as 台20臨105 has kilometres of its own, which nobody cites.
-  公路編號: z
-    .string()
-    .transform((text) => (text.includes('臨') ? null : text))
-    .pipe(routeField.nullable()),
+  公路編號: routeField,
   // 起點樁號 is the maintenance chainage, which is up to 10 km from the sign that drivers read.
   牌面內容: numberField,
   '坐標-E-WGS84': lonField,
   '坐標-N-WGS84': latField,
 });
 
-/** Omits a marker of an unnumbered road, such as 南港聯絡道. */
+/** Omits the markers of other roads: 南港聯絡道, and 台2己, which the publisher labels 台26. */
 function toMileposts(
   { roadName, km }: z.output<typeof markerDescriptionField>,
   lon: number,
   lat: number,
 ): ReferenceMilepost[] {
   const route = parseRouteName(roadName);
-  return route === null ? [] : [{ route, km, lat, lon }];
+  return route?.startsWith('國道') ? [{ route, km, lat, lon }] : [];
 }
 
 export async function readFreewayMarkerArchive(filePath: string): Promise<ReferenceMilepost[]> {
@@ -84,8 +80,10 @@ export async function readFreewayMarkerTable(filePath: string): Promise<Referenc
 
 export async function readProvincialMileposts(filePath: string): Promise<ReferenceMilepost[]> {
   const rows = await readCsvTable(filePath, 'big5', provincialRowSchema);
-  return rows.flatMap(
-    ({ 公路編號: route, 牌面內容: km, '坐標-E-WGS84': lon, '坐標-N-WGS84': lat }) =>
-      route === null ? [] : [{ route, km, lat, lon }],
-  );
+  return rows.map((row) => ({
+    route: row.公路編號,
+    km: row.牌面內容,
+    lat: row['坐標-N-WGS84'],
+    lon: row['坐標-E-WGS84'],
+  }));
 }
