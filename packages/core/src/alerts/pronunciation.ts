@@ -34,7 +34,7 @@ function spellRouteNumber(digits: string): string {
 export function pronounceName(name: BilingualName, language: Language): string {
   if (language === 'en') {
     return name.en
-      .replace(/[^ -\u024f’]|,/g, ' ')
+      .replace(/[^ -\u024f’]|[,()]/g, ' ')
       .replace(ABBREVIATION_PATTERN, (_, word: string) => `${ENGLISH_ABBREVIATIONS[word]} `)
       .replace(/ +/g, ' ')
       .trim();
@@ -51,9 +51,12 @@ export function pronounceMilepost(milepostKm: number, language: Language): strin
   return language === 'en' ? `at kilometre ${kilometre}` : `${kilometre}公里處`;
 }
 
-/** Both languages take about five syllables a second. */
+/** Counts syllables: one per Chinese character or English vowel group, and more per digit. */
 export function estimateSpeechDurationS(text: string): number {
-  const syllableCount = text.match(/[\u4e00-\u9fff.]|[aeiouy]+/gi)?.length ?? 0;
-  const digitCount = text.match(/[1-9]0*/g)?.length ?? 0;
-  return (syllableCount + 1.5 * digitCount) / 5;
+  const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return (
+    0.2 * countMatches(/[\u4e00-\u9fff.]/g) +
+    0.25 * countMatches(/[aeiouy]+/gi) +
+    0.3 * countMatches(/[1-9]/g)
+  );
 }

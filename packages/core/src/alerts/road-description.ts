@@ -1,15 +1,9 @@
-import { UNKNOWN_ROAD_NAME, type RouteDirection } from '../api/incident.ts';
+import { UNKNOWN_ROAD_NAME } from '../api/incident.ts';
 import type { RoadDescription } from '../incidents/incident-text.ts';
+import { OPPOSITE_DIRECTION } from '../roads/road-attributes.ts';
 import { getMilepostKm, type RoadPosition } from '../roads/road-edge.ts';
 import type { Alert } from './alert.ts';
 import type { CurrentRoad } from './alert-view.ts';
-
-const OPPOSITE_DIRECTIONS: Record<RouteDirection, RouteDirection> = {
-  north: 'south',
-  south: 'north',
-  east: 'west',
-  west: 'east',
-};
 
 export function describeRoadPosition(position: RoadPosition): CurrentRoad {
   const { way, isReversed } = position.edge;
@@ -19,7 +13,7 @@ export function describeRoadPosition(position: RoadPosition): CurrentRoad {
     roadClass: way.roadClass,
     roadName: name?.zh ?? UNKNOWN_ROAD_NAME,
     roadNameEn: name?.en ?? UNKNOWN_ROAD_NAME,
-    direction: way.direction && (isReversed ? OPPOSITE_DIRECTIONS[way.direction] : way.direction),
+    direction: way.direction && (isReversed ? OPPOSITE_DIRECTION[way.direction] : way.direction),
     milepostKm: getMilepostKm(position),
   };
 }

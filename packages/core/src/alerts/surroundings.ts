@@ -1,6 +1,7 @@
 /** Derives the road ahead, the tiles to load, the alerts and the view from the vehicle's track. */
 import { createRuler, getBoxAround, type BoundingBox } from '../geo/geometry.ts';
 import type { PositionEstimate } from '../roads/dead-reckoning.ts';
+import { MAX_SEARCH_RADIUS_M } from '../roads/map-matcher.ts';
 import { MIN_COURSE_SPEED_MPS } from '../roads/motion-filter.ts';
 import { listPathGaps, listRequiredTileKeys, updateRoadAhead } from '../roads/road-ahead.ts';
 import { getEndPoint } from '../roads/road-edge.ts';
@@ -30,7 +31,6 @@ export interface Surroundings {
 
 /** The path reaches this far beyond the first distance step. */
 const PATH_MARGIN_M = 500;
-const MATCH_TILE_RADIUS_M = 120;
 
 function getVehicle(track: VehicleTrack): Vehicle {
   const { speedMps, isInTunnel, hypotheses } = track.estimate;
@@ -131,7 +131,7 @@ export function updateSurroundings(state: AlertState, nowMs: number): AlertTrans
     radiusM: inputs.settings.radiusKm * 1000,
     roadAhead,
     gaps: listPathGaps(roadAhead).filter(({ tileKey }) => !isLoading(tileKey)),
-    isAwaitingTiles: listTileKeysAround(vehicle, MATCH_TILE_RADIUS_M).some(isLoading),
+    isAwaitingTiles: listTileKeysAround(vehicle, MAX_SEARCH_RADIUS_M).some(isLoading),
   };
   const { alerts, view } = findAlerts(state, watched, viewpoint, isCurrent);
   const surroundings = { estimate, tiles, viewpoint, alerts, isCurrent };

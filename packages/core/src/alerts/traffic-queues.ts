@@ -60,5 +60,6 @@ export function findTrafficQueueAnnouncement(
   const distanceStepM = findReachedStepM(tail, context);
   if (distanceStepM === null || (cause === undefined && isVehicleQueueing(context))) return null;
   if (logIds.some((id) => isAnnounced(context.log, id))) return null;
-  return { alert: tail, distanceStepM, logId: tail.id, sharedLogIds: logIds, cause };
+  const sharedLogIds = cause === undefined ? logIds : [...logIds, cause.id];
+  return { alert: tail, distanceStepM, logId: tail.id, sharedLogIds, cause };
 }

@@ -15,8 +15,9 @@ const MIN_SPEEDING_SCORE = -4;
 const FORBIDDEN_ROAD_SCORE = -6;
 /** A receiver in a tunnel rarely has a fix. */
 const TUNNEL_SCORE = -2;
-const MIN_FREE_FLOW_SPEED_KMH = 55;
-const SLOW_START_SCORE = -2;
+const FREE_FLOW_KMH = 78;
+const STREET_SPEED_KMH = 52;
+const SLOW_FREEWAY_SCORE = -3.5;
 
 /** Speeds that traffic seldom exceeds. */
 const MAX_SPEED_KMH: Record<RoadClass, number> = {
@@ -59,10 +60,12 @@ export function scoreHeading(projection: Projection, { fix, heading, speedMps }:
 }
 
 /**
- * With no history, the speed tells a viaduct from the street below it. This applies only once,
- * so that a long jam never moves the match off a viaduct.
+ * Slow traffic is unusual on a freeway, which tells a viaduct from the street below it. Only the
+ * change of speed is scored, so that a long jam never moves the match off the viaduct.
  */
-export function scoreStart(way: RoadAttributes, { speedMps }: Motion): number {
-  const isFreeFlow = speedMps * 3.6 >= MIN_FREE_FLOW_SPEED_KMH;
-  return isControlledAccess(way) && !isFreeFlow ? SLOW_START_SCORE : 0;
+export function scoreSpeedChange(way: RoadAttributes, fromMps: number, toMps: number): number {
+  if (!isControlledAccess(way)) return 0;
+  const getSlowness = (speedMps: number): number =>
+    Math.min(1, Math.max(0, (FREE_FLOW_KMH - speedMps * 3.6) / (FREE_FLOW_KMH - STREET_SPEED_KMH)));
+  return SLOW_FREEWAY_SCORE * (getSlowness(toMps) - getSlowness(fromMps));
 }

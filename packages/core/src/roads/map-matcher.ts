@@ -1,9 +1,9 @@
 /** Online map matching with a hidden Markov model (Newson and Krumm, 2009): one Viterbi step per fix. */
 import { getDistanceM, getHeadingDifference } from '../geo/geometry.ts';
 import { SECOND_MS } from '../time/clock.ts';
-import { scoreHeading, scorePosition, scoreStart } from './emission-model.ts';
+import { scoreHeading, scorePosition, scoreSpeedChange } from './emission-model.ts';
 import type { LocationFix } from './location-fix.ts';
-import { getAccuracyM, isPreciseFix, type Motion } from './motion-filter.ts';
+import { getAccuracyM, isPreciseFix, MIN_MOVING_SPEED_MPS, type Motion } from './motion-filter.ts';
 import type { Projection, RoadPosition } from './road-edge.ts';
 import { listProjections, listTileKeysAround } from './road-graph.ts';
 import { createTransitionScorer, JUMP_SCORE } from './transition-model.ts';
@@ -17,6 +17,7 @@ interface Candidate {
 
 export interface MapMatch {
   fix: LocationFix;
+  speedMps: number;
   /** Not empty, and in descending order of score. */
   candidates: Candidate[];
   /** The recent share of fixes that fitted no road, as on a road that the map lacks. */
@@ -30,7 +31,7 @@ export interface Hypothesis extends RoadPosition {
 const MAX_CANDIDATE_COUNT = 16;
 const MIN_HYPOTHESIS_PROBABILITY = 0.05;
 const MIN_SEARCH_RADIUS_M = 45;
-const MAX_SEARCH_RADIUS_M = 120;
+export const MAX_SEARCH_RADIUS_M = 120;
 /** GPS error is correlated: a position is new evidence only after this time and distance. */
 const INDEPENDENT_POSITION_S = 6;
 const INDEPENDENT_POSITION_M = 50;
@@ -71,68 +72,71 @@ function createHistoryScorer(
   };
 }
 
+/** How much of the fix's position and heading is new evidence, from 0 to 1. */
+function getWeights(
+  previous: MapMatch | null,
+  { fix, speedMps }: Motion,
+): { position: number; heading: number } {
+  if (previous === null) return { position: 1, heading: 1 };
+  const elapsedS = Math.abs(fix.timeMs - previous.fix.timeMs) / SECOND_MS;
+  const travelledM = speedMps * elapsedS;
+  return {
+    position: Math.min(1, elapsedS / INDEPENDENT_POSITION_S, travelledM / INDEPENDENT_POSITION_M),
+    heading: Math.min(1, travelledM / INDEPENDENT_HEADING_M),
+  };
+}
+
 /** Returns null when no loaded road is near the fix. */
 export function updateMapMatch(
   network: RoadNetwork,
   previous: MapMatch | null,
   motion: Motion,
 ): MapMatch | null {
-  const { fix } = motion;
+  const { fix, speedMps } = motion;
   const { graph } = network;
   if (!isPreciseFix(fix)) return null;
   const radiusM = Math.min(
     MAX_SEARCH_RADIUS_M,
     Math.max(MIN_SEARCH_RADIUS_M, 4 * getAccuracyM(fix)),
   );
-  // Starting from a part of the nearby roads would commit the match to a wrong one.
-  if (previous === null && !listTileKeysAround(fix, radiusM).every((key) => graph.has(key))) {
-    return null;
+  if (previous === null) {
+    // Starting from a part of the nearby roads would commit the match to a wrong one.
+    if (!listTileKeysAround(fix, radiusM).every((key) => graph.has(key))) return null;
+  } else if (speedMps < MIN_MOVING_SPEED_MPS && getDistanceM(previous.fix, fix) < radiusM) {
+    // The position of a standing vehicle drifts, often into a side street.
+    return { ...previous, fix: { ...previous.fix, timeMs: fix.timeMs } };
   }
 
-  let positionWeight = 1;
-  let headingWeight = 1;
-  let scoreHistory = ({ edge }: Projection): number => scoreStart(edge.way, motion);
-  if (previous !== null) {
-    const elapsedS = Math.abs(fix.timeMs - previous.fix.timeMs) / SECOND_MS;
-    const travelledM = motion.speedMps * elapsedS;
-    positionWeight = Math.min(
-      1,
-      elapsedS / INDEPENDENT_POSITION_S,
-      travelledM / INDEPENDENT_POSITION_M,
-    );
-    headingWeight = Math.min(1, travelledM / INDEPENDENT_HEADING_M);
-    scoreHistory = createHistoryScorer(network, previous, fix);
-  }
+  const projections = listProjections(graph, fix, radiusM);
+  if (projections.length === 0) return null;
+  const historyScores = previous && projections.map(createHistoryScorer(network, previous, fix));
+  // When no route leads here from any earlier candidate, the history says nothing.
+  if (historyScores?.every((score) => score <= JUMP_SCORE))
+    return updateMapMatch(network, null, motion);
 
-  const candidates = listProjections(graph, fix, radiusM)
-    .map((projection) => ({
+  const weights = getWeights(previous, motion);
+  const candidates = projections
+    .map((projection, index) => ({
       projection,
       score:
-        scoreHistory(projection) +
-        positionWeight * scorePosition(projection, motion, network) +
-        headingWeight * scoreHeading(projection, motion),
+        (historyScores?.[index] ?? 0) +
+        weights.position * scorePosition(projection, motion, network) +
+        weights.heading * scoreHeading(projection, motion) +
+        scoreSpeedChange(projection.edge.way, previous?.speedMps ?? Infinity, speedMps),
     }))
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_CANDIDATE_COUNT);
-  const best = candidates[0];
-  if (best === undefined) return null;
-  // No route leads here from any earlier candidate, so the history says nothing.
-  if (
-    previous !== null &&
-    candidates.every(({ projection }) => scoreHistory(projection) <= JUMP_SCORE)
-  ) {
-    return updateMapMatch(network, null, motion);
-  }
-
+  const best = candidates[0]!;
   const misfit = isMisfit(best.projection, motion) ? 1 : 0;
   const previousRate = previous?.misfitRate ?? misfit;
   return {
     fix,
+    speedMps,
     candidates: candidates.map(({ projection, score }) => ({
       projection,
       score: score - best.score,
     })),
-    misfitRate: previousRate + MISFIT_SMOOTHING_FACTOR * headingWeight * (misfit - previousRate),
+    misfitRate: previousRate + MISFIT_SMOOTHING_FACTOR * weights.heading * (misfit - previousRate),
   };
 }
 

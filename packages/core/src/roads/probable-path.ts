@@ -1,7 +1,7 @@
 /** The most probable path from an edge, with the branches that one plausible choice reaches. */
 import { toPosition, type Position } from '../geo/geometry.ts';
 import { isControlledAccess, type RoadAttributes } from './road-attributes.ts';
-import { getEndPoint, type Edge } from './road-edge.ts';
+import { getEndPoint, listEdgeTileKeys, type Edge } from './road-edge.ts';
 import { BRANCH_LIKELIHOOD, listPlausibleTurns, type RoadNetwork } from './turn-model.ts';
 
 export interface PathStep {
@@ -55,7 +55,7 @@ export function findProbablePath(
   // The loop also visits the branches that it appends.
   for (const branchStart of branchStarts) {
     const isBranch = branchStart.edge !== firstEdge;
-    let road = branchStart.edge.way;
+    let entry = branchStart.edge;
     let step: PathStep | undefined = branchStart;
     while (step !== undefined && !visitedEdgeIds.has(step.edge.id)) {
       const { edge, startM, likelihood }: PathStep = step;
@@ -64,12 +64,14 @@ export function findProbablePath(
       const waySteps = stepsByWayId.get(edge.way.osmWayId);
       if (waySteps === undefined) stepsByWayId.set(edge.way.osmWayId, [step]);
       else waySteps.push(step);
-      tileKeys.add(edge.endTileKey);
+      if (!tileKeys.has(edge.endTileKey))
+        listEdgeTileKeys(edge).forEach((key) => tileKeys.add(key));
 
       const endM: number = startM + edge.lengthM;
-      if (!edge.way.isRoundabout) road = edge.way;
-      if (endM - firstEdge.lengthM > Math.max(minLengthM, getPathLengthM(road, isBranch))) break;
-      const turns = listPlausibleTurns(network, edge, road);
+      if (!edge.way.isRoundabout) entry = edge;
+      if (endM - firstEdge.lengthM > Math.max(minLengthM, getPathLengthM(entry.way, isBranch)))
+        break;
+      const turns = listPlausibleTurns(network, edge, entry);
       if (turns === null) {
         const position = toPosition(getEndPoint(edge));
         gaps.push({ tileKey: edge.endTileKey, position, distanceM: endM });

@@ -14,6 +14,13 @@ export const ROAD_CLASSES = [
 ] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
+export const OPPOSITE_DIRECTION: Record<RouteDirection, RouteDirection> = {
+  north: 'south',
+  south: 'north',
+  east: 'west',
+  west: 'east',
+};
+
 /** What a road tile stores about a way, apart from its geometry. */
 export interface RoadAttributes {
   osmWayId: number;

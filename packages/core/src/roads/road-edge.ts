@@ -2,7 +2,7 @@
 import type CheapRuler from 'cheap-ruler';
 import { normalizeHeading, toPosition, type LonLat, type Position } from '../geo/geometry.ts';
 import type { RoadAttributes } from './road-attributes.ts';
-import { getTileId, getTileKey } from './tile-grid.ts';
+import { getTileId, getTileKey, listTileIdsInBox } from './tile-grid.ts';
 
 export interface Edge {
   /** Equal in every tile that holds the edge. */
@@ -62,6 +62,18 @@ export function createEdge(
 
 export function getEndPoint({ points }: Edge): LonLat {
   return points[points.length - 1]!;
+}
+
+/** An edge that leaves a tile is straight, but may cross the corner of a third tile. */
+export function listEdgeTileKeys({ points }: Edge): number[] {
+  const lons = points.map(([lon]) => lon);
+  const lats = points.map(([, lat]) => lat);
+  return listTileIdsInBox({
+    west: Math.min(...lons),
+    south: Math.min(...lats),
+    east: Math.max(...lons),
+    north: Math.max(...lats),
+  }).map(getTileKey);
 }
 
 export function projectOntoEdge(edge: Edge, point: LonLat): Projection {

@@ -24,6 +24,8 @@ const SAME_ROUTE_SCORE = 3;
 const SAME_NAME_SCORE = 2.5;
 const SAME_WAY_SCORE = 0.5;
 const LINK_SCORE = -2.5;
+/** Staying on a roundabout beats an exit to the side, and loses to one straight across. */
+const CIRCLING_SCORE = -1.5;
 const SCORE_PER_LOWER_CLASS = -0.7;
 const SCORE_PER_DEGREE = -1 / 30;
 /** An edge within this score of the best one is a plausible branch. */
@@ -49,11 +51,17 @@ export function isSameRoad(first: RoadAttributes, second: RoadAttributes): boole
   );
 }
 
-function scoreTurn(from: Edge, to: Edge, road: RoadAttributes): number {
+function scoreDirection(from: Edge, to: Edge, entry: Edge): number {
+  if (!from.way.isRoundabout) return SCORE_PER_DEGREE * getTurnDegrees(from, to);
+  if (to.way.isRoundabout) return CIRCLING_SCORE;
+  return SCORE_PER_DEGREE * getHeadingDifference(entry.headings[0]!, to.headings.at(-1)!);
+}
+
+function scoreTurn(from: Edge, to: Edge, entry: Edge): number {
   const { way } = to;
+  const road = entry.way;
   const classDrop = ROAD_CLASSES.indexOf(way.roadClass) - ROAD_CLASSES.indexOf(road.roadClass);
-  let score = SCORE_PER_LOWER_CLASS * Math.max(0, classDrop);
-  if (!from.way.isRoundabout) score += SCORE_PER_DEGREE * getTurnDegrees(from, to);
+  let score = scoreDirection(from, to, entry) + SCORE_PER_LOWER_CLASS * Math.max(0, classDrop);
   // A ramp often carries the name and number of the road that it leaves.
   if (way.isLink && !from.way.isLink) return score + LINK_SCORE;
   if (isSameName(road.routeName, way.routeName)) score += SAME_ROUTE_SCORE;
@@ -64,12 +72,12 @@ function scoreTurn(from: Edge, to: Edge, road: RoadAttributes): number {
 
 /**
  * Returns the plausible turns at the end of `edge`, the most probable first; null when that tile
- * is missing. `road` is the road being followed: on a roundabout, the one that led onto it.
+ * is missing. On a roundabout, `entry` is the edge that led onto it.
  */
 export function listPlausibleTurns(
   { graph, vehicleType }: RoadNetwork,
   edge: Edge,
-  road: RoadAttributes = edge.way,
+  entry: Edge = edge,
 ): Turn[] | null {
   let edges = listOutgoingEdges(graph, edge);
   if (edges === null) return null;
@@ -78,13 +86,13 @@ export function listPlausibleTurns(
   }
   if (edges.length <= 1) return edges.map((onlyEdge) => ({ edge: onlyEdge, likelihood: 1 }));
 
-  const scores = edges.map((next) => scoreTurn(edge, next, road));
+  const scores = edges.map((next) => scoreTurn(edge, next, entry));
   const bestScore = Math.max(...scores);
   const best = edges[scores.indexOf(bestScore)]!;
   const isContinuation =
     getTurnDegrees(edge, best) <= MAX_STRAIGHT_ON_DEGREES ||
     best.way.isRoundabout ||
-    isSameRoad(road, best.way);
+    isSameRoad(entry.way, best.way);
   const turns = [{ edge: best, likelihood: isContinuation ? 1 : BRANCH_LIKELIHOOD }];
   edges.forEach((next, index) => {
     if (next !== best && scores[index]! >= bestScore - BRANCH_SCORE_MARGIN) {
