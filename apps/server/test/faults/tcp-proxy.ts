@@ -55,9 +55,9 @@ export async function startTcpProxy(target: { host: string; port: number }) {
 }
 
 /** Returns a proxy for the server that `targetUrl` names, and the URL that leads through it. */
-export async function startUrlProxy(targetUrl: string, defaultPort = 5432) {
+export async function startUrlProxy(targetUrl: string) {
   const url = new URL(targetUrl);
-  const proxy = await startTcpProxy({ host: url.hostname, port: Number(url.port) || defaultPort });
+  const proxy = await startTcpProxy({ host: url.hostname, port: Number(url.port) || 5432 });
   url.host = `127.0.0.1:${proxy.port}`;
   return { ...proxy, url: url.href };
 }

@@ -10,6 +10,7 @@ import {
 } from '../api/realtime.ts';
 import type { BoundingBox } from '../geo/geometry.ts';
 import { SECOND_MS, type Clock } from '../time/clock.ts';
+import { isPingDue } from './heartbeat.ts';
 import {
   applyIncidentChanges,
   applySnapshot,
@@ -40,7 +41,6 @@ export interface SocketSubscription {
   close(): void;
 }
 
-export const PING_INTERVAL_MS = 15 * SECOND_MS;
 /** Keeps a map that is being panned below the server's message rate limit. */
 const MIN_REQUEST_INTERVAL_MS = 250;
 /** Smaller boxes wait this long, so that zooming in and out again downloads nothing twice. */
@@ -52,6 +52,7 @@ export function openSocketSubscription(options: SocketSubscriptionOptions): Sock
   let resumedCache: IncidentCache | null = null;
   let requestedBoxes: BoundingBox[] = [];
   let requestedAtMs = clock.now();
+  let receivedAtMs = clock.now();
   let boxesMatchedAtMs = clock.now();
   let isAwaitingReply = true;
   let isClosed = false;
@@ -114,6 +115,7 @@ export function openSocketSubscription(options: SocketSubscriptionOptions): Sock
   });
   socket.addEventListener('message', ({ data }) => {
     if (isClosed) return;
+    receivedAtMs = clock.now();
     try {
       cache = applyMessage(serverMessageSchema.parse(JSON.parse(String(data))));
     } catch (error) {
@@ -140,7 +142,7 @@ export function openSocketSubscription(options: SocketSubscriptionOptions): Sock
       if (formatBoxes(boxes) === formatBoxes(requestedBoxes)) boxesMatchedAtMs = nowMs;
       if (!areBoxesCovered(boxes, requestedBoxes) || nowMs - boxesMatchedAtMs >= SHRINK_DELAY_MS) {
         sendRequest({ type: 'set_boxes', boxes });
-      } else if (elapsedMs >= PING_INTERVAL_MS) {
+      } else if (isPingDue(elapsedMs, nowMs - receivedAtMs)) {
         sendRequest({ type: 'ping' });
       }
     },
