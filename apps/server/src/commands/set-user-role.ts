@@ -5,6 +5,7 @@ import { roleSchema } from '@traffic/core/api/users';
 import { z } from 'zod';
 import { withDatabase } from '../database/database.ts';
 import { setUserRole } from '../moderation/role-service.ts';
+import { readDatabaseUrl } from './environment.ts';
 import { CommandError, runCommand } from './run-command.ts';
 
 await runCommand(async () => {
@@ -12,10 +13,7 @@ await runCommand(async () => {
   const { data } = z.tuple([emailSchema, roleSchema]).safeParse(positionals);
   if (!data) throw new CommandError('Usage: npm run user:role -- EMAIL moderator|driver');
   const [email, role] = data;
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new CommandError("Set DATABASE_URL to the server's database.");
-
-  const hasAccount = await withDatabase(databaseUrl, (database) =>
+  const hasAccount = await withDatabase(readDatabaseUrl(), (database) =>
     setUserRole({ database, clock: Date }, email, role),
   );
   if (!hasAccount) {

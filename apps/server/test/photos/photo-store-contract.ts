@@ -21,7 +21,8 @@ export function testPhotoStoreContract(store: PhotoStore, listedFileCount: numbe
 
   test('lists every photo after parallel writes', async () => {
     const storageIds = Array.from({ length: listedFileCount }, () => randomUUID()).sort();
-    const limit = pLimit(8);
+    // SeaweedFS 4.18 answers more parallel writes with intermittent internal errors.
+    const limit = pLimit(2);
     await limit.map(storageIds, (id) => store.putPhoto(id, Buffer.from(id)));
     expect(await listStorageIds()).toEqual(storageIds);
     expect(String(await store.getPhoto(storageIds[7]))).toBe(storageIds[7]);
