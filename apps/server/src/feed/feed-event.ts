@@ -3,6 +3,7 @@ import type { IncidentLocation } from '../geocoding/incident-location.ts';
 import type { RecordDescription } from './parsing/parse-record.ts';
 import type { TrackedRecord } from './record-history.ts';
 import { findRecordActiveUntil } from './record-lifetime.ts';
+import { findActiveUntil } from './schedule/schedule.ts';
 
 /** A parsed and geocoded record, at one instant. */
 export interface FeedEvent extends TrackedRecord {
@@ -26,13 +27,15 @@ function truncateText(text: string): string {
 }
 
 function createSummary(
-  { summary, trafficQueue }: RecordDescription,
+  { summary, trafficQueue, closureSchedule }: RecordDescription,
   location: IncidentLocation,
+  nowMs: number,
 ): IncidentSummary {
   const statedLengthM =
     trafficQueue !== null && 'lengthM' in trafficQueue ? trafficQueue.lengthM : undefined;
+  const isClosedNow = closureSchedule !== null && findActiveUntil(closureSchedule, nowMs) !== null;
   return {
-    ...summary,
+    ...(isClosedNow ? { isClosure: true } : summary),
     trafficQueueLengthM: statedLengthM ?? location.trafficQueue?.placement.extent?.lengthM,
     landmark: location.landmark,
     endLandmark: location.endLandmark,
@@ -50,7 +53,7 @@ export function createFeedEvent(
     ...tracked,
     description,
     location,
-    summary: createSummary(description, location),
+    summary: createSummary(description, location, nowMs),
     text: truncateText(record.format === 'police_radio' ? record.comment : record.text),
     activeUntil: findRecordActiveUntil(tracked, description, nowMs),
     isAbsent: absenceCount >= MAX_ABSENCE_COUNT,

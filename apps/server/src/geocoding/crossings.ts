@@ -56,10 +56,14 @@ function mergePoints(
   };
 }
 
-function removeSection(selector: StreetSelector): StreetSelector {
-  return 'name' in selector && /\d段$/.test(selector.name)
-    ? { name: selector.name.replace(/\d+段$/, '') }
-    : selector;
+/** Returns the whole of a street that is named in parts: by section, number or compass point. */
+function widenSelector(selector: StreetSelector): StreetSelector {
+  if (!('name' in selector) || selector.otherNames !== undefined) return selector;
+  const name = selector.name.replace(/\d+段$/, '');
+  const stem = /^(..)路$/.exec(name)?.[1];
+  if (stem !== undefined)
+    return { name, otherNames: [...'一二三四東西南北'].map((part) => `${stem}${part}路`) };
+  return name === selector.name ? selector : { name };
 }
 
 /** Returns null when the streets do not meet, or meet in several places. */
@@ -71,10 +75,10 @@ export async function findCrossing(
   const { database, area, ownPosition } = search;
   const points = await listCrossingPoints(database, [street, crossStreet], area, MAX_GAP_M);
   if (points.length === 0) {
-    // Reporters often get the section wrong.
-    const [wholeStreet, wholeCrossStreet] = [removeSection(street), removeSection(crossStreet)];
-    const hasSection = wholeStreet !== street || wholeCrossStreet !== crossStreet;
-    return hasSection ? findCrossing(search, wholeStreet, wholeCrossStreet) : null;
+    // Reporters often omit the part, or get it wrong.
+    const [wholeStreet, wholeCrossStreet] = [widenSelector(street), widenSelector(crossStreet)];
+    const isWider = wholeStreet !== street || wholeCrossStreet !== crossStreet;
+    return isWider ? findCrossing(search, wholeStreet, wholeCrossStreet) : null;
   }
   const preferences = [
     (point: CrossingPoint) =>

@@ -34,8 +34,7 @@ export function indexFacilities(
     const namesakes = index.get(name);
     if (namesakes !== undefined && !index.has(alias)) index.set(alias, namesakes);
   }
-  for (const { names, km } of NAMED_MILEPOSTS.filter((milepost) => milepost.route === route)) {
-    const [name] = names;
+  for (const [km, name, ...otherNames] of NAMED_MILEPOSTS[route] ?? []) {
     if (index.has(name)) continue;
     const facility = {
       kind: 'interchange' as const,
@@ -45,7 +44,7 @@ export function indexFacilities(
       endKm: null,
       ramps: [],
     };
-    for (const alias of names) index.set(alias, [facility]);
+    for (const alias of [name, ...otherNames]) index.set(alias, [facility]);
   }
   return index;
 }

@@ -20,15 +20,66 @@ export const FACILITY_NAME_VARIANTS: [pattern: RegExp, replacement: string][] = 
   [/(?:系統(?:交流道)?|端|服務區|轉接道)$/, ''],
 ];
 
-export interface NamedMilepost {
-  route: string;
-  /** The first is the displayed name. */
-  names: [string, ...string[]];
-  km: number;
-}
+/** The first name is the displayed one. */
+type NamedMilepost = [km: number, name: string, ...otherNames: string[]];
 
-/** Colloquial names, the ramps of long interchanges, and facilities that the published lists omit. */
-export const NAMED_MILEPOSTS: NamedMilepost[] = [];
+/** The ramps of long interchanges, and landmarks that the published lists omit, by route. */
+export const NAMED_MILEPOSTS: Record<string, NamedMilepost[]> = {
+  國道1號: [
+    [34.3, '高公局'],
+    [40.8, '林口A'],
+    [42.8, '林口B'],
+    [58.7, '中壢轉接一'],
+    [60.3, '中壢轉接二'],
+    [94.3, '新竹A'],
+    [95.3, '新竹B'],
+    [172.5, '大雅系統'],
+    [292.2, '急水溪橋'],
+    [308.8, '曾文溪橋'],
+    [313.1, '新市地磅'],
+    [317.3, '北外環'],
+    [327.4, '台南交流道'],
+    [332.3, '仁德戰備道', '仁德戰備'],
+    [346.5, '岡山地磅'],
+    [366, '九如路', '高雄九如路', '高雄九如', '九如'],
+    [366.8, '建國路', '高雄建國路', '高雄建國', '建國'],
+    [367.4, '中正路', '高雄中正路', '高雄中正', '中正'],
+    [368.4, '三多路', '高雄三多路', '高雄三多', '三多'],
+    [372.8, '中山四路'],
+    [373, '漁港路'],
+  ],
+  國道1號高架: [
+    [58.7, '中壢轉接一'],
+    [59.3, '中豐交流道', '中豐'],
+    [60.3, '中壢轉接二'],
+    [71.3, '楊梅休息站'],
+  ],
+  國道3號: [
+    [25.1, '木柵休息站', '木柵休息區'],
+    [60.1, '埔頂隧道', '埔頂'],
+    [96.6, '寶山休息站'],
+    [315.6, '白河地磅'],
+    [343, '善化地磅'],
+    [350.6, '新化休息站'],
+    [374, '田寮地磅'],
+    [388, '斜張橋'],
+  ],
+  國道5號: [[14.7, '坪林']],
+  國道6號: [[6.7, '東草屯休息站']],
+  國道10號: [
+    [0.3, '自由路'],
+    [1.2, '民族路'],
+  ],
+  台64線: [[27.9, '新店端']],
+  台65線: [[8.7, '浮洲']],
+  台74線: [
+    [7.5, '五權西路'],
+    [13.6, '中清地下道'],
+    [15.4, '大雅系統'],
+    [20, '潭子系統'],
+    [35, '草湖交流道', '草湖'],
+  ],
+};
 
 /** Other names of a listed facility, on any route that has it. */
 export const FACILITY_ALIASES: Record<string, string> = {
@@ -38,6 +89,9 @@ export const FACILITY_ALIASES: Record<string, string> = {
   五權西路: '南屯交流道',
   台灣大道: '台中交流道',
   鼎中路: '鼎金系統交流道',
+  重慶北: '台北交流道',
   重慶北路: '台北交流道',
+  新竹科學園區: '竹科交流道',
+  高鐵: '高鐵台中交流道',
   通宵: '通霄交流道',
 };

@@ -23,8 +23,6 @@ export interface StreetWay extends Pick<
   'osmWayId' | 'roadClass' | 'isLink' | 'isOneWay' | 'nodeIds'
 > {
   path: LonLat[];
-  /** Within the township, or the county when the area has no township. */
-  isInArea: boolean;
 }
 
 /** The point of a street's way that is nearest to a way of the cross street. */
@@ -35,6 +33,7 @@ export interface CrossingPoint extends Position {
   crossName: string | null;
   crossNameEn: string | null;
   gapM: number;
+  /** Within the township, or the county when the area has no township. */
   isInArea: boolean;
 }
 
@@ -47,7 +46,9 @@ function intersectsBox({ west, south, east, north }: BoundingBox): RawBuilder<bo
 }
 
 function matchesSelector(selector: StreetSelector): RawBuilder<boolean> {
-  if ('name' in selector) return sql`search_names @> ARRAY[${selector.name}]`;
+  // Freeway bridges and tunnels share their names with those of streets.
+  if ('name' in selector)
+    return sql`search_names && ${[selector.name, ...(selector.otherNames ?? [])]}::text[] AND (road_class <> 'motorway' OR routes = '{}')`;
   if ('route' in selector) return sql`routes @> ARRAY[${selector.route}]`;
   if ('ref' in selector) return sql`${selector.ref} = ANY(string_to_array(ref, ';'))`;
   return sql`road_class = 'motorway' AND NOT is_link`;
@@ -90,16 +91,41 @@ export async function listSearchNames(database: Database, box: BoundingBox): Pro
   return rows[0]?.names ?? [];
 }
 
-export function listStreetWays(
-  database: Database,
-  street: StreetSelector,
-  area: SearchArea,
-): Promise<StreetWay[]> {
+function selectStreetWays(database: Database) {
   return database
     .selectFrom('roadWays')
     .select(['osmWayId', 'roadClass', 'isLink', 'isOneWay'])
     .select(sql<number[]>`to_json(node_ids)`.as('nodeIds'))
-    .select(sql<LonLat[]>`ST_AsGeoJSON(geometry, 6)::json -> 'coordinates'`.as('path'))
+    .select(sql<LonLat[]>`ST_AsGeoJSON(geometry, 6)::json -> 'coordinates'`.as('path'));
+}
+
+/** Returns the ordinary roads near `path`, which may be a single point. */
+export function listSurfaceWays(
+  database: Database,
+  path: readonly LonLat[],
+  maxOffsetM: number,
+): Promise<(StreetWay & { isParallel: boolean })[]> {
+  const coordinates = path.length > 1 ? path : [...path, ...path];
+  const line = sql`ST_GeomFromGeoJSON(${JSON.stringify({ type: 'LineString', coordinates })}::text)`;
+  const offset = maxOffsetM * DEGREES_PER_METRE;
+  return selectStreetWays(database)
+    .select(
+      sql<boolean>`ST_DWithin(ST_StartPoint(geometry), ${line}, ${offset})
+      AND ST_DWithin(ST_EndPoint(geometry), ${line}, ${offset})
+      AND ST_Length(geometry) > ${2 * offset}`.as('isParallel'),
+    )
+    .where('roadClass', 'in', ['primary', 'secondary', 'tertiary'])
+    .where(sql<boolean>`ST_DWithin(geometry, ${line}, ${offset})`)
+    .orderBy('osmWayId')
+    .execute();
+}
+
+export function listStreetWays(
+  database: Database,
+  street: StreetSelector,
+  area: SearchArea,
+): Promise<(StreetWay & { isInArea: boolean })[]> {
+  return selectStreetWays(database)
     .select(isInArea(sql`road_ways.geometry`, area).as('isInArea'))
     .where(matchesSelector(street))
     .where(intersectsBox(area.box))

@@ -64,7 +64,13 @@ export function createGazetteer(database: Database): Gazetteer {
     getStreetNames: memoizeLoader(async (county) => {
       const townships = (await loadTownships('')).filter((township) => township.county === county);
       const names = await listSearchNames(database, mergeBoxes(townships));
-      return new Set(names.filter((name) => STREET_NAME.test(name) && !GENERIC_NAME.test(name)));
+      const streetNames = names.filter(
+        (name) => STREET_NAME.test(name) && !GENERIC_NAME.test(name),
+      );
+      // Reporters say 大中路 for 大中一路 and 大中二路, and 民權路 for 民權東路.
+      return new Set(
+        streetNames.flatMap((name) => [name, name.replace(/(?<=^..)[一二三四東西南北]路$/, '路')]),
+      );
     }),
   };
 }

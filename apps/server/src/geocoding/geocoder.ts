@@ -12,10 +12,17 @@ import { parseRouteDesignation } from '../roads/route-names.ts';
 import { COMPASS_HEADING } from '../roads/route.ts';
 import { createGazetteer } from './gazetteer.ts';
 import type { IncidentLocation, LocationMatch, LocationType } from './incident-location.ts';
-import { geocodeFacilities, geocodeMileposts, geocodeWholeRoute } from './route-geocoder.ts';
+import {
+  findFacilityDistanceKm,
+  geocodeFacilities,
+  geocodeMileposts,
+  geocodeWholeRoute,
+  type NamedRoute,
+} from './route-geocoder.ts';
 import { findSearchArea } from './search-area.ts';
 import { geocodeStreet } from './street-geocoder.ts';
 import { createStreetQuery } from './street-query.ts';
+import { moveToSurfaceRoad } from './surface-road.ts';
 
 export interface Geocoder {
   geocodeRecord(record: FeedRecord, description: RecordDescription): Promise<IncidentLocation>;
@@ -23,9 +30,20 @@ export interface Geocoder {
 
 const SECTION_NUMERALS = '〇一二三四五六七八九十';
 
-function hasInterchanges({ route, isFiledUnderRoute }: LocationDescription): boolean {
+/** Operators pick the route from a list. */
+const SIMILAR_FREEWAYS: Partial<Record<string, string>> = {
+  國道1號: '國道3號',
+  國道3號: '國道1號',
+};
+const SIMILAR_ROUTE_TOLERANCE_KM = 3;
+
+function isControlledAccess(route: string | null): boolean {
   const routeClass = parseRouteDesignation(route ?? '')?.routeClass;
-  return isFiledUnderRoute && (routeClass === 'freeway' || routeClass === 'expressway');
+  return routeClass === 'freeway' || routeClass === 'expressway';
+}
+
+function hasInterchanges({ route, isFiledUnderRoute }: LocationDescription): boolean {
+  return isFiledUnderRoute && isControlledAccess(route);
 }
 
 /** Classifies a text whose position was not found. */
@@ -57,17 +75,46 @@ export function createGeocoder(database: Database): Geocoder {
     return { type: 'coordinates', placement: { ...position, heading, osmWayId, extent: null } };
   }
 
+  /** Prefers a similarly numbered route when only that one has the named facility at the kilometre. */
+  async function selectRoute({
+    route: name,
+    phrase,
+    mileposts,
+  }: LocationDescription): Promise<NamedRoute | null> {
+    if (name === null) return null;
+    const route = await gazetteer.findRoute(name);
+    const km = mileposts[0]?.km;
+    const similarName = /^(台[6-8]\d)[甲乙]線$/.test(name)
+      ? name.replace(/[甲乙]/, '')
+      : km !== undefined && SIMILAR_FREEWAYS[name];
+    if (!similarName || phrase.includes(name.replace('線', ''))) return route;
+    if (route !== null && findFacilityDistanceKm(route, phrase, km) !== null) return route;
+    const similarRoute = await gazetteer.findRoute(similarName);
+    const distanceKm = similarRoute && findFacilityDistanceKm(similarRoute, phrase, km);
+    // A branch starts at an interchange of its parent, at kilometre 0 of both.
+    const isAtBranch = km !== undefined && km < SIMILAR_ROUTE_TOLERANCE_KM;
+    return distanceKm !== null && distanceKm <= SIMILAR_ROUTE_TOLERANCE_KM && !isAtBranch
+      ? similarRoute
+      : route;
+  }
+
   async function geocodeOnRoute({
     location,
     trafficQueue,
   }: RecordDescription): Promise<LocationMatch | null> {
-    const route = location.route === null ? null : await gazetteer.findRoute(location.route);
+    const route = await selectRoute(location);
     if (route === null) return null;
-    return (
+    const match =
       geocodeMileposts(route, location, trafficQueue) ??
       geocodeFacilities(route, location, trafficQueue) ??
-      geocodeWholeRoute(route, location)
-    );
+      geocodeWholeRoute(route, location);
+    if (match === null) return null;
+    const hasSurfaceRoad =
+      location.isSurfaceRoad && parseRouteDesignation(route.name)?.routeClass === 'expressway';
+    return {
+      ...(hasSurfaceRoad ? await moveToSurfaceRoad(database, match) : match),
+      route: route.name,
+    };
   }
 
   async function geocodeOnStreet(description: RecordDescription): Promise<LocationMatch> {
@@ -91,14 +138,16 @@ export function createGeocoder(database: Database): Geocoder {
 
   return {
     async geocodeRecord(record, description) {
-      const { route, direction } = description.location;
-      const match =
+      const { direction } = description.location;
+      const { route = description.location.route, ...match } =
         record.format === 'structured' && record.position !== null
           ? await keepPosition(record, record.position)
           : ((await geocodeOnRoute(description)) ?? (await geocodeOnStreet(description)));
       // A provincial highway that is also a street has both names, as on its signs: 台1線中山路.
       const names = [
-        ...(route === null ? [] : [{ zh: route, en: getEnglishName(route) }]),
+        ...(route === null || (match.roadName !== undefined && isControlledAccess(route))
+          ? []
+          : [{ zh: route, en: getEnglishName(route) }]),
         ...(match.roadName === undefined
           ? []
           : [{ zh: match.roadName, en: getEnglishName(match.roadName, match.roadNameEn) }]),

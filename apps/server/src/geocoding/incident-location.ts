@@ -27,4 +27,5 @@ export interface IncidentLocation extends Pick<
 }
 
 /** What one geocoding method found; the geocoder fills in the rest. */
-export type LocationMatch = Partial<IncidentLocation> & Pick<IncidentLocation, 'type'>;
+export type LocationMatch = Partial<IncidentLocation> &
+  Pick<IncidentLocation, 'type'> & { route?: string };

@@ -16,6 +16,8 @@ export interface NamedRoute extends Route {
 const MAX_TRAFFIC_QUEUE_KM = 30;
 /** A range may overshoot the end of a route by rounding; more than this is a typing error. */
 const MAX_OVERSHOOT_KM = 5;
+/** A kilometre this far from the facility beside it has lost or gained a digit. */
+const MAX_FACILITY_DISTANCE_KM = 15;
 /** On a longer route, 全線 means all lanes. */
 const MAX_WHOLE_ROUTE_KM = 60;
 
@@ -79,6 +81,17 @@ function placeOnRoute(
   };
 }
 
+/** Returns how far the facility that the text names lies from `km`; null when it names none. */
+export function findFacilityDistanceKm(
+  route: NamedRoute,
+  phrase: string,
+  km: number | undefined,
+): number | null {
+  const facility = findFacilityMileposts(phrase, route.facilityIndex, null);
+  if (facility === null) return null;
+  return km === undefined ? 0 : Math.max(0, facility.km - km, km - (facility.endKm ?? facility.km));
+}
+
 /** Returns null when every reading of the kilometres is impossible on the route. */
 export function geocodeMileposts(
   route: NamedRoute,
@@ -88,6 +101,11 @@ export function geocodeMileposts(
   for (const reference of description.mileposts) {
     const { km, endKm } = reference;
     if (reference.route !== route.name || Math.max(km, endKm ?? 0) > route.endKm + MAX_OVERSHOOT_KM)
+      continue;
+    if (
+      endKm === null &&
+      (findFacilityDistanceKm(route, description.phrase, km) ?? 0) > MAX_FACILITY_DISTANCE_KM
+    )
       continue;
     const match = placeOnRoute(route, getRouteDirection(description), reference, trafficQueue);
     if (match !== null) return { ...match, type: endKm === null ? 'km' : 'km_range' };

@@ -24,9 +24,13 @@ export interface StreetQuery extends StreetSearch, StreetDescription {
   trafficQueueTail: StreetSelector | null;
 }
 
-type Placements = Pick<LocationMatch, 'placement' | 'oppositePlacement'>;
+interface Placements {
+  placement: RoadPlacement;
+  oppositePlacement: RoadPlacement | null;
+}
 
 const MAX_CROSS_STREET_COUNT = 3;
+const MAX_JUNCTION_RADIUS_M = 60;
 const NEAR_CROSSING_ACCURACY_M = 150;
 const DESTINATION_ACCURACY_M = 500;
 const OWN_POSITION_ACCURACY_M = 60;
@@ -34,6 +38,7 @@ const MIN_EXTENT_M = 50;
 const MAX_EXTENT_M = 10_000;
 /** A longer street says too little about the position of an accident on it. */
 const MAX_VAGUE_EXTENT_M = 2000;
+const MAX_STRUCTURE_LENGTH_M = 3000;
 const MAX_COVERED_EXTENT_M = 7000;
 const MAX_HEADING_DIFFERENCE = 75;
 
@@ -52,6 +57,23 @@ async function loadGeometry(
   const box = mergeBoxes([getBoxAround(start, marginM), getBoxAround(end, marginM)]);
   return createStreetGeometry(
     await listStreetWays(query.database, query.street, { ...query.area, box }),
+  );
+}
+
+/** Places both directions of the street, unless `heading` selects one. */
+function placeAt(
+  geometry: StreetGeometry,
+  position: Position,
+  heading: number | null,
+): Placements | null {
+  const directed = heading === null ? null : geometry.placePoint(position, heading);
+  if (directed !== null) return { placement: directed, oppositePlacement: null };
+  const placement = geometry.placePoint(position, null);
+  return (
+    placement && {
+      placement,
+      oppositePlacement: geometry.placePoint(position, (placement.heading ?? 0) + 180),
+    }
   );
 }
 
@@ -118,7 +140,7 @@ async function placeTrafficQueue(
   return placement && { placement, tailKm: null };
 }
 
-/** With no heading, the position has no way, so that it warns drivers on both streets. */
+/** An event in the junction itself has no way, so that it warns drivers on both streets. */
 async function placeCrossing(
   query: StreetQuery,
   crossing: Crossing,
@@ -126,16 +148,26 @@ async function placeCrossing(
 ): Promise<LocationMatch> {
   const { lat, lon } = crossing;
   const heading = await findHeading(query, crossing);
-  const directed =
-    heading === null ? null : (await loadGeometry(query, crossing)).placePoint(crossing, heading);
-  const placement = directed ?? { lat, lon, heading: null, osmWayId: null, extent: null };
+  const isInJunction =
+    heading === null && minAccuracyM === 0 && crossing.radiusM <= MAX_JUNCTION_RADIUS_M;
+  const placements = isInJunction
+    ? null
+    : placeAt(await loadGeometry(query, crossing), crossing, heading);
+  const placement = placements?.placement ?? {
+    lat,
+    lon,
+    heading: null,
+    osmWayId: null,
+    extent: null,
+  };
   return {
     type: 'intersection',
+    ...placements,
     placement,
     accuracyM: Math.max(minAccuracyM, crossing.radiusM),
     ...toRoadName(crossing.roadName),
     landmark: crossing.crossName,
-    trafficQueue: await placeTrafficQueue(query, placement),
+    trafficQueue: placements?.oppositePlacement ? null : await placeTrafficQueue(query, placement),
   };
 }
 
@@ -153,21 +185,40 @@ async function geocodeWholeStreet(query: StreetQuery): Promise<LocationMatch | n
   if (!('name' in street)) return null;
   const allWays = await listStreetWays(database, street, area);
   const isStructure = /(?:橋|隧道|地下道)$/.test(street.name);
-  const ways = isStructure ? allWays : allWays.filter(({ isInArea }) => isInArea);
+  // A bridge continues into the next district.
+  const ownWays = allWays.filter(({ isInArea }) => isInArea);
+  const allEnds = isStructure ? findStreetEnds(allWays) : null;
+  const ways =
+    allEnds !== null && getDistanceM(...allEnds) <= MAX_STRUCTURE_LENGTH_M ? allWays : ownWays;
   const ends = findStreetEnds(ways);
   if (ends === null) return null;
   const geometry = createStreetGeometry(ways);
-  const placement = ownPosition && geometry.placePoint(ownPosition, query.getHeading(ownPosition));
-  if (placement) return { type: 'street', placement, accuracyM: OWN_POSITION_ACCURACY_M };
+  const ownPlacements =
+    ownPosition && placeAt(geometry, ownPosition, query.getHeading(ownPosition));
+  if (ownPlacements)
+    return { type: 'street', ...ownPlacements, accuracyM: OWN_POSITION_ACCURACY_M };
   const distanceM = getDistanceM(...ends);
   const isCovered = coversStreet && query.crossStreets.length === 0 && !query.hasHouseNumber;
   if (distanceM > (isCovered ? MAX_COVERED_EXTENT_M : MAX_VAGUE_EXTENT_M)) return null;
-  const heading = await findHeading(query, {
-    lat: (ends[0].lat + ends[1].lat) / 2,
-    lon: (ends[0].lon + ends[1].lon) / 2,
-  });
-  const placements = placeBetween({ ...query, getHeading: () => heading }, geometry, ends, false);
-  return placements && { type: 'street', ...placements, accuracyM: Math.round(distanceM / 2) };
+  const centre = { lat: (ends[0].lat + ends[1].lat) / 2, lon: (ends[0].lon + ends[1].lon) / 2 };
+  // Far from every way, the centre lies between two streets of the same name.
+  const middle = geometry.placePoint(
+    centre,
+    null,
+    Math.max(NEAR_CROSSING_ACCURACY_M, distanceM / 3),
+  );
+  if (middle === null) return null;
+  const heading = await findHeading(query, middle);
+  const extents =
+    isCovered || isStructure
+      ? placeBetween({ ...query, getHeading: () => heading }, geometry, ends, false)
+      : null;
+  const placements =
+    extents ?? (distanceM <= MAX_VAGUE_EXTENT_M ? placeAt(geometry, middle, heading) : null);
+  const accuracyM = Math.round(
+    Math.min(distanceM / 2, extents === null ? Infinity : DESTINATION_ACCURACY_M),
+  );
+  return placements && { type: 'street', ...placements, accuracyM };
 }
 
 /** `興楠路往國1 車多`: the traffic waits on the approach to its destination. */

@@ -6,7 +6,10 @@ import { STREET_ALIASES } from './street-vocabulary.ts';
 
 /** Selects ways by one of their search names, by route, by county road number, or all freeways. */
 export type StreetSelector =
-  { name: string } | { route: string } | { ref: string } | { isFreeway: true };
+  | { name: string; otherNames?: string[] }
+  | { route: string }
+  | { ref: string }
+  | { isFreeway: true };
 
 export interface StreetDescription {
   street: StreetSelector;
@@ -27,12 +30,16 @@ const LANE = /^(\d{1,4}巷)(\d{1,4}弄)?(口)?/;
 const UNKNOWN_STREET = /\p{Script=Han}(?:(?<![道公叉過馬線])路(?![段口肩面燈況])|街|大道)/u;
 /** Streets after these words are affected by the event, and do not locate it. */
 const CONSEQUENCE = /事故|造成|導致|尾端|後方|管制|火警|車多(?!回堵)/;
+/** The ends of a range often lack their 路 or 街: 泉州至師大. */
+const SHORT_NAME_CONTEXT = /^(?:[~至]_[.,)車]?|[.(東西南北]_[~至])$/;
+/** The bounds of a controlled area, or the route of a procession. */
+const STREET_LIST = /[路街道段]以[東西南北]|(?:行經|[遶繞]境|遊行)路[線段][(:]/;
 const RANGE_GAP = /^(?:路?口|上方|[.()]){0,2}[~至到][過近]?$/;
 
 function findSelector(
   name: string,
   streetNames: ReadonlySet<string>,
-  nextCharacter: string,
+  [previousCharacter, nextCharacter]: [string, string],
 ): StreetSelector | undefined {
   if (streetNames.has(name)) return { name };
   if (name.endsWith('橋')) {
@@ -41,8 +48,15 @@ function findSelector(
       : name.replace(/橋$/, '大橋');
     return otherName.length > 2 && streetNames.has(otherName) ? { name: otherName } : undefined;
   }
+  if (name.length === 2 && SHORT_NAME_CONTEXT.test(`${previousCharacter}_${nextCharacter}`)) {
+    const [fullName, ...otherNames] = [`${name}路`, `${name}街`].filter((candidate) =>
+      streetNames.has(candidate),
+    );
+    if (fullName !== undefined)
+      return { name: fullName, ...(otherNames.length > 0 && { otherNames }) };
+  }
   if (/\d/.test(nextCharacter) && /[\d道]$/.test(name)) return undefined;
-  if (name === '國道' || name === '高速公路')
+  if (['國道', '高速公路', '交流道'].includes(name))
     return nextCharacter === '客' ? undefined : { isFreeway: true };
   const route =
     /^(?:國道?|台)(?:\d\d?|[一三十])[甲乙丙丁]?[號線]?$/.test(name) && parseRouteName(name);
@@ -78,7 +92,10 @@ export function findStreetMentions(
     normalizeName(phrase.replaceAll('\n', '。')),
   );
   return scanNames(text, (name, endIndex) =>
-    findSelector(name, streetNames, text.charAt(endIndex)),
+    findSelector(name, streetNames, [
+      text.charAt(endIndex - name.length - 1),
+      text.charAt(endIndex),
+    ]),
   );
 }
 
@@ -87,6 +104,7 @@ export function describeStreets(
   phrase: string,
   streetNames: ReadonlySet<string>,
 ): StreetDescription | null {
+  if (STREET_LIST.test(phrase)) return null;
   // 台19甲線仁壽路: the street is a part of the route before it.
   const [first, ...others] = findStreetMentions(phrase, streetNames).filter(
     ({ value, textAfter }, index, all) =>

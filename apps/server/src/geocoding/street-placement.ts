@@ -17,8 +17,8 @@ import { roundHeading, placePath } from '../roads/path-geometry.ts';
 import type { StreetWay } from './gazetteer-repository.ts';
 
 export interface StreetGeometry {
-  /** With no `heading`, the placement applies to both directions. */
-  placePoint(position: Position, heading: number | null): RoadPlacement | null;
+  /** With no `heading`, takes the nearest way, in either of its directions. */
+  placePoint(position: Position, heading: number | null, radiusM?: number): RoadPlacement | null;
   /** Returns null when traffic cannot follow the street from `start` to `end`. */
   placeExtent(start: Position, end: Position): RoadPlacement | null;
 }
@@ -27,7 +27,8 @@ type StreetProjection = SegmentProjection<GraphSegment>;
 
 const SNAP_RADIUS_M = 80;
 /** One carriageway of a bridge or a viaduct may begin this far from the other's end. */
-const END_RADIUS_M = 250;
+const END_RADIUS_M = 600;
+const MAX_END_CANDIDATE_COUNT = 10;
 /** 往北 on a street that runs nearly east to west could mean either direction. */
 const MAX_HEADING_DIFFERENCE = 70;
 const MAX_DETOUR_FACTOR = 2.5;
@@ -66,26 +67,26 @@ export function createStreetGeometry(ways: readonly StreetWay[]): StreetGeometry
       graph.listProjections(position, radiusM),
       ({ segment }) => `${segment.way.osmWayId}/${segment.isForward}`,
     );
-    return [...groups.values()].flatMap((group) => group.slice(0, 1));
+    return [...groups.values()]
+      .flatMap((group) => group.slice(0, 1))
+      .slice(0, MAX_END_CANDIDATE_COUNT);
   }
 
   return {
-    placePoint(position, heading) {
+    placePoint(position, heading, radiusM = SNAP_RADIUS_M) {
       const projection = graph
-        .listProjections(position, SNAP_RADIUS_M)
+        .listProjections(position, radiusM)
         .find(
           ({ bearing }) =>
             getHeadingDifference(bearing, heading ?? bearing) <= MAX_HEADING_DIFFERENCE,
         );
       if (projection === undefined) return null;
       const { lat, lon, bearing, segment } = projection;
-      // One way of a divided street would exclude the other.
-      const osmWayId = heading === null && segment.way.isOneWay ? null : segment.way.osmWayId;
       return {
         lat,
         lon,
-        heading: heading === null ? null : roundHeading(bearing),
-        osmWayId,
+        heading: roundHeading(bearing),
+        osmWayId: segment.way.osmWayId,
         extent: null,
       };
     },

@@ -39,7 +39,7 @@ const VOID_CLEARANCE = compileTerms(
     `(?:待|未|不|沒有?|無法|才[可能會]?|將|[就才]會|協助|前往|派員|進行|正在|在|需[^.,]{0,6}|儘速|盡快)(?:完全)?${VERBS}`,
     `${VERBS}(?:當?中(?![線間外內車港山正和清投興壢華央])|後(?![方續龍])|作業|時間)`,
     `(?:部[分份]|陸續|[內中外](?:[側線間]|車道){1,2})(?:事故|車輛|車道)?已?${VERBS}`,
-    `(?:受|因|先前)[^,。]{0,20}?已${VERBS}[^,。]{0,4}影響`,
+    `(?:受|因|先前)[^,。]{0,24}?[已皆均]${VERBS}[^,。]{0,4}影響`,
     `[至到~]\\d\\d:?\\d\\d${VERBS}`,
     '\\(遇雨取消',
   ],
@@ -60,8 +60,6 @@ const BODY_CLEARANCE = compileTerms(BODY_CLEARANCE_TERMS);
 const NOTE_CLEARANCE = compileTerms(NOTE_CLEARANCE_TERMS);
 
 function statesClearance(text: string, clearancePattern: RegExp): boolean {
-  // `(已排除)` is put before the unedited report, which may still say 處理中.
-  if (/^\.?\(已排除\)/.test(text)) return true;
   const remainingText = text.replace(VOID_CLEARANCE, '.');
   const index = remainingText.search(clearancePattern);
   return index >= 0 && !ONGOING.test(remainingText.slice(index));

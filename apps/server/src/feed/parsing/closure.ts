@@ -2,7 +2,7 @@
  * Whether every lane of the carriageway is shut. 封閉 mostly describes one lane or a ramp, and a
  * false closure is announced as critical, so any sign that traffic passes outweighs it.
  */
-import { compileTerms } from './compact-text.ts';
+import { compileTerms, removeAdvice } from './compact-text.ts';
 import { parseLanes } from './lanes.ts';
 
 const EXPLICIT_CLOSURE = compileTerms([
@@ -11,6 +11,7 @@ const EXPLICIT_CLOSURE = compileTerms([
   '封閉[^,。;]{0,24}主線(?![內外中])',
   '全線(?:車道)?占用',
   '預警性(?:道路)?封[閉路]',
+  '封閉國[^,。;]{1,14}交流道[至到~]',
   '交通中斷',
 ]);
 const PLAIN_CLOSURE = /封閉|封路|封橋|無法通行|禁止通行/;
@@ -18,6 +19,8 @@ const PLAIN_CLOSURE = /封閉|封路|封橋|無法通行|禁止通行/;
 /** Within a clause: the closure is hypothetical, or covers only a part of the road. */
 const QUALIFIER =
   /或|是否|不排除|可能|不封|非全|機動|輪流|交替|局部|部[分份]|短時|單[線側邊]|[一1]線|[一1]車道|[快慢機]車道|人行|專用道|側車道|平面|噸|大[客貨型]車|解除|撤除|已恢復/;
+/** The cause of the reported event. */
+const OTHER_CLOSURE = /因[^,。]{0,8}封閉,?(?:導致|造成|影響)/g;
 const PARTIAL_OBJECT = /車道|匝道|引道|交流道|服務區|休息站|地磅|停車場|園區|路口/;
 
 const ALTERNATING_TRAFFIC = /單線[^,。]{0,4}雙向|雙向單線|單線(?:機動)?管制|輪放|放行|單邊管制/;
@@ -29,11 +32,14 @@ const PASSING_TRAFFIC = compileTerms([
 ]);
 
 /** Returns null when the text says nothing about it. */
-function readClosure(text: string): boolean | null {
-  if (PASSING_TRAFFIC.test(text)) return false;
+function readClosure(wholeText: string): boolean | null {
+  if (PASSING_TRAFFIC.test(wholeText)) return false;
+  const text = removeAdvice(wholeText).replace(OTHER_CLOSURE, '.');
   const clauses = text.split(/[,。;\n]|\.(?!\d)/).filter((clause) => !QUALIFIER.test(clause));
   const lanes = parseLanes(text);
-  const isOnRamp = /匝道|入口|出口/.test(text.slice(0, text.search(PLAIN_CLOSURE) + 12));
+  const isOnRamp = /匝道|入口|出口|專用道|迴轉道/.test(
+    text.slice(0, text.search(PLAIN_CLOSURE) + 12),
+  );
   if (clauses.some((clause) => EXPLICIT_CLOSURE.test(clause))) {
     return !isOnRamp || text.includes('主線');
   }

@@ -19,7 +19,10 @@ export const NOTICES: { pattern: RegExp; categories?: string[] }[] = [
   { pattern: /\(演練\)|非路況|^\.?測試/ },
   { pattern: /儀控|專用道已?開啟|開放路肩|通行路肩/, categories: ['交通管制', '其他'] },
   { pattern: /停車場[^。]{0,16}滿|滿場|車位已滿/, categories: ['其他'] },
-  { pattern: /震度|級地震|特報|警報|照明測試/, categories: ['其他'] },
+  {
+    pattern: /^(?!.*(?:預警性|道路)封).*(?:震度|級地震|特報|警報|照明測試)/s,
+    categories: ['其他'],
+  },
 ];
 
 const VEHICLE = '(?:車輛?|自小|[大小][客貨]|重機)';
@@ -27,7 +30,7 @@ const VEHICLE = '(?:車輛?|自小|[大小][客貨]|重機)';
 export const SUBJECTS: [IncidentSubject, RegExp][] = [
   [
     'wrong_way_vehicle',
-    /(?:(?<!腳踏|自行|單|代步|牽機|牽)車輛?|自小|[大小][客貨]|重機)[^.,人狗]{0,4}逆向(?!停|行走)|逆向(?:行駛|車|駕駛|開|騎)/,
+    /(?:(?<!腳踏|自行|單|代步|牽機|牽)車輛?|自小|[大小][客貨]|重機)[^.,人狗]{0,4}逆向(?!停|行走|.{0,10}牽)|逆向(?:行駛|車|駕駛|開|騎)/,
   ],
   ['vehicle_fire', new RegExp(`火燒車|${VEHICLE}[^.,邊坡旁]{0,4}(?:起火|自燃|著火|燃燒)`)],
   ['overturned_vehicle', /翻覆|翻車|側翻|翻倒/],
@@ -60,11 +63,12 @@ export const SUBJECTS: [IncidentSubject, RegExp][] = [
     'dangerous_vehicle',
     /[未沒]有?開[^.,]{0,2}燈|[車尾向]燈[^.,]{0,2}(?:不亮|沒開|沒亮|故障)|遠光燈|蛇行|變換車道|(?:危險|疲勞)駕駛|沿[路途線]掉|[慢低龜]速行駛|忽快忽慢|搖搖晃晃|偏離車道|逼車/,
   ],
+  ['dangerous_vehicle', /未保持安全|[超競]速|飆車|車速過快|[未沒]有?[綁綑]|超[出寬]/],
   [
     'obstacle',
     /掉落|散落|[輪胎]胎?皮|輪胎|障礙物|異物|[鐵木][片板棍條塊桶架頭箱]|棧板|紙箱|帆布|石[頭塊]|[鋁樓]梯|保桿|保險桿|零件|太空包|塑膠/,
   ],
-  ['smoke', /濃煙|冒煙|煙霧/],
+  ['smoke', /濃煙|冒.?煙|煙霧|燃燒|燒稻草/],
   ['stopped_vehicle', /停放|停靠|違停|停等|下乘客/],
 ];
 
@@ -76,6 +80,12 @@ export const SUBJECTS_BY_KIND: Partial<Record<IncidentKind, IncidentSubject[]>> 
   temporary: ['ice', 'fire'],
 };
 
+/** The subject when the text names none. Too many kinds of objects fall off lorries to list. */
+export const SUBJECT_BY_CATEGORY = new Map<string, IncidentSubject>([
+  ['號誌故障', 'signal_fault'],
+  ['交通障礙', 'obstacle'],
+]);
+
 export const MOBILE_ROADWORKS =
   /移動|割草|除草|清掃|撿拾|撿垃圾|巡查|巡檢|綠美化|路容|修剪|澆水|公路設施維護/;
 
@@ -85,7 +95,7 @@ export const KINDS_BY_TEXT: [IncidentKind, RegExp][] = [
   ['temporary', /[遶繞]境|路跑|馬拉松|遊行|活動|演練|預警性/],
   ['roadworks', /施工(?!封閉,導致)|工程(?!車|分局)/],
   ...SUBJECTS.map(([, pattern]): [IncidentKind, RegExp] => ['safety', pattern]),
-  ['congestion', /車多|壅塞|回堵|塞車/],
+  ['congestion', /車多|壅塞|回堵|塞車|排隊/],
   ['temporary', /封閉|管制/],
-  ['safety', /路肩|車道|[內中外][線側]|危險|小心|影響|通知/],
+  ['safety', /路肩|車道|[內中外][線側]|危險|小心|影響|通知|垂落|傾倒|欲墜|逆向|減速/],
 ];

@@ -35,7 +35,7 @@ export const DIRECTIONS: [Incident['direction'], RegExp][] = [
 ];
 
 const DISTRICT =
-  /(?:^|[).])((?:[台新][北中南東竹]|基隆|桃園|苗栗|彰化|南投|雲林|嘉義|高雄|屏東|宜蘭|花蓮|澎湖|金門|連江)[縣市])?~?(\p{Script=Han}{1,3}?(?<!往.{0,3}|[市園業地校廠]|服務)[區鄉鎮](?![路街道])|(?<=縣~?)\p{Script=Han}{2}市)?/u;
+  /(?:^|[).])((?:[台新][北中南東竹]|基隆|桃園|苗栗|彰化|南投|雲林|嘉義|高雄|屏東|宜蘭|花蓮|澎湖|金門|連江)[縣市])?~?(\p{Script=Han}{1,3}?(?<!往.{0,3}|[市園業地校廠]|服務)[區鄉鎮](?![路街道區])|(?<=縣~?)\p{Script=Han}{2}市)?/u;
 const VIADUCT = /汐五|五楊/;
 const SURFACE_ROAD = /(?<![及與和、含+])(?:平面(?!及|、)|側車道|橋下(?!空間))/;
 /** The position comes first; later lines list detours and other roads. */

@@ -8,6 +8,7 @@ import {
   KINDS_BY_TEXT,
   MOBILE_ROADWORKS,
   NOTICES,
+  SUBJECT_BY_CATEGORY,
   SUBJECTS,
   SUBJECTS_BY_KIND,
 } from './event-vocabulary.ts';
@@ -47,7 +48,7 @@ function parseSummary(kind: IncidentKind, category: string, texts: string[]): In
   const statements = texts.map(removeAdvice);
   const subject =
     statements.map((text) => parseSubject(kind, text)).find((result) => result !== undefined) ??
-    (category === '號誌故障' ? 'signal_fault' : undefined);
+    SUBJECT_BY_CATEGORY.get(category);
   if (subject !== undefined) summary.subject = subject;
   const lanes = statements.map(parseLanes).find((result) => result.length > 0);
   if (lanes !== undefined) summary.lanes = lanes;

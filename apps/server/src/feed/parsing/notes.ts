@@ -19,10 +19,13 @@ const HEADER = /^(?:北上|南下|雙向|西行|東向)?(?:在[\d.]{1,12}公里(
 const NOTE_START = compileTerms([
   '^[\\d:+]{0,11}[^\\d.,:]{0,4}(?:交控|[北中南坪]控|交大|分局|分隊|勤指|聽眾|路網圖|CCTV)(?:[:;]|更|補|通報|回報|已?排除|未)',
   '^[\\d:]{4,5}[^\\d.,:]{0,4}(?:控|交大|分局|隊)',
-  '^[於\\d:.]{0,7}(?:事故|施工)?已?(?:排除|撤除|撤收|結束|未見|未發現)',
+  '^[於\\d:.]{0,7}(?:事故|施工|車流)?已?(?:自行)?(?:排除|撤除|撤收|結束|未見|未發現|駛離|紓解)',
   '^(?:目前|後方){0,2}回堵',
   '^(?:已通[知報]|詢問)',
 ]);
+
+/** Some control centres put a note before the unedited report: `(已排除)`, `[1603排除]`. */
+const BRACKETED_NOTE = /^\.?[([]([^()[\]*]{0,20}(?:排除|撤除)[^()[\]*]{0,60})[)\]]/;
 
 function getNoteMinute(note: string): number | null {
   const match = /^([01]\d|2[0-3]|\d(?=:)):?([0-5]\d)/.exec(note);
@@ -40,7 +43,7 @@ function orderNewestFirst(notes: string[]): string[] {
 
 export function splitComment(compactComment: string): CommentParts {
   const header = HEADER.exec(compactComment)?.[0] ?? '';
-  const pieces = compactComment.slice(header.length).split(/(\*+)/);
+  const pieces = compactComment.slice(header.length).replace(BRACKETED_NOTE, '*$1*').split(/(\*+)/);
   const bodySegments: string[] = [];
   const leadingNotes: string[] = [];
   const trailingNotes: string[] = [];
@@ -51,8 +54,13 @@ export function splitComment(compactComment: string): CommentParts {
       openingLength = Math.max(0, piece.length - openingLength);
     } else if (/[^\d./同]/.test(piece)) {
       const isEnclosed = openingLength > 0 && index < pieces.length - 1;
-      if (!isEnclosed && !NOTE_START.test(piece)) bodySegments.push(piece);
-      else (bodySegments.length === 0 ? leadingNotes : trailingNotes).push(piece);
+      if (isEnclosed || NOTE_START.test(piece)) {
+        (bodySegments.length === 0 ? leadingNotes : trailingNotes).push(piece);
+        // The opening asterisk may be missing.
+        openingLength ||= 1;
+      } else {
+        bodySegments.push(piece);
+      }
     }
   }
   const body =

@@ -1,7 +1,7 @@
 /** From a feed record to a typed description. Pure: no clock, database or road data. */
 import { MINUTE_MS, DAY_MS } from '@traffic/core/time/clock';
 import { parseSchedule } from '../schedule/parse-schedule.ts';
-import { getScheduleEnd, type Schedule } from '../schedule/schedule.ts';
+import { getScheduleEnd, selectOvernightWindows, type Schedule } from '../schedule/schedule.ts';
 import type { FeedRecord, PoliceRadioRecord, StructuredRecord } from '../traffic-feed.ts';
 import { compactText } from './compact-text.ts';
 import { parseLocation, type LocationDescription } from './location.ts';
@@ -11,6 +11,8 @@ import { splitComment, type CommentParts } from './notes.ts';
 export interface RecordDescription extends Meaning {
   location: LocationDescription;
   schedule: Schedule | null;
+  /** A mountain road that is passable by day may be closed in these hours. */
+  closureSchedule: Schedule | null;
   /** The number of a record that an operator marked as the same event: 同11501260142. */
   duplicateOfNumber: string | null;
 }
@@ -27,6 +29,7 @@ export const REWRITE_VALIDITY_MS = 75 * MINUTE_MS;
 const DUPLICATE_REFERENCE = /(?:同|跟|整理至|更新至)(1\d{10})(?!\d)/;
 /** In reports of unplanned events, other times say when they happened or may be cleared. */
 const EXPLICIT_SCHEDULE = /時間:|每[日天晚]|\d月\d\d?日|日[^,。]{1,8}起|[今翌]\(\d/;
+const NIGHT_CLOSURE = /(?:實施|執行|進行)夜間(?:道路)?預警性(?:道路)?封[閉路]/;
 const OVERRUN = /持續|延[長遲後]|仍|尚/;
 
 const ENGLISH_TERMS: [RegExp, string][] = [
@@ -60,10 +63,13 @@ function parsePoliceRadioRecord(record: PoliceRadioRecord, times: RecordTimes): 
     meaning.kind === 'roadworks' ||
     meaning.kind === 'temporary' ||
     (meaning.kind !== 'accident' && EXPLICIT_SCHEDULE.test(parts.body));
+  const schedule = mayHaveSchedule ? parseRecordSchedule(record, times, parts) : null;
   return {
     ...meaning,
     location: parseLocation(record, parts),
-    schedule: mayHaveSchedule ? parseRecordSchedule(record, times, parts) : null,
+    schedule,
+    closureSchedule:
+      schedule && NIGHT_CLOSURE.test(parts.body) ? selectOvernightWindows(schedule) : null,
     duplicateOfNumber: DUPLICATE_REFERENCE.exec(comment)?.[1] ?? null,
   };
 }
@@ -84,6 +90,7 @@ function parseStructuredRecord(record: StructuredRecord): RecordDescription {
     trafficQueue: null,
     location: { ...location, direction: record.direction ?? location.direction },
     schedule: null,
+    closureSchedule: null,
     duplicateOfNumber: null,
   };
 }

@@ -12,7 +12,7 @@ const HYPHENATED_PLATE = new RegExp(
   'g',
 );
 const UNHYPHENATED_PLATE =
-  /(?<![A-Za-z])[A-Za-z?]{3} ?\d{4}(?!\d)|\*{2,3}-\d{3,4}|\d{3,4}-\*{2,3}/g;
+  /(?<![A-Za-z])[A-Za-z?]{3} ?\d{4}(?!\d)|\?{2,3}\d{3,4}|\*{2,3}-\d{3,4}|\d{3,4}-\*{2,3}/g;
 /** Four digits after a vehicle, unless they are a time: `廂型車9278`, `小貨車(9569)`. */
 const PLATE_DIGITS =
   /(?<=(?:[貨客型旅轎程覽結石櫃色機]車|自小|[大小][貨客]) ?)\(?\d{4}\)?(?![\d~-]| ?(?:已?排除|公尺|[時年K]))/g;

@@ -83,8 +83,12 @@ function toRule(group: SpanGroup, isFirst: boolean, context: ScheduleContext): S
 
 /** Returns null when the text states no schedule. */
 export function parseSchedule(compactBody: string, context: ScheduleContext): Schedule | null {
-  const rules = groupSpans(findTimeSpans(compactBody, context.reportedAt))
-    .map((group, index) => toRule(group, index === 0, context))
-    .filter((rule) => rule.periods.length > 0);
+  const rules: ScheduleRule[] = [];
+  for (const group of groupSpans(findTimeSpans(compactBody, context.reportedAt))) {
+    const { periods, windows } = toRule(group, rules.length === 0, context);
+    // Later dates are the stages of the same works, within the hours stated first.
+    if (periods.length > 0)
+      rules.push({ periods, windows: windows.length > 0 ? windows : (rules[0]?.windows ?? []) });
+  }
   return rules.length === 0 ? null : { rules, excludedDays: parseExcludedDays(compactBody) };
 }

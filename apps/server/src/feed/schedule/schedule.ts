@@ -87,3 +87,14 @@ export function getScheduleEnd({ rules }: Schedule): number {
   });
   return Math.max(...ends);
 }
+
+/** Returns the part of `schedule` whose windows span midnight. */
+export function selectOvernightWindows({ rules }: Schedule): Schedule {
+  const overnightRules = rules
+    .map(({ periods, windows }) => ({
+      periods,
+      windows: windows.filter(({ endMinute }) => endMinute > MINUTES_PER_DAY),
+    }))
+    .filter(({ windows }) => windows.length > 0);
+  return { rules: overnightRules, excludedDays: [] };
+}

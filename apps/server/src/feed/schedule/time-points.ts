@@ -31,6 +31,7 @@ const OTHER_NUMBERS = compileTerms(
   ],
   'g',
 );
+const RAIN_DATES = /雨[^,。\d]{0,6}延期?[至到][\d/月日及、~至]+/g;
 const WEEKDAY_LABEL = /\((?:週|星期)?[一二三四五六日]\)/g;
 
 const DAY_PART = '上午|早上|清晨|凌晨|中午|下午|傍晚|晚上|晚間|夜間|深夜|[早晚]';
@@ -101,6 +102,7 @@ export function findTimePoints(compactBody: string): TimePoint[] {
   const text = compactBody
     .replace(OTHER_NUMBERS, '#')
     .replace(WEEKDAY_LABEL, '')
+    .replace(RAIN_DATES, '#')
     .replace(/(?<![今明翌隔本])\(\d\d?\)(?!日)/g, '#');
   const points: TimePoint[] = [];
   let endIndex = 0;
@@ -115,7 +117,11 @@ export function findTimePoints(compactBody: string): TimePoint[] {
       endIndex = matchEnd;
       if (awaitsTime && token.minute !== undefined && DATE_TIME_GAP.test(gap)) {
         previous.minute = token.minute;
-      } else if (awaitsTime && token.date !== undefined && gap === '(') {
+      } else if (
+        awaitsTime &&
+        token.date !== undefined &&
+        (gap === '(' || (gap === '' && previous.isNextDay))
+      ) {
         // 明晚(1/8): the explicit date replaces the relative one.
         previous.date = token.date;
       } else {

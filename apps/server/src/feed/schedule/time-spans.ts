@@ -16,8 +16,10 @@ export type TimeSpan = { textBefore: string; textAfter: string } & (
 );
 
 const RANGE_GAP = /^\)?(?:起|開始)?[.,]?[至到~]$/;
-const END_PREFIX = /(?:[至到~]|預[計定估](?:結束時間|完成時間)?:?)$/;
+const END_PREFIX = /[至到~]$/;
+const ESTIMATE_PREFIX = /預[計定估](?:結束時間|完成時間)?:?$/;
 const START_SUFFIX = /^(?:起|開始)/;
+const CLOSING_SUFFIX = /^(?:實施|進行|道路){0,2}(?:預警|封)/;
 const END_SUFFIX = /^前?(?:止|結束|撤除|撤收|完工|完成|搶通|恢復|開放|解除|視)/;
 /** A date with no year lies at most this far before the report. */
 const MAX_PAST_DAY_COUNT = 150;
@@ -98,13 +100,20 @@ export function findTimeSpans(compactBody: string, reportedAt: number): TimeSpan
     const context = { textBefore, textAfter };
     let day = resolveDay(point);
     const isStart = START_SUFFIX.test(textAfter);
-    if (!isStart && (END_PREFIX.test(textBefore) || END_SUFFIX.test(textAfter))) {
-      if (date === undefined && previousDay === undefined) {
+    const hasEndPrefix =
+      END_PREFIX.test(textBefore) || (minute !== undefined && ESTIMATE_PREFIX.test(textBefore));
+    if (!isStart && (hasEndPrefix || END_SUFFIX.test(textAfter))) {
+      if (hasEndPrefix && date === undefined && previousDay === undefined) {
         day = getTimeMs(reportDay, minute) > reportedAt ? reportDay : reportDay + 1;
       }
-      return { ...context, type: 'end', period: createPeriod(reportedAt, day, minute) };
+      const period = createPeriod(reportedAt, day, minute);
+      // 已於7時開放 tells what preceded the conditions that the record reports.
+      return hasEndPrefix || period.endsAt > reportedAt
+        ? { ...context, type: 'end', period }
+        : null;
     }
-    if (isStart || (date !== undefined && minute !== undefined && /[於自]$/.test(textBefore))) {
+    const isInstant = minute !== undefined && /[於自]$/.test(textBefore);
+    if (isStart || (isInstant && (date !== undefined || CLOSING_SUFFIX.test(textAfter)))) {
       return { ...context, type: 'start', period: createPeriod(getTimeMs(day, minute), Infinity) };
     }
     if (minute !== undefined) return null;
