@@ -48,7 +48,6 @@ export async function createHttpServer(
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     // A request that arrives during shutdown is served, with `Connection: close`.
     return503OnClosing: false,
     frameworkErrors: sendError,
@@ -57,6 +56,11 @@ export async function createHttpServer(
       shouldUpgradeCallback: (request) => request.headers.upgrade?.toLowerCase() === 'websocket',
     },
   }).withTypeProvider<ZodTypeProvider>();
+
+  // Not Fastify's `connectionTimeout`, whose timer every WebSocket write would go on refreshing.
+  http.server.prependListener('request', ({ socket }) =>
+    socket.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS),
+  );
 
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);

@@ -4,6 +4,7 @@ import {
   type IncidentFootprint,
 } from '@traffic/core/realtime/incident-footprint';
 import type { Database } from '../database/database.ts';
+import { createGridIndex, type Area } from './grid-index.ts';
 import {
   getIncidentVersion,
   listActiveIncidents,
@@ -31,7 +32,8 @@ export interface IncidentChange {
 
 export interface ActiveIncidents {
   getVersion(): number;
-  listIncidents(): Iterable<ActiveIncident>;
+  /** Returns every incident that intersects one of `areas`, and some that are only near. */
+  findCandidates(areas: readonly Area[]): Iterable<ActiveIncident>;
   /**
    * Reads the database, then applies and publishes its changes in one synchronous step, so that no
    * snapshot is taken in between. Calls must not overlap.
@@ -61,11 +63,14 @@ function isPublicChange({ previous, current }: IncidentChange): boolean {
 
 export function createActiveIncidents(database: Database): ActiveIncidents {
   const incidentById = new Map<string, ActiveIncident>();
+  const index = createGridIndex<ActiveIncident>();
   let version: number | null = null;
 
   function applyRow(id: string, row: IncidentRow | undefined): IncidentChange {
     const previous = incidentById.get(id);
     const current = row?.status === 'active' ? toActiveIncident(row) : undefined;
+    if (previous) index.removeItem(previous, [previous.footprint]);
+    if (current) index.addItem(current, [current.footprint]);
     if (current) incidentById.set(id, current);
     else incidentById.delete(id);
     return { previous, current };
@@ -89,7 +94,7 @@ export function createActiveIncidents(database: Database): ActiveIncidents {
 
   return {
     getVersion: () => version ?? 0,
-    listIncidents: () => incidentById.values(),
+    findCandidates: (areas) => index.findCandidates(areas),
     async refresh(publishChanges) {
       const { rows, nextVersion, missingIds } = await readUpdate();
       const changes = [

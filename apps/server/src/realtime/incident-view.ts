@@ -3,6 +3,7 @@ import type { Topic } from '@traffic/core/api/realtime';
 import type { BoundingBox } from '@traffic/core/geo/geometry';
 import { isFootprintInBox } from '@traffic/core/realtime/incident-footprint';
 import type { ActiveIncident, IncidentChange } from '../incidents/active-incidents.ts';
+import type { Area } from '../incidents/grid-index.ts';
 
 export interface IncidentView {
   boxes: readonly BoundingBox[];
@@ -13,6 +14,10 @@ export interface IncidentView {
 export interface ViewDifference {
   incidents: ActiveIncident[];
   removedIds: string[];
+}
+
+export function listViewAreas({ boxes, topics }: IncidentView): readonly Area[] {
+  return topics.includes('text_only') ? [...boxes, null] : boxes;
 }
 
 export function isIncidentInView(

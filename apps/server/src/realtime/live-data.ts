@@ -9,6 +9,7 @@ import type { ServerContext } from '../server-context.ts';
 import {
   compareViews,
   isIncidentInView,
+  listViewAreas,
   type IncidentView,
   type ViewDifference,
 } from './incident-view.ts';
@@ -46,7 +47,7 @@ export function createLiveData({ database, clock }: ServerContext, hub: Subscrip
     const resumeView = { ...view, boxes: resume?.boxes ?? [] };
     const incidents = [];
     const unchangedIds = [];
-    for (const incident of activeIncidents.listIncidents()) {
+    for (const incident of activeIncidents.findCandidates(listViewAreas(view))) {
       if (!isIncidentInView(incident, view) || incident.expiresAt <= nowMs) continue;
       const isUnchanged =
         incident.version <= resumeVersion && isIncidentInView(incident, resumeView);
@@ -67,7 +68,11 @@ export function createLiveData({ database, clock }: ServerContext, hub: Subscrip
     listIncidentsInBox,
     getViewChanges: (previousView, nextView) => ({
       version: activeIncidents.getVersion(),
-      ...compareViews(activeIncidents.listIncidents(), previousView, nextView),
+      ...compareViews(
+        activeIncidents.findCandidates([...previousView.boxes, ...nextView.boxes]),
+        previousView,
+        nextView,
+      ),
     }),
     refreshIncidents: () =>
       activeIncidents.refresh((changes) =>

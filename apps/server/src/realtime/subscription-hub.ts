@@ -5,7 +5,8 @@
 import { formatBoxes, type Topic } from '@traffic/core/api/realtime';
 import type { WebSocket } from 'ws';
 import type { IncidentChange } from '../incidents/active-incidents.ts';
-import { countChanges, filterChanges, type IncidentView } from './incident-view.ts';
+import { createGridIndex } from '../incidents/grid-index.ts';
+import { countChanges, filterChanges, listViewAreas, type IncidentView } from './incident-view.ts';
 import { encodeMessage, type OutgoingMessage } from './message-encoding.ts';
 import type { MessageSender } from './message-sender.ts';
 import type { RealtimeMetrics } from './realtime-metrics.ts';
@@ -31,13 +32,23 @@ export function createSubscriptionHub(
   metrics: RealtimeMetrics,
 ): SubscriptionHub {
   const groupByKey = new Map<string, SubscriberGroup>();
+  const groupIndex = createGridIndex<SubscriberGroup>();
   const groupBySocket = new Map<WebSocket, SubscriberGroup>();
 
   function removeSubscriber(socket: WebSocket): void {
     const group = groupBySocket.get(socket);
     groupBySocket.delete(socket);
     group?.sockets.delete(socket);
-    if (group?.sockets.size === 0) groupByKey.delete(group.key);
+    if (group?.sockets.size !== 0) return;
+    groupByKey.delete(group.key);
+    groupIndex.removeItem(group, listViewAreas(group.view));
+  }
+
+  function createGroup(key: string, view: IncidentView): SubscriberGroup {
+    const group = { key, view, sockets: new Set<WebSocket>() };
+    groupByKey.set(key, group);
+    groupIndex.addItem(group, listViewAreas(view));
+    return group;
   }
 
   return {
@@ -45,15 +56,18 @@ export function createSubscriptionHub(
     setView(socket, view) {
       removeSubscriber(socket);
       const key = [formatBoxes(view.boxes), view.topics, view.blockedUserIds].join('|');
-      const group = groupByKey.get(key) ?? { key, view, sockets: new Set() };
+      const group = groupByKey.get(key) ?? createGroup(key, view);
       group.sockets.add(socket);
-      groupByKey.set(key, group);
       groupBySocket.set(socket, group);
     },
     removeSubscriber,
     publishChanges(version, changes) {
       let deliveryCount = 0;
-      for (const { view, sockets } of groupByKey.values()) {
+      const areas = changes
+        .flatMap(({ previous, current }) => [previous, current])
+        .filter((incident) => incident !== undefined)
+        .map(({ footprint }) => footprint);
+      for (const { view, sockets } of groupIndex.findCandidates(areas)) {
         const difference = filterChanges(changes, view);
         if (countChanges(difference) === 0) continue;
         const payload = encodeMessage({ type: 'changes', version, ...difference });
