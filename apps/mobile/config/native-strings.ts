@@ -11,11 +11,11 @@ export const ENGLISH_STRINGS = {
 
 const CHINESE_STRINGS: typeof ENGLISH_STRINGS = {
   appName: '路況警示',
-  foregroundLocation: '需要您的位置，才能顯示並播報前方路況。',
+  foregroundLocation: '需要你的位置，才能顯示並播報前方路況。',
   backgroundLocation:
     '請選擇「永遠允許」，切換到導航 App 或鎖定螢幕時才能持續提醒。只有在開始行車到結束行車之間，才會在背景使用位置。',
-  camera: '需要使用相機，為您回報的路況附上照片。',
-  photoLibrary: '您選擇的照片會附在您回報的路況中。',
+  camera: '需要使用相機，為你回報的路況附上照片。',
+  photoLibrary: '你選擇的照片會附在你回報的路況中。',
 };
 
 function toLocale(strings: typeof ENGLISH_STRINGS): Record<'ios' | 'android', object> {
