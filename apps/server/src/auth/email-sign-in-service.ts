@@ -34,11 +34,14 @@ export function createEmailSignInService(
   return {
     async sendCode({ email, language }, clientNetwork) {
       const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+      // All `+tag` variants of an address reach one person.
+      const mailbox = email.replace(/\+.*@/, '@');
       const addressEventIds = await runTransaction(context, async (transaction) => {
         await consumeRateLimits(transaction, { codesPerIp: clientNetwork });
         const eventIds = await consumeRateLimits(transaction, {
-          codesPerAddress: email,
-          codesPerMailbox: email.replace(/\+.*@/, '@'),
+          hourlyCodesPerClient: `${email} ${clientNetwork}`,
+          dailyCodesPerClient: `${mailbox} ${clientNetwork}`,
+          codesPerEmail: mailbox,
         });
         const expiresAt = getDate(context, EMAIL_CODE_LIFETIME_MS);
         await replaceEmailCode(transaction.database, { ...hashCode(email, code), expiresAt });
@@ -56,9 +59,10 @@ export function createEmailSignInService(
     async verifyCode({ email, code, language }, clientNetwork) {
       // The attempt counts as a failure until it succeeds, so parallel guesses share the limits.
       const failureEventIds = await consumeRateLimits(context, {
-        hourlyCodeFailures: email,
-        dailyCodeFailures: email,
-        codeFailuresPerIp: clientNetwork,
+        recentFailuresPerClient: `${email} ${clientNetwork}`,
+        dailyFailuresPerClient: `${email} ${clientNetwork}`,
+        failuresPerEmail: email,
+        failuresPerIp: clientNetwork,
       });
       return runTransaction(context, async (transaction) => {
         const { database } = transaction;

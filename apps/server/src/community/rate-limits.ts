@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@traffic/core/api/errors';
-import { DAY_MS, HOUR_MS } from '@traffic/core/time/clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
 
 interface RateLimit {
   maxCount: number;
@@ -8,19 +8,23 @@ interface RateLimit {
   errorCode: ErrorCode;
 }
 
-/** The limits per IP address allow for thousands of phones behind one carrier's NAT. */
+const SEND_LIMIT = { errorCode: 'email_send_limit_reached' } as const;
+const ATTEMPT_LIMIT = { errorCode: 'email_attempt_limit_reached' } as const;
+
+/**
+ * A limit per IP address allows for thousands of phones behind one carrier's NAT. A limit per
+ * client counts one email address from one IP address; it is below the limit of that email address,
+ * so that one stranger cannot lock its owner out.
+ */
 export const RATE_LIMITS = {
-  codesPerAddress: { maxCount: 5, windowMs: HOUR_MS, errorCode: 'email_send_limit_reached' },
-  /** All `+tag` variants of an address together. */
-  codesPerMailbox: { maxCount: 30, windowMs: DAY_MS, errorCode: 'email_send_limit_reached' },
-  codesPerIp: { maxCount: 1000, windowMs: HOUR_MS, errorCode: 'email_send_limit_reached' },
-  hourlyCodeFailures: { maxCount: 10, windowMs: HOUR_MS, errorCode: 'email_attempt_limit_reached' },
-  dailyCodeFailures: { maxCount: 20, windowMs: DAY_MS, errorCode: 'email_attempt_limit_reached' },
-  codeFailuresPerIp: {
-    maxCount: 1000,
-    windowMs: HOUR_MS,
-    errorCode: 'email_attempt_limit_reached',
-  },
+  hourlyCodesPerClient: { maxCount: 5, windowMs: HOUR_MS, ...SEND_LIMIT },
+  dailyCodesPerClient: { maxCount: 15, windowMs: DAY_MS, ...SEND_LIMIT },
+  codesPerEmail: { maxCount: 20, windowMs: DAY_MS, ...SEND_LIMIT },
+  codesPerIp: { maxCount: 1000, windowMs: HOUR_MS, ...SEND_LIMIT },
+  recentFailuresPerClient: { maxCount: 5, windowMs: 15 * MINUTE_MS, ...ATTEMPT_LIMIT },
+  dailyFailuresPerClient: { maxCount: 10, windowMs: DAY_MS, ...ATTEMPT_LIMIT },
+  failuresPerEmail: { maxCount: 20, windowMs: DAY_MS, ...ATTEMPT_LIMIT },
+  failuresPerIp: { maxCount: 1000, windowMs: HOUR_MS, ...ATTEMPT_LIMIT },
   appleNoncesPerIp: { maxCount: 2000, windowMs: HOUR_MS, errorCode: 'rate_limited' },
   reports: { maxCount: 10, windowMs: HOUR_MS, errorCode: 'report_limit_reached' },
   /** Counts refused and repeated uploads too, because each costs an image decode. */
