@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { DAY_MS } from '@traffic/core/time/clock';
 
 /**
  * Requests are neither paused nor retried offline: a vote must be refused at once, and a list shows
@@ -7,7 +8,7 @@ import { QueryClient } from '@tanstack/react-query';
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: DAY_MS },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

@@ -42,7 +42,7 @@ test('a moderator sees the evidence, suspends a voter and removes the report', a
   const { server, list } = await renderModeration('moderator');
   const suspension = server.handleEndpoint(moderationEndpoints.suspendUser);
   const removal = server.handleEndpoint(moderationEndpoints.removeIncident);
-  expect(screen.getByLabelText('Photo attached to the report')).toBeVisible();
+  expect(screen.getByTestId('incident-photo')).toBeVisible();
   for (const text of ['25.03000, 121.56000', 'False report × 2', 'Offensive × 1']) {
     expect(screen.getByText(text)).toBeVisible();
   }

@@ -14,7 +14,12 @@ import {
   renderCommunityScreens,
   type CommunityOptions,
 } from '../community/community-application';
-import { REPORT, REPORT_DETAIL } from '../community/report-fixtures';
+import {
+  acceptReports,
+  createReportOperation,
+  REPORT,
+  REPORT_DETAIL,
+} from '../community/report-fixtures';
 
 const routes = {
   index: StillTherePrompt,
@@ -85,6 +90,16 @@ describe('incident actions', () => {
     await act(() => adapters.network.setOnline(true));
     await advanceTime(40_000);
     expect(vote).not.toHaveBeenCalled();
+  });
+
+  test('a report sent from this phone is recognized offline, until the user signs out', async () => {
+    const { application, server } = await createCommunityApplication();
+    acceptReports(server);
+    await application.community.offlineQueue.enqueueWrite({ operation: createReportOperation() });
+    await renderCommunityScreens(application, routes, '/detail');
+    expect(screen.getByRole('button', { name: 'Edit note' })).toBeVisible();
+    await act(() => application.community.account.signOut());
+    expect(screen.queryByRole('button', { name: 'Edit note' })).toBeNull();
   });
 
   test('an own report offers Edit note and Delete, which wait offline', async () => {

@@ -63,6 +63,7 @@ export async function createAccountService(
   const revocations = createEventChannel<void>();
   const callWithoutSession = createEndpointCaller(httpClient);
   let isDeletingAccount = false;
+  let profileRequest: AbortController | undefined;
 
   async function endSession(): Promise<void> {
     store.setState({ token: null, profile: null });
@@ -89,7 +90,10 @@ export async function createAccountService(
   async function reloadProfile(): Promise<void> {
     const { token } = store.getState();
     if (!token) return;
-    const profile = await callEndpoint(userEndpoints.getProfile, {});
+    // An older response must not overwrite a newer profile.
+    profileRequest?.abort();
+    profileRequest = new AbortController();
+    const profile = await callEndpoint(userEndpoints.getProfile, { signal: profileRequest.signal });
     if (token === store.getState().token) store.setState({ profile });
   }
 
@@ -121,7 +125,9 @@ export async function createAccountService(
       store.setState({ token, profile });
     },
     setProfile(profile) {
-      if (profile.id === store.getState().profile?.id) store.setState({ profile });
+      if (profile.id !== store.getState().profile?.id) return;
+      profileRequest?.abort();
+      store.setState({ profile });
     },
     async signOut() {
       const { token } = store.getState();

@@ -48,8 +48,10 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
   return (
     <>
       <Section variant="plain">
-        <Text variant="heading">{t('codeHeading')}</Text>
-        <Text color="secondaryText">
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {t('codeHeading')}
+        </Text>
+        <Text color="secondaryText" maxFontSizeMultiplier={1.4}>
           {t('codeSent', { email, minuteCount: EMAIL_CODE_LIFETIME_MS / MINUTE_MS })}
         </Text>
         <FormField

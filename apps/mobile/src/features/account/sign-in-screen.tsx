@@ -12,14 +12,14 @@ import { EmailStep } from './email-step';
 import { translations } from './translations';
 import { useProfile } from './use-profile';
 
-type Step = 'email' | 'code' | 'name' | 'complete';
-
 export function SignInFlow({ onComplete }: { onComplete: () => void }): ReactNode {
   const t = useTranslations(translations);
   const { account, appleSignIn } = useApplication().community;
-  const [step, setStep] = useState<Step>(useProfile() ? 'complete' : 'email');
+  const [signedOutStep, setSignedOutStep] = useState<'email' | 'code'>('email');
+  const [signedInStep, setSignedInStep] = useState<'name' | 'complete'>('complete');
+  const step = useProfile() ? signedInStep : signedOutStep;
   const [email, setEmail] = useState('');
-  const showEmailStep = () => setStep('email');
+  const showEmailStep = () => setSignedOutStep('email');
 
   // As an effect, this does not navigate when a response arrives after the user has left.
   const notifyCompletion = useEffectEvent(onComplete);
@@ -28,8 +28,8 @@ export function SignInFlow({ onComplete }: { onComplete: () => void }): ReactNod
   }, [step]);
 
   async function startSession(response: SignInResponse): Promise<void> {
+    setSignedInStep(response.isNewUser ? 'name' : 'complete');
     await account.signIn(response);
-    setStep(response.isNewUser ? 'name' : 'complete');
   }
 
   return (
@@ -43,7 +43,7 @@ export function SignInFlow({ onComplete }: { onComplete: () => void }): ReactNod
           initialEmail={email}
           onCodeSent={(address) => {
             setEmail(address);
-            setStep('code');
+            setSignedOutStep('code');
           }}
         >
           {appleSignIn && (
@@ -61,7 +61,7 @@ export function SignInFlow({ onComplete }: { onComplete: () => void }): ReactNod
       {step === 'name' && (
         <>
           <Text variant="heading">{t('nameHeading')}</Text>
-          <DisplayNameForm onSaved={() => setStep('complete')} />
+          <DisplayNameForm onSaved={() => setSignedInStep('complete')} />
         </>
       )}
     </Screen>

@@ -10,6 +10,7 @@ import type { IncidentSync } from '../incident-sync/incident-sync';
 import { createOfflineQueue, type OfflineQueue } from '../offline-queue/offline-queue';
 import { showResultToasts } from '../offline-queue/result-toasts';
 import { startPushRegistration } from '../push/push-registration';
+import { createOwnReportIdStore, type OwnReportIdStore } from '../report/own-report-ids';
 import { createStillThereService, type StillThereService } from '../votes/still-there-service';
 import type { CommunityAdapters } from './community-adapters';
 
@@ -19,6 +20,7 @@ export interface CommunityServices extends Pick<
 > {
   account: AccountService;
   offlineQueue: OfflineQueue;
+  ownReportIds: OwnReportIdStore;
   stillThere: StillThereService;
   queryClient: QueryClient;
 }
@@ -52,7 +54,7 @@ export async function createCommunityServices(
   dependencies: Dependencies,
   adapters: CommunityAdapters,
 ): Promise<CommunityServices> {
-  const { incidentSync, toasts, settings, addDisposer } = dependencies;
+  const { incidentSync, storage, toasts, settings, addDisposer } = dependencies;
   const { camera, photoCompressor, shareSheet, appleSignIn, ads, push } = adapters;
   const account = await createAccountService(dependencies, adapters.secureStorage);
   connectAccountToSync(account, incidentSync);
@@ -67,6 +69,8 @@ export async function createCommunityServices(
 
   const offlineQueue = await createOfflineQueue(dependencies, adapters, account);
   showResultToasts(offlineQueue, dependencies);
+  const ownReportIds = await createOwnReportIdStore(storage, account, offlineQueue);
+  ownReportIds.getState().ids.forEach(stillThere.excludeIncident);
   offlineQueue.results.subscribe((result) => {
     if (result.status !== 'sent') return;
     stillThere.excludeIncident(result.receipt.incidentId);
@@ -85,6 +89,7 @@ export async function createCommunityServices(
   return {
     account,
     offlineQueue,
+    ownReportIds,
     stillThere,
     queryClient,
     camera,

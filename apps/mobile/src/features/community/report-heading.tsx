@@ -1,6 +1,5 @@
 import type { Incident } from '@traffic/core/api/incident';
 import { formatIncidentTitle, formatRoadLine } from '@traffic/core/incidents/incident-text';
-import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { KindIcon } from '../../ui/kind-icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useOpenIncident } from '../incident-detail/use-open-incident';
 import { useDateFormats } from './use-date-formats';
 
 interface ReportHeadingProps {
@@ -21,11 +21,11 @@ interface ReportHeadingProps {
 
 /** A report's kind, road and time in a list. Pressing it opens the incident. */
 export function ReportHeading({ incident, badge, detail }: ReportHeadingProps): ReactNode {
-  const router = useRouter();
+  const openIncident = useOpenIncident();
   const language = useLanguage();
   const { formatDateTime } = useDateFormats();
   return (
-    <Touchable style={styles.heading} onPress={() => router.push(`/incident/${incident.id}`)}>
+    <Touchable style={styles.heading} onPress={() => openIncident(incident.id)}>
       <KindIcon kind={incident.kind} size={40} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>

@@ -1,64 +1,19 @@
 import { moderationEndpoints, type IncidentReview } from '@traffic/core/api/moderation';
-import { flagReasonSchema } from '@traffic/core/api/votes';
-import { Image } from 'expo-image';
-import Flag from 'lucide-react-native/icons/flag';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialog';
-import { Icon } from '../../ui/icon';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { RADIUS, SIGN_COLORS, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { ButtonRow } from '../community/button-row';
 import { ReportHeading } from '../community/report-heading';
 import { useEndpointAction } from '../community/use-endpoint';
 import { translations as voteTranslations } from '../votes/translations';
 import { AccountRow } from './account-row';
+import { ReviewEvidence } from './review-evidence';
 import { translations } from './translations';
-
-function Evidence({ incident, photoPath, flags }: IncidentReview): ReactNode {
-  const t = useTranslations(translations);
-  const translateReason = useTranslations(voteTranslations);
-  const { httpClient } = useApplication();
-  const reasonLabels = flagReasonSchema.options.flatMap((reason) => {
-    const count = flags.filter((flag) => flag.reason === reason).length;
-    return count > 0 ? t('flagCount', { reason: translateReason(reason), count }) : [];
-  });
-  return (
-    <>
-      {incident.text !== '' && <Text>{incident.text}</Text>}
-      {photoPath !== null && (
-        <Image
-          source={httpClient.getUrl(photoPath)}
-          accessibilityLabel={t('photo')}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={styles.photo}
-        />
-      )}
-      {incident.lat !== null && (
-        <View style={styles.line}>
-          <Icon glyph={MapPin} size={16} color="secondaryText" />
-          <Text variant="caption" color="secondaryText" selectable style={styles.position}>
-            {`${incident.lat.toFixed(5)}, ${incident.lon.toFixed(5)}`}
-          </Text>
-        </View>
-      )}
-      {reasonLabels.length > 0 && (
-        <View style={styles.line}>
-          {reasonLabels.map((label) => (
-            <Badge key={label} label={label} tone="danger" icon={Flag} />
-          ))}
-        </View>
-      )}
-    </>
-  );
-}
 
 function Verdicts({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
   const t = useTranslations(translations);
@@ -112,7 +67,7 @@ export function ReviewCard({ review }: { review: IncidentReview }): ReactNode {
     <Section testID={`review-${incident.id}`}>
       <View style={styles.report}>
         <ReportHeading incident={incident} detail={incident.county} />
-        <Evidence {...review} />
+        <ReviewEvidence {...review} />
         <Verdicts incident={incident} />
       </View>
       {poster && <AccountRow account={poster} involvement={t('poster')} />}
@@ -132,7 +87,4 @@ export function ReviewCard({ review }: { review: IncidentReview }): ReactNode {
 
 const styles = StyleSheet.create({
   report: { gap: SPACING.md, padding: SPACING.lg },
-  photo: { aspectRatio: 16 / 10, borderRadius: RADIUS.control, backgroundColor: SIGN_COLORS.ink },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  position: { flex: 1 },
 });

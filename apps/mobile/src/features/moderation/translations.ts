@@ -18,8 +18,8 @@ export const translations = defineTranslations({
     logEmpty: 'No actions yet',
     logEmptyMessage: 'Every moderator action is recorded here.',
 
-    photo: 'Photo attached to the report',
-    flagCount: '{{reason}} × {{count}}',
+    showMap: 'Show map',
+    hideMap: 'Hide map',
     poster: 'Poster',
     flagger: 'Flagged: {{reason}}',
     clearedVoter: 'Marked cleared',
@@ -67,8 +67,8 @@ export const translations = defineTranslations({
     logEmpty: '還沒有紀錄',
     logEmptyMessage: '管理員的每項操作都會記錄在這裡。',
 
-    photo: '回報附上的照片',
-    flagCount: '{{reason}} × {{count}}',
+    showMap: '顯示地圖',
+    hideMap: '收起地圖',
     poster: '回報者',
     flagger: '檢舉：{{reason}}',
     clearedVoter: '標示已排除',

@@ -76,6 +76,7 @@ export async function createOfflineQueueStore(
     },
     failWrite({ id, userId, operation }, reason) {
       const { writes, failures } = store.getState();
+      if (!writes.some((write) => write.id === id)) return;
       replaceState({
         writes: writes.filter((write) => write.id !== id),
         failures: [...failures, { id, userId, operation, reason }],

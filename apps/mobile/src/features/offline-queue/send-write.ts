@@ -6,6 +6,8 @@ import type { QueuedWrite } from './queued-write';
 
 export interface WriteReceipt {
   outcome: CreateIncidentResponse['outcome'] | 'expired' | 'edited' | 'deleted';
+  reportId: string;
+  /** Differs from `reportId` when the report was merged into another incident. */
   incidentId: string;
 }
 
@@ -22,12 +24,13 @@ export async function sendWrite(
   if (operation.type === 'report') {
     const { kind, lat, lon, heading, osmWayId, note } = operation;
     const ageMs = Math.max(0, clock.now() - createdAt);
-    const { outcome, incident } = await callEndpoint(reportEndpoints.createIncident, {
+    const { outcome, reportId, incident } = await callEndpoint(reportEndpoints.createIncident, {
       ...requestOptions,
       body: { idempotencyKey: id, kind, lat, lon, heading, osmWayId, note, ageMs, photoBase64 },
     });
     return {
       outcome: incident.status === 'expired' ? 'expired' : outcome,
+      reportId,
       incidentId: incident.id,
     };
   }
@@ -36,8 +39,8 @@ export async function sendWrite(
   const input = { ...requestOptions, params: { id: incidentId } };
   if (operation.type === 'edit') {
     await callEndpoint(reportEndpoints.editNote, { ...input, body: { note: operation.note } });
-    return { outcome: 'edited', incidentId };
+    return { outcome: 'edited', reportId: incidentId, incidentId };
   }
   await callEndpoint(reportEndpoints.deleteIncident, input);
-  return { outcome: 'deleted', incidentId };
+  return { outcome: 'deleted', reportId: incidentId, incidentId };
 }

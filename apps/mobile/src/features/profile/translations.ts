@@ -46,7 +46,7 @@ export const translations = defineTranslations({
 
     blocksTitle: 'Blocked users',
     noBlocks: 'You haven’t blocked anyone',
-    blockedPoster: '{{kind}} report’s poster',
+    blockedPoster: 'Poster of “{{kind}}”',
     reportedAt: 'Reported {{date}}',
     unblock: 'Unblock',
     unblocked: 'Unblocked. Their reports are back on the map.',

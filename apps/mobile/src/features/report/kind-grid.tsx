@@ -1,22 +1,39 @@
 import { INCIDENT_KINDS, type IncidentKind } from '@traffic/core/api/incident';
 import { KIND_LABELS, localizeName } from '@traffic/core/incidents/vocabulary';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../i18n/language-context';
 import { KindIcon } from '../../ui/kind-icon';
 import { Text } from '../../ui/text';
 import { CONTROL_SIZE, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
+/** `compact` is for a phone in landscape. */
+const LAYOUTS = {
+  compact: { columnCount: 3, iconSize: 40, labelVariant: 'bodyStrong', maxFontScale: 1 },
+  regular: { columnCount: 2, iconSize: 60, labelVariant: 'heading', maxFontScale: 1.1 },
+  tall: { columnCount: 2, iconSize: 80, labelVariant: 'heading', maxFontScale: 1.3 },
+} as const;
+type LayoutName = keyof typeof LAYOUTS;
+
+const MAX_COMPACT_HEIGHT = 500;
+const MIN_TALL_HEIGHT = 800;
+
+export function useKindGridLayout(): LayoutName {
+  const { width, height } = useWindowDimensions();
+  if (width > height && height < MAX_COMPACT_HEIGHT) return 'compact';
+  return height < MIN_TALL_HEIGHT ? 'regular' : 'tall';
+}
+
 interface KindGridProps {
   selectedKind: IncidentKind | null;
   onSelect: (kind: IncidentKind) => void;
-  /** For a phone in landscape: three columns of lower buttons. */
-  isCompact: boolean;
+  layout: LayoutName;
 }
 
 function KindButton(props: KindGridProps & { kind: IncidentKind }): ReactNode {
-  const { kind, selectedKind, onSelect, isCompact } = props;
+  const { kind, selectedKind, onSelect, layout } = props;
+  const { iconSize, labelVariant, maxFontScale } = LAYOUTS[layout];
   const { colors } = useTheme();
   const label = localizeName(KIND_LABELS[kind], useLanguage());
   const isSelected = kind === selectedKind;
@@ -29,11 +46,11 @@ function KindButton(props: KindGridProps & { kind: IncidentKind }): ReactNode {
       testID={`report-kind-${kind}`}
     >
       {isSelected && <View style={[styles.selection, { borderColor: colors.amber }]} />}
-      <KindIcon kind={kind} size={isCompact ? 40 : 56} />
+      <KindIcon kind={kind} size={iconSize} />
       <Text
-        variant="bodyStrong"
+        variant={labelVariant}
         color={isSelected ? 'amber' : 'panelText'}
-        maxFontSizeMultiplier={isCompact ? 1 : 1.3}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}
@@ -44,7 +61,7 @@ function KindButton(props: KindGridProps & { kind: IncidentKind }): ReactNode {
 
 /** Fills the free height, so that each button is as large as the screen allows. */
 export function KindGrid(props: KindGridProps & { label: string }): ReactNode {
-  const columnCount = props.isCompact ? 3 : 2;
+  const { columnCount } = LAYOUTS[props.layout];
   const rows = Array.from({ length: INCIDENT_KINDS.length / columnCount }, (_, rowIndex) =>
     INCIDENT_KINDS.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

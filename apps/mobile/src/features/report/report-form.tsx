@@ -1,10 +1,12 @@
 import type { IncidentKind } from '@traffic/core/api/incident';
 import { formatRoadLine } from '@traffic/core/incidents/incident-text';
 import { KIND_LABELS, localizeName } from '@traffic/core/incidents/vocabulary';
+import { impactAsync } from 'expo-haptics';
 import { useNavigation } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { logFailure } from '../../application/log-failure';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
 import { RouteShield } from '../../ui/route-shield';
@@ -13,7 +15,7 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useGoBack } from '../../ui/use-go-back';
 import { useDiscardGuard } from '../community/use-discard-guard';
-import { KindGrid } from './kind-grid';
+import { KindGrid, useKindGridLayout } from './kind-grid';
 import { NoteField, showNoteRefusal, useNoteForm } from './note-field';
 import { PhotoAttachment } from './photo-attachment';
 import { ReportControls } from './report-controls';
@@ -22,8 +24,6 @@ import { translations } from './translations';
 import { COUNTDOWN_DURATION_S } from './use-countdown';
 import { useReportPhoto } from './use-report-photo';
 import { useSubmitWrite } from './use-submit-write';
-
-const MAX_COMPACT_HEIGHT = 500;
 
 function RoadLabel({ road }: Pick<ReportPosition, 'road'>): ReactNode {
   const t = useTranslations(translations);
@@ -49,8 +49,7 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
   const navigation = useNavigation();
   const goBack = useGoBack();
   const submitWrite = useSubmitWrite();
-  const { width, height } = useWindowDimensions();
-  const isCompact = width > height && height < MAX_COMPACT_HEIGHT;
+  const layout = useKindGridLayout();
 
   const [kind, setKind] = useState<IncidentKind | null>(null);
   const [noteState, setNoteState] = useState<'hidden' | 'editing' | 'finished'>('hidden');
@@ -60,17 +59,13 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
   const hasAttachment = form.formState.isDirty || photo.uri !== null;
   const releaseGuard = useDiscardGuard(hasAttachment && !isSending);
 
-  function getPhase() {
-    if (isSending) return 'sending';
-    if (kind === null) return 'choosing';
-    return photo.isBusy || noteState === 'editing' ? 'paused' : 'counting';
-  }
-
   function selectKind(newKind: IncidentKind): void {
     if (isSending) return;
     setKind(newKind);
     if (noteState === 'editing' && !form.formState.errors.note) setNoteState('finished');
     Keyboard.dismiss();
+    // Confirms the tap to a driver whose eyes are back on the road.
+    impactAsync().catch(logFailure('play haptic feedback'));
     const label = localizeName(KIND_LABELS[newKind], language);
     AccessibilityInfo.announceForAccessibility(
       t('countdown', { kind: label, count: COUNTDOWN_DURATION_S }),
@@ -108,15 +103,16 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
       testID="report-screen"
       footer={
         <ReportControls
-          phase={getPhase()}
-          countdownKey={kind}
+          kind={kind}
+          isPaused={noteState === 'editing'}
+          isSending={isSending}
           photo={photo}
-          isCompact={isCompact}
+          isCompact={layout === 'compact'}
           onAddNote={() => {
             setNoteState('editing');
             form.setFocus('note');
           }}
-          onCancel={() => setKind(null)}
+          onCancel={kind ? () => setKind(null) : goBack}
           onSend={() => void sendReport()}
         />
       }
@@ -126,12 +122,7 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
           <NoteField form={form} onFocus={() => setNoteState('editing')} />
         )}
         <PhotoAttachment photo={photo} />
-        <KindGrid
-          label={t('title')}
-          selectedKind={kind}
-          onSelect={selectKind}
-          isCompact={isCompact}
-        />
+        <KindGrid label={t('title')} selectedKind={kind} onSelect={selectKind} layout={layout} />
       </View>
     </Screen>
   );

@@ -3,13 +3,11 @@ import type { Incident } from '@traffic/core/api/incident';
 import type { IncidentDetail, VoteType } from '@traffic/core/api/reports';
 import { flagReasonSchema } from '@traffic/core/api/votes';
 import { useNavigation, useRouter } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialog';
@@ -23,8 +21,7 @@ import { OwnReportActions } from '../report/own-report-actions';
 import { translations } from './translations';
 import { useIncidentDetail } from './use-incident-detail';
 import { useVote } from './use-vote';
-
-const VOTE_ICONS = { thank: ThumbsUp, cleared: CircleCheck, flag: Flag };
+import { VoteButton } from './vote-button';
 
 interface VoteActionsProps extends Pick<IncidentDetail, 'hasPoster' | 'ownVotes'> {
   incidentId: string;
@@ -58,26 +55,21 @@ function VoteActions({ incidentId, hasPoster, ownVotes }: VoteActionsProps): Rea
     if (isConfirmed) block.mutate({ params: { id: incidentId } });
   }
 
-  function getVoteProps(type: VoteType) {
-    const isCast = ownVotes.includes(type);
-    return {
-      label: t(isCast ? `${type}Cast` : type),
-      icon: isCast ? Check : VOTE_ICONS[type],
-      isDisabled: isCast,
-      isLoading: vote.isPending && vote.variables.type === type,
-      onPress: () => requireSignIn(() => castVote(type)),
-      testID: `vote-${type}`,
-    };
-  }
+  const getVoteProps = (type: VoteType) => ({
+    type,
+    isCast: ownVotes.includes(type),
+    isLoading: vote.isPending && vote.variables.type === type,
+    onPress: () => requireSignIn(() => castVote(type)),
+  });
 
   return (
     <>
       <ButtonRow>
-        <Button size="driving" {...getVoteProps('thank')} />
-        <Button size="driving" variant="secondary" {...getVoteProps('cleared')} />
+        <VoteButton {...getVoteProps('thank')} />
+        <VoteButton {...getVoteProps('cleared')} />
       </ButtonRow>
       <ButtonRow>
-        <Button variant="link" {...getVoteProps('flag')} />
+        <VoteButton {...getVoteProps('flag')} />
         {hasPoster && (
           <Button
             label={t('block')}
@@ -100,12 +92,14 @@ export function IncidentActions({ incident }: { incident: Incident }): ReactNode
   const goBack = useGoBack();
   const isModerator = useProfile()?.role === 'moderator';
   const { data: detail } = useIncidentDetail(incident.id);
+  const { ids: ownReportIds } = useStore(useApplication().community.ownReportIds);
+  const isOwn = detail?.isOwn ?? ownReportIds.includes(incident.id);
   return (
     <Section variant="plain" testID="incident-actions">
-      {detail?.isOwn && incident.status !== 'removed' && (
+      {isOwn && incident.status !== 'removed' && (
         <OwnReportActions incident={incident} onDeleted={goBack} />
       )}
-      {!detail?.isOwn && incident.status === 'active' && (
+      {!isOwn && incident.status === 'active' && (
         <VoteActions
           incidentId={incident.id}
           hasPoster={detail?.hasPoster ?? incident.source === 'community'}
