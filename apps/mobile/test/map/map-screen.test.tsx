@@ -28,7 +28,6 @@ function placeIncident(id, distanceM, bearing, overrides = {}) {
 async function renderMap(syncState = {}, { speedKmh = 50, settings = {} } = {}) {
   const { fetch } = createFakeServer();
   const { application, adapters } = await createTestApplication({ fetch }, settings);
-  application.incidentSync.store.setState({ connectionState: 'live', ...syncState });
   await renderScreens(application, ROUTES);
   await fireEvent(screen.getByTestId('map-screen'), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } },
@@ -37,6 +36,9 @@ async function renderMap(syncState = {}, { speedKmh = 50, settings = {} } = {}) 
   for (const position of [movePosition(TAIPEI, speedMps * 4, 180), TAIPEI]) {
     await advanceClock(adapters, 4000, { ...position, speedMps, heading: 0 });
   }
+  await act(() =>
+    application.incidentSync.store.setState({ connectionState: 'live', ...syncState }),
+  );
   return application;
 }
 

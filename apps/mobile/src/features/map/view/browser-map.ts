@@ -80,6 +80,12 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
   map.on('movestart', (event) => {
     if (event.originalEvent) options.onGesture();
   });
+  if (options.isInteractive) map.on('wheel', options.onGesture);
+  // A camera move cancels a drag that has not passed the click tolerance yet.
+  let isPointerDown = false;
+  for (const type of ['pointerdown', 'pointerup', 'pointercancel', 'pointerleave']) {
+    options.container.addEventListener(type, () => (isPointerDown = type === 'pointerdown'));
+  }
   map.on('moveend', () => {
     const [[west, south], [east, north]] = map.getBounds().toArray();
     const box = { west, south, east, north };
@@ -98,6 +104,7 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
       if (isStyleLoaded) changedOverlays.forEach(drawOverlay);
     },
     moveCamera({ center, zoom, bearing, durationMs }) {
+      if (isPointerDown) return;
       map.easeTo({
         center: toLonLat(center),
         zoom,

@@ -1,5 +1,4 @@
 /** `MapView` on MapLibre GL JS. */
-import 'maplibre-gl/dist/maplibre-gl.css';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { logFailure } from '../../../application/log-failure';
@@ -11,8 +10,13 @@ import { BrowserMarker } from './browser-marker';
 import type { MapViewport, MapViewProps } from './map-view-props';
 import { useMapStyle } from './use-map-style';
 
-// `isolation` keeps the markers' stacking order from reaching the panels above the map.
-const CONTAINER_STYLE = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
+/** MapLibre's own stylesheet is 70 kB, nearly all for controls that the app does not use. */
+const STYLESHEET = `
+  .maplibregl-map { position: absolute; inset: 0; overflow: hidden; isolation: isolate; }
+  .maplibregl-canvas, .maplibregl-marker { position: absolute; top: 0; left: 0; }
+  .maplibregl-marker { will-change: transform; }
+  .maplibregl-interactive { cursor: grab; user-select: none; touch-action: none; }
+`;
 
 export function MapView(props: MapViewProps): ReactNode {
   const { camera, overlays, markers } = props;
@@ -58,7 +62,10 @@ export function MapView(props: MapViewProps): ReactNode {
   }
   return (
     <>
-      <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />
+      <style href="maplibre" precedence="default">
+        {STYLESHEET}
+      </style>
+      <div ref={containerRef} data-testid="map" />
       {browserMap &&
         markers.map((marker) => <BrowserMarker key={marker.id} map={browserMap.map} {...marker} />)}
     </>
