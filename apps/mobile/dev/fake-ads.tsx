@@ -4,7 +4,7 @@ import type { AdProvider } from '../src/platform/ads/ad-provider';
 import { Text } from '../src/ui/text';
 import { useTheme } from '../src/ui/theme';
 
-const BANNER_HEIGHT = 50;
+const BANNER_SIZE = { width: 320, height: 50 };
 
 function FakeBanner(): ReactNode {
   const backgroundColor = useTheme().colors.neutralFill;
@@ -12,7 +12,7 @@ function FakeBanner(): ReactNode {
     <View
       testID="fake-ad"
       style={{
-        height: BANNER_HEIGHT,
+        ...BANNER_SIZE,
         alignItems: 'center',
         justifyContent: 'center',
         backgroundColor,

@@ -31,25 +31,33 @@ const DEMO_RECORDS: [roadtype: string, areaNm: string, direction: string, commen
 /** A record that is never edited expires, so each one gets a new operator note at this interval. */
 const EDIT_INTERVAL_MS = 20 * MINUTE_MS;
 
+function formatTime(timeMs: number, format: string): string {
+  return DateTime.fromMillis(timeMs, { zone: 'Asia/Taipei' }).toFormat(format);
+}
+
+export function generateDemoResponse(occurredAt: number, editedAt: number): Buffer {
+  const result = DEMO_RECORDS.map(([roadtype, areaNm, direction, comment], index) => ({
+    // A new key on each run, so that votes of an earlier run do not remove the demo's incidents.
+    UID: `${occurredAt}-${index}`,
+    roadtype,
+    areaNm,
+    direction,
+    comment: `${comment}*${formatTime(editedAt, 'HHmm')}示範資料*`,
+    x1: '',
+    y1: '',
+    happendate: formatTime(occurredAt, 'yyyy-MM-dd'),
+    happentime: formatTime(occurredAt, 'HH:mm:ss'),
+    modDttm: formatTime(editedAt, 'yyyy-MM-dd HH:mm:ss.SSS'),
+  }));
+  return Buffer.from(JSON.stringify({ result }));
+}
+
 export function createDemoFeed(clock: Clock): TrafficFeed {
-  const toTaipeiTime = (timeMs: number) => DateTime.fromMillis(timeMs, { zone: 'Asia/Taipei' });
   const occurredAt = clock.now() - 5 * MINUTE_MS;
   return {
     fetchResponse() {
-      const editTime = toTaipeiTime(clock.now() - ((clock.now() - occurredAt) % EDIT_INTERVAL_MS));
-      const result = DEMO_RECORDS.map(([roadtype, areaNm, direction, comment], index) => ({
-        UID: `DEMO-${index}`,
-        roadtype,
-        areaNm,
-        direction,
-        comment: `${comment}*${editTime.toFormat('HHmm')}示範資料*`,
-        x1: '',
-        y1: '',
-        happendate: toTaipeiTime(occurredAt).toFormat('yyyy-MM-dd'),
-        happentime: toTaipeiTime(occurredAt).toFormat('HH:mm:ss'),
-        modDttm: editTime.toFormat('yyyy-MM-dd HH:mm:ss.SSS'),
-      }));
-      return Promise.resolve(decodePoliceRadioResponse(Buffer.from(JSON.stringify({ result }))));
+      const editedAt = clock.now() - ((clock.now() - occurredAt) % EDIT_INTERVAL_MS);
+      return Promise.resolve(decodePoliceRadioResponse(generateDemoResponse(occurredAt, editedAt)));
     },
   };
 }

@@ -18,7 +18,7 @@ const OWN_BASE_MAP_ENVIRONMENT = {
 
 /** Rejects with EADDRINUSE before any slow work starts. */
 async function assertPortIsFree(port: number): Promise<void> {
-  const listener = net.createServer().listen(port, 'localhost');
+  const listener = net.createServer().listen(port, '127.0.0.1');
   await once(listener, 'listening');
   await once(listener.close(), 'close');
 }

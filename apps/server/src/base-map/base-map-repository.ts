@@ -52,7 +52,9 @@ export async function renderBaseMapTile(
       GROUP BY county
     ), roads AS (
       -- Merged, because most single ways are too short for a label.
-      SELECT road_class, is_link, is_tunnel, road_name, ST_LineMerge(ST_Collect(geometry)) AS geometry
+      SELECT road_class, is_link, is_tunnel, ST_LineMerge(ST_Collect(geometry)) AS geometry,
+        CASE WHEN road_class IN ('motorway', 'trunk') THEN coalesce(routes[1], name)
+          ELSE coalesce(name, routes[1]) END AS road_name
       FROM road_ways
       WHERE geometry && ${bounds} AND road_class = ANY(${roadClasses})
         AND (${z >= MIN_RAMP_ZOOM} OR NOT is_link)

@@ -10,7 +10,7 @@ import { createDiskPhotoStore } from '../../src/photos/disk-photo-store.ts';
 import { createFakeTrafficFeed } from '../feed/fake-traffic-feed.ts';
 import { createTestDatabase } from './test-databases.ts';
 
-const AUTH_SECRET = 'tH3q8Zr1xLw5Vb7NfK2mYc9Ds4Ge6Ja0PuRiXoQn';
+export const AUTH_SECRET = 'tH3q8Zr1xLw5Vb7NfK2mYc9Ds4Ge6Ja0PuRiXoQn';
 
 /**
  * The whole server, listening on loopback, on a database of its own with the demo network. Its
