@@ -11,7 +11,7 @@ const exportDirectory = process.argv[2];
 const modulePaths = globSync('**/*.map', { cwd: exportDirectory })
   .flatMap((mapPath) => listSources(JSON.parse(readFileSync(path.join(exportDirectory, mapPath)))))
   .filter((modulePath) => !modulePath.includes('node_modules/'));
-if (!modulePaths.some((modulePath) => modulePath.includes('create-application'))) {
+if (!modulePaths.some((modulePath) => modulePath.includes('launch-application'))) {
   throw new Error(`${exportDirectory} has no source map of the app: export with --source-maps`);
 }
 
