@@ -156,8 +156,8 @@ export function createGeocoder(database: Database): Geocoder {
       const { placement = null } = match;
       return {
         direction,
-        milepostKm: description.location.mileposts[0]?.km ?? null,
-        endMilepostKm: description.location.mileposts[0]?.endKm ?? null,
+        milepostKm: null,
+        endMilepostKm: null,
         oppositePlacement: null,
         accuracyM: 0,
         ...match,

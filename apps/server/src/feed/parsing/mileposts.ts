@@ -24,7 +24,7 @@ const BODY_RANGE = new RegExp(
 );
 /** A length, a speed, a distance from a landmark, or the position of another incident. */
 const NOT_A_MILEPOST_PREFIX =
-  /(?:(?:回堵|壅塞|後方|前方|[車時]速|速限|低於|長度|綿延|距離?|工區前)[^,。.]{0,3}|[前後]約?|(?:受|因|觀看)[^,。.]{0,10})$/;
+  /(?:(?:回堵|壅塞|後方|前方|[車時]速|速限|低於|長度|綿延|距離?|工區前)[^,。.K里]{0,3}|[前後]約?|(?:受|因|觀看)[^,。.]{0,10})$/;
 const CORRECTION = new RegExp(`更正(?:公里數|位置|為)?[:.係在]{0,3}(${NUMBER})(?:K|公里)`);
 const SAME_MILEPOST_TOLERANCE_KM = 1;
 

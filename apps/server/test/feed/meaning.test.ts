@@ -1,0 +1,120 @@
+import { describe, expect, test } from 'vitest';
+import { splitListRecord } from '../../src/feed/parsing/list-record.ts';
+import { buildRecord, parseComment } from './police-records.ts';
+
+describe('clearance', () => {
+  test.each([
+    '南下在30公里*0804北控:排除*.內.2自小事故',
+    '南下在30公里(已排除)外車道 散落物 處理中',
+    '南下在30公里(0810後續:排除，回堵1K) 2車事故 處理中',
+    '**0812 中交控:已排除**往霧峰 外側 事故',
+    '排除，車流紓解中*南向 30K 內車道事故',
+    '南下在30公里 木板 *排除',
+    '南下在30公里 2車追撞,事故排除,無人受傷',
+    '*0820北控:排除**0805北控:待排除*.內.床墊',
+    '*0805北控:處理中**0820北控:排除*.內.床墊',
+    '*0830聽眾:車多**0820北控:排除*.內.事故',
+    '*0820北控:CCTV未見*.外.輪胎皮',
+    '*0820交工處:已修復*號誌不亮',
+    '*0820北控:施工撤收,開放通車*外側施工',
+    '*0820交控:車流恢復正常*車多',
+    '*0820分局:解除管制*活動',
+    '*0820工務所:因雨取消*封閉施工',
+  ])('is cleared: %s', (comment) => {
+    expect(parseComment(comment).isCleared).toBe(true);
+  });
+
+  test.each([
+    '南下在30公里 3車追撞 預計14:20排除',
+    '*0804北控:排除中*.內.事故',
+    '*0804北控:待排除*.內.事故',
+    '*0804北控:尚未排除*.內.事故',
+    '*0804北控:內側車道已排除*.內+外.事故',
+    '*0804北控:事故排除.散落物清掃中*.內.事故',
+    '*0820北控更正:員警處理中**0804北控:未見*.路肩.機車誤闖',
+    '*0820北控:需1小時後才可排除*聯結車拋錨',
+    '桃園~林口.受先前40.5K事故(已排除)影響.車多',
+    '將視天候不排除封閉',
+    '災害修復工程，每日施工離場撤除交維',
+    '移動性施工 預計1630撤除',
+    '時間:13時~活動結束',
+  ])('is open: %s', (comment) => {
+    expect(parseComment(comment).isCleared).toBe(false);
+  });
+});
+
+test.each([
+  ['*0804北控:排除.回堵3K*.內.事故', { lengthM: 3000 }],
+  ['*0820北控:回堵1.5K**0804北控:回堵4K*.內.事故', { lengthM: 1500 }],
+  ['事故 回堵約500公尺', { lengthM: 500 }],
+  ['事故 後方回堵至27公里', { tailKm: 27 }],
+  ['事故.車流尾端約在仁愛路', { tailPhrase: '仁愛路' }],
+  ['*0820北控:排除**0804北控:回堵4K*.內.事故', null],
+  ['*0820北控:無回堵*事故 回堵2K', null],
+])('traffic queue: %s', (comment, expected) => {
+  expect(parseComment(comment).trafficQueue).toEqual(expected);
+});
+
+test.each([
+  ['過內壢.中外.2自小事故', ['middle', 'outer']],
+  ['台中前 內 2自小', ['inner']],
+  ['過台中 2自小 處理中', undefined],
+  ['外路肩 故障車', ['shoulder']],
+  ['占用外側車道，內側車道正常通行', ['outer']],
+  ['內壢出口.2自小事故', ['exit_ramp']],
+  ['內壢出口前.2自小事故', undefined],
+  ['*0810北控更正:佔用外線*.內.事故', ['outer']],
+  ['內側事故 請改走外側', ['inner']],
+])('lanes: %s', (comment, expected) => {
+  expect(parseComment(comment).summary.lanes).toEqual(expected);
+});
+
+test.each([
+  ['3車事故 占用全線', true],
+  ['封閉主線車道進行刨鋪，請於清水匝道匯出', true],
+  ['忠孝路.林森路~新生路.封閉施工', true],
+  ['今晚 封閉國1南下桃園至內壢路段', true],
+  ['.內.施工封閉', false],
+  ['封閉主線外側車道', false],
+  ['封閉路肩', false],
+  ['桃園入口匝道.全線封閉', false],
+  ['依施作位置現況管制或封閉車道', false],
+  ['封閉北上車道，調撥南下內側車道', false],
+  ['採雙向封閉管制每30分鐘放行一次', false],
+  ['*0830分局:單線雙向通行**0810聽眾:全線封閉*落石', false],
+])('closure: %s', (comment, expected) => {
+  expect(parseComment(comment).summary.isClosure ?? false).toBe(expected);
+});
+
+test.each([
+  ['事故', '聯結車翻覆', 'accident', 'overturned_vehicle'],
+  ['事故', '外 小貨車起火', 'accident', 'vehicle_fire'],
+  ['其他', '內側 有小客車逆向行駛', 'safety', 'wrong_way_vehicle'],
+  ['其他', '路肩 小狗逆向跑', 'safety', 'animal'],
+  ['其他', '路肩 2行人逆向行走', 'safety', 'pedestrian'],
+  ['其他', '三義路段濃霧', 'safety', 'fog'],
+  ['其他', '邊坡起火', 'safety', 'fire'],
+  ['其他', '鳳山路段車多', 'congestion', undefined],
+  ['其他', '公園地下停車場.已滿場', null, undefined],
+  ['其他', '花蓮縣發生4級地震，山區易落石', null, undefined],
+  ['事故', '(演練)2輛小客車追撞', null, undefined],
+  ['正常', '正常通行', null, undefined],
+  ['交通障礙', '內.棉被', 'safety', 'obstacle'],
+  ['道路施工', '割草，採移動性施工', 'roadworks', 'mobile_roadworks'],
+  ['道路施工', '落石防護網工程', 'roadworks', undefined],
+  ['新類別', '2車追撞', 'accident', undefined],
+])('%s: %s', (roadtype, comment, expectedKind, expectedSubject) => {
+  const { kind, summary } = parseComment(comment, { roadtype });
+  expect([kind, summary.subject]).toEqual([expectedKind, expectedSubject]);
+});
+
+test('splits a list of congested roads into lines that share its notes', () => {
+  const record = buildRecord(
+    '*0900交控:車流恢復正常*<車多路況>\n忠孝路往西.全線\n建國路往北.信義路~南京路',
+    { roadtype: '阻塞' },
+  );
+  expect(splitListRecord(record)).toMatchObject([
+    { officialRef: '11503020001-0', comment: '*0900交控:車流恢復正常*忠孝路往西.全線' },
+    { officialRef: '11503020001-0#2', comment: '*0900交控:車流恢復正常*建國路往北.信義路~南京路' },
+  ]);
+});
