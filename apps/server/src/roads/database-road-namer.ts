@@ -1,10 +1,10 @@
 import { UNKNOWN_ROAD_NAME } from '@traffic/core/api/incident';
 import { getBoxAround, getHeadingDifference } from '@traffic/core/geo/geometry';
+import { OPPOSITE_DIRECTION } from '@traffic/core/roads/road-attributes';
 import type { Database } from '../database/database.ts';
 import { interpolateNumber, roundHeading } from './path-geometry.ts';
 import type { RoadNamer } from './road-namer.ts';
 import { findCounty, listWaysInBox } from './road-repository.ts';
-import { OPPOSITE_DIRECTION } from './route.ts';
 import { rankSnaps, type Snap, type SnapTolerance } from './snapping.ts';
 import { getRoadName } from './way-names.ts';
 
@@ -12,7 +12,7 @@ const GPS_TOLERANCE: SnapTolerance = {
   maxDistanceM: 50,
   distanceDeviationM: 10,
   maxHeadingDifference: 60,
-  headingDeviation: 15,
+  headingDeviation: 9,
 };
 
 /** An unnamed side lane or underpass takes the name of a parallel road within these limits. */

@@ -20,6 +20,8 @@ const joinAlternatives = (terms: object): string =>
     .join('|');
 const PLACE_NAME_PATTERN = new RegExp(joinAlternatives(PLACE_NAMES), 'g');
 const GENERIC_TERM_PATTERN = new RegExp(`(?:${joinAlternatives(GENERIC_TERMS)})$`);
+/** As in 西屯三交流道 and 十一號橋. */
+const STRUCTURE_NUMBER_PATTERN = /(?:[一二三四五六七八九十]{1,3}號|(?<=..)[一二三四])$/;
 const HAN_PATTERN = /\p{Script=Han}+/gu;
 
 function romanizeWord(word: string): string {
@@ -50,6 +52,11 @@ function translateWord(word: string): string {
     }
     terms.unshift(COMPASS_WORDS[compassPoint] ?? '');
     properName = baseName ?? properName;
+  } else if (terms.length > 0) {
+    properName = properName.replace(
+      STRUCTURE_NUMBER_PATTERN,
+      (digits) => ` ${parseChineseNumber(digits.replace('號', ''))}`,
+    );
   }
   const romanizedName = properName
     .replace(PLACE_NAME_PATTERN, (placeName) => ` ${PLACE_NAMES[placeName]} `)

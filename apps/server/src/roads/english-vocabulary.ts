@@ -33,6 +33,7 @@ export const GENERIC_TERMS: Record<string, string> = {
   收費站: 'Toll Station',
   車站: 'Station',
   隧道: 'Tunnel',
+  明隧道: 'Tunnel',
   地下道: 'Underpass',
   陸橋: 'Overpass',
   大橋: 'Bridge',
@@ -63,6 +64,7 @@ export const PLACE_NAMES: Record<string, string> = {
 
 /** The reading in Taiwan's place names of characters that have several. */
 export const SYLLABLES: Record<string, string> = {
+  大: 'da',
   長: 'chang',
   重: 'chong',
   都: 'du',

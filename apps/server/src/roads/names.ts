@@ -22,10 +22,10 @@ export function normalizeName(name: string): string {
     .replace(/(?:十?[一二三四五六七八九]|十)(?=段)/g, (text) => String(parseChineseNumber(text)));
 }
 
-/** Splits a compound name such as 福爾摩沙高速公路／碧潭橋 or 新北大道(台一線高架道路). */
+/** Splits a compound name such as 福爾摩沙高速公路／碧潭橋 or 過港隧道-旗津方向. */
 export function splitCompoundName(name: string): string[] {
   return normalizeSpelling(name)
-    .split(/[/;()]/)
+    .split(/[/;()]|(?<=[道橋路街段])-/)
     .map((part) => part.trim())
     .filter((part) => part !== '');
 }

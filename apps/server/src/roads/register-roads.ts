@@ -23,7 +23,7 @@ const tileParametersSchema = z.object({
   y: tileIndexSchema,
 });
 
-export function registerRoads({ http, database }: ServerContext): void {
+export function registerRoads({ http, database }: Pick<ServerContext, 'http' | 'database'>): void {
   const compressedTiles = new LRUCache<string, Uint8Array, z.infer<typeof tileParametersSchema>>({
     maxSize: MAX_CACHE_SIZE_BYTES,
     sizeCalculation: (tile) => tile.length + CACHE_ENTRY_OVERHEAD_BYTES,

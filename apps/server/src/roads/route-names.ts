@@ -12,7 +12,7 @@ export interface RouteDesignation {
 const NUMBER = String.raw`(\d{1,2}(?!\d)|[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])`;
 const ROUTE_PATTERN = new RegExp(`^(國道?|台)${NUMBER}號?(臨\\d{1,3}|[甲乙丙丁戊己庚]?)`);
 /** Within a text, 國 and 台 also occur in street names: 建國一路, 新台五路. */
-const ROUTE_MENTION_PATTERN = /(?:國道|台(?=\d|.{1,4}線)).{0,5}/g;
+const ROUTE_MENTION_PATTERN = /(?:國道|台(?=\d|[一二三四五六七八九十].{0,3}線)).{0,6}/g;
 const FIRST_EXPRESSWAY_NUMBER = 61;
 
 /** Reads the route that `text` starts with, in any spelling: 國1, 國道一號, 臺６１線. */

@@ -85,7 +85,7 @@ export function placeRange(
     .filter((part) => part[0]![2] < highKm && part.at(-1)![2] > lowKm)
     .map((part) => slicePart(part, lowKm, highKm));
   const coveredKm = slices.reduce((sum, slice) => sum + slice.at(-1)![2] - slice[0]![2], 0);
-  if (coveredKm < MIN_COVERED_RANGE_FRACTION * (highKm - lowKm)) {
+  if (slices.length === 0 || coveredKm < MIN_COVERED_RANGE_FRACTION * (highKm - lowKm)) {
     const isShort = highKm - lowKm <= 2 * END_TOLERANCE_KM;
     return isShort ? placeMilepost(carriageway, (lowKm + highKm) / 2) : null;
   }

@@ -21,13 +21,6 @@ export interface Route {
   carriageways: [increasing: Carriageway, decreasing: Carriageway];
 }
 
-export const OPPOSITE_DIRECTION: Record<RouteDirection, RouteDirection> = {
-  north: 'south',
-  south: 'north',
-  east: 'west',
-  west: 'east',
-};
-
 export const COMPASS_HEADING: Record<RouteDirection, number> = {
   north: 0,
   east: 90,

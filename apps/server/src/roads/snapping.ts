@@ -38,10 +38,16 @@ const CLASS_COST: Record<RoadClass, number> = {
   service: 2.8,
 };
 const LINK_COST = 1.2;
+const UNNAMED_ROAD_COST = 0.5;
 /** A position this close to a centre line was most likely taken from that road. */
-const CENTRE_LINE_DEVIATION_M = 1.5;
+const CENTRE_LINE_DEVIATION_M = 0.4;
 const CENTRE_LINE_WEIGHT = 12;
 const METRES_PER_DEGREE = 99_000;
+
+function getPriorCost({ roadClass, isLink, name, ref }: Way): number {
+  if (isLink) return CLASS_COST[roadClass] + LINK_COST;
+  return CLASS_COST[roadClass] + (name === null && ref === null ? UNNAMED_ROAD_COST : 0);
+}
 
 function getDistanceCost(distanceM: number, deviationM: number): number {
   const getDensity = (deviation: number): number => Math.exp(-0.5 * (distanceM / deviation) ** 2);
@@ -72,8 +78,7 @@ function snapToWay(way: Way, query: SnapQuery, tolerance: SnapTolerance): Snap |
     const cost =
       getDistanceCost(projection.distanceM, tolerance.distanceDeviationM) +
       0.5 * (headingDifference / tolerance.headingDeviation) ** 2 +
-      CLASS_COST[way.roadClass] +
-      (way.isLink ? LINK_COST : 0);
+      getPriorCost(way);
     if (bestSnap !== null && bestSnap.cost <= cost) continue;
     const heading = roundHeading(projection.bearing + (isForward ? 0 : 180));
     bestSnap = { ...projection, segmentIndex, way, isForward, heading, cost };

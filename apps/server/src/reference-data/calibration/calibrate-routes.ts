@@ -1,19 +1,14 @@
 /** Builds each route's carriageways from its ways and its mileposts. */
 import type { RouteDirection } from '@traffic/core/api/incident';
 import { getBearing, getHeadingDifference } from '@traffic/core/geo/geometry';
-import type { RoadClass } from '@traffic/core/roads/road-attributes';
+import { OPPOSITE_DIRECTION, type RoadClass } from '@traffic/core/roads/road-attributes';
 import {
   formatRouteName,
   parseRouteDesignation,
   type RouteDesignation,
 } from '../../roads/route-names.ts';
 import { getVertexPosition } from '../../roads/route-placement.ts';
-import {
-  COMPASS_HEADING,
-  OPPOSITE_DIRECTION,
-  type Route,
-  type RouteVertex,
-} from '../../roads/route.ts';
+import { COMPASS_HEADING, type Route, type RouteVertex } from '../../roads/route.ts';
 import type { ReferenceMilepost, ReferenceWay } from '../reference-data.ts';
 import { createMissingRoadCandidate, listCandidates } from './milepost-candidates.ts';
 import { matchMileposts } from './milepost-matching.ts';

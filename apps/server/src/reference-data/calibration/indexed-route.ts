@@ -5,6 +5,7 @@ import type { Carriageway, Route } from '../../roads/route.ts';
 import { createSegmentIndex } from './segment-index.ts';
 
 export interface IndexedRoute extends Route {
+  osmWayIds: Set<number | null>;
   /** Returns the kilometre of the nearest point within `radiusM`, on `carriageway` if given. */
   findKm(position: Position, radiusM: number, carriageway?: Carriageway): number | null;
 }
@@ -27,6 +28,9 @@ export function indexRoute(route: Route): IndexedRoute {
   );
   return {
     ...route,
+    osmWayIds: new Set(
+      route.carriageways.flatMap(({ parts }) => parts.flat().map((vertex) => vertex[3])),
+    ),
     findKm(position, radiusM, carriageway) {
       for (const searchRadiusM of [Math.min(radiusM, FIRST_SEARCH_RADIUS_M), radiusM]) {
         const nearest = index

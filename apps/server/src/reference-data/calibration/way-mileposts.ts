@@ -14,7 +14,12 @@ export function getWayMileposts(
   way: ReferenceWay,
   routes: Map<string, IndexedRoute>,
 ): WayMileposts {
-  const routeNames = listTaggedRoutes(way);
+  const isUntaggedMainLine = way.roadClass === 'motorway' && !way.isLink && way.ref === undefined;
+  const routeNames = isUntaggedMainLine
+    ? [...routes.values()]
+        .filter(({ osmWayIds }) => osmWayIds.has(way.osmWayId))
+        .map(({ name }) => name)
+    : listTaggedRoutes(way);
   for (const route of routeNames.flatMap((name) => routes.get(name) ?? [])) {
     const milepostsKm = way.path.map((point) =>
       route.findKm(toPosition(point), MAX_CARRIAGEWAY_DISTANCE_M),

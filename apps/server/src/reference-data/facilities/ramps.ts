@@ -1,6 +1,7 @@
 /** Finds where ramps leave and join a route, and names the ways of those ramps. */
-import { toPosition } from '@traffic/core/geo/geometry';
+import { getBearing, getHeadingDifference, toPosition } from '@traffic/core/geo/geometry';
 import type { Facility, Ramp } from '../../roads/road-tables.ts';
+import { placeMilepost } from '../../roads/route-placement.ts';
 import type { IndexedRoute } from '../calibration/indexed-route.ts';
 import type { ReferenceWay } from '../reference-data.ts';
 
@@ -12,30 +13,33 @@ export interface RouteRamp {
 
 const MAX_JUNCTION_DISTANCE_M = 1;
 
-function isRampWay({ isLink, isOneWay, roadClass }: ReferenceWay): boolean {
-  return (
-    isOneWay === true && (isLink === true || roadClass === 'motorway' || roadClass === 'trunk')
-  );
+function isRampWay({ isLink, roadClass }: ReferenceWay): boolean {
+  return isLink === true || roadClass === 'motorway' || roadClass === 'trunk';
 }
 
 export function listRamps(route: IndexedRoute, majorWays: ReferenceWay[]): Ramp[] {
-  const rampWays = majorWays.filter(isRampWay);
+  const wayEnds = majorWays.filter(isRampWay).flatMap(({ osmWayId, path, nodeIds }) => [
+    { osmWayId, nodeId: nodeIds[0]!, point: path[0]!, innerPoint: path[1]! },
+    { osmWayId, nodeId: nodeIds.at(-1)!, point: path.at(-1)!, innerPoint: path.at(-2)! },
+  ]);
   return route.carriageways.flatMap((carriageway) => {
     const wayIds = new Set(carriageway.parts.flat().map((vertex) => vertex[3]));
     const nodeIds = new Set(
       majorWays.flatMap((way) => (wayIds.has(way.osmWayId) ? way.nodeIds : [])),
     );
-    return rampWays.flatMap(({ osmWayId, path, nodeIds: wayNodeIds }) =>
-      (['exit', 'entrance'] as const).flatMap((type) => {
-        const index = type === 'exit' ? 0 : path.length - 1;
-        if (wayIds.has(osmWayId) || !nodeIds.has(wayNodeIds[index]!)) return [];
-        const position = toPosition(path[index]!);
-        const km = route.findKm(position, MAX_JUNCTION_DISTANCE_M, carriageway);
-        return km === null
-          ? []
-          : [{ ...position, type, direction: carriageway.direction, km, osmWayId }];
-      }),
-    );
+    return wayEnds.flatMap(({ osmWayId, nodeId, point, innerPoint }): Ramp[] => {
+      if (wayIds.has(osmWayId) || !nodeIds.has(nodeId)) return [];
+      const position = toPosition(point);
+      const km = route.findKm(position, MAX_JUNCTION_DISTANCE_M, carriageway);
+      if (km === null) return [];
+      // Many ramps lack their `oneway` tag, but an exit always points downstream.
+      const angle = getHeadingDifference(
+        getBearing(position, toPosition(innerPoint)),
+        placeMilepost(carriageway, km)?.heading ?? 0,
+      );
+      const type = angle <= 90 ? 'exit' : 'entrance';
+      return [{ ...position, type, direction: carriageway.direction, km, osmWayId }];
+    });
   });
 }
 

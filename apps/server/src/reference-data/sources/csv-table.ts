@@ -57,9 +57,10 @@ export async function readCsvTable<Shape extends z.ZodRawShape>(
     on_record(record, { lines: rowNumber }) {
       const cells = record.map((cell) => cell.normalize('NFKC').trim());
       if (cells.every((cell) => cell === '') || isCaptionRow(cells)) return null;
-      if (cells.slice(header.columnCount).some((cell) => cell !== '')) {
+      const isTruncated = cells.length <= Math.max(...header.columnIndexes);
+      if (isTruncated || cells.slice(header.columnCount).some((cell) => cell !== '')) {
         throw new Error(
-          `row ${rowNumber}: has more than the header's ${header.columnCount} columns`,
+          `row ${rowNumber}: has ${cells.length} columns; expected ${header.columnCount}`,
         );
       }
       const fields = columnNames.map((name, index) => [
