@@ -1,6 +1,6 @@
 /** Seeds accounts, reports and a hidden report through the real API. */
 import sharp from 'sharp';
-import { createMilepostLocator } from '../src/roads/milepost-locator.ts';
+import { placeMilepost } from '../src/roads/route-placement.ts';
 import type { ServerContext } from '../src/server-context.ts';
 import { createApiUser } from './api-user.ts';
 import { getCityPosition } from './demo/city-grid.ts';
@@ -42,13 +42,17 @@ export async function seedReports(server: ServerContext, authSecret: string): Pr
 
   if (!statusRows.some(({ status }) => status === 'active')) {
     const reporter = await createNewDriver('reporter');
-    const locator = createMilepostLocator(database);
+    const route = await database
+      .selectFrom('roadRoutes')
+      .select('carriageways')
+      .where('name', '=', '國道1號')
+      .executeTakeFirst();
     for (const { km, ...report } of [
       { km: 25.9, kind: 'safety', note: '示範資料：外側車道有三角錐', photoBase64 },
       { km: 33, kind: 'speed_enforcement', note: '示範資料：天橋上' },
     ] as const) {
-      const location = await locator.locateMilepost({ route: '國道1號', direction: 'south', km });
-      if (location) await reporter.postReport({ ...location.placement, ...report });
+      const placement = route && placeMilepost(route.carriageways[0], km);
+      if (placement) await reporter.postReport({ ...placement, ...report });
     }
   }
 
