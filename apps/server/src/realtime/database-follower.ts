@@ -28,6 +28,7 @@ interface FollowerDependencies {
 const BATCH_INTERVAL_MS = 100;
 const POLL_INTERVAL_MS = 2000;
 const SECTION_SPEEDS_POLL_INTERVAL_MS = 20_000;
+const VIEWER_POLL_INTERVAL_MS = 300_000;
 
 export async function startDatabaseFollower(
   context: ServerContext,
@@ -62,6 +63,7 @@ export async function startDatabaseFollower(
     startLoop('feed', liveData.refreshFeedStatus),
   ];
 
+  const viewerTimer = setInterval(() => viewers.invalidateAllUsers(), VIEWER_POLL_INTERVAL_MS);
   const stalenessTimer = setInterval(() => {
     const dataAgeMs = incidentLoop.getAgeMs();
     metrics.dataAgeS.set(dataAgeMs / 1000);
@@ -91,6 +93,7 @@ export async function startDatabaseFollower(
   return {
     synchronize,
     async stop() {
+      clearInterval(viewerTimer);
       clearInterval(stalenessTimer);
       stopController.abort();
       await Promise.all([listenerCompletion, ...loops.map((loop) => loop.stop())]);

@@ -7,11 +7,13 @@ export const DEFAULT_REALTIME_LIMITS = {
   /** Above the 2,000 phones that a carrier NAT can put behind one address. */
   maxConnectionsPerAddress: 5000,
   maxMessageBytes: 4096,
-  /** The period of the next two limits, and the deadline of the `subscribe` message. */
+  /** The period of the next three limits, and the deadline of the `subscribe` message. */
   windowMs: 10_000,
   maxMessagesPerWindow: 50,
   /** A 100-byte message can request every incident of Taiwan. */
   maxReplyBytesPerWindow: 16 * MEBIBYTE,
+  /** An address gets this many reply bytes for each connection that it is allowed. */
+  addressQuotaBytesPerConnection: 64 * 1024,
   maxBufferedBytesPerConnection: 8 * MEBIBYTE,
   maxBufferedBytesPerNode: 256 * MEBIBYTE,
   /** A node that has not read its database for this long is stale, and not ready. */

@@ -1,6 +1,7 @@
 import type { ViewerDirectory } from '../auth/viewer-directory.ts';
 import { expireIncidents } from '../incidents/incident-repository.ts';
 import type { ServerContext } from '../server-context.ts';
+import { createAddressQuota } from './address-quota.ts';
 import { startDatabaseFollower, type DatabaseFollower } from './database-follower.ts';
 import { registerIncidentsInBoxRoute } from './incidents-in-box-routes.ts';
 import { createLiveData } from './live-data.ts';
@@ -31,14 +32,15 @@ export function registerRealtime(
 ): Realtime {
   const limits = { ...DEFAULT_REALTIME_LIMITS, ...limitOverrides };
   const metrics = createRealtimeMetrics(context.metrics);
+  const quota = createAddressQuota(limits);
   const sender = createMessageSender(limits, metrics);
   const hub = createSubscriptionHub(sender, metrics);
   const liveData = createLiveData(context, hub);
   const viewers = createViewerMonitor(viewerDirectory);
-  const service = createSubscriptionService({ hub, liveData, sender, viewers });
+  const service = createSubscriptionService({ hub, liveData, quota, sender, viewers });
 
-  registerIncidentsInBoxRoute(context.http, liveData, viewerDirectory);
-  registerWebSocketServer(context, { service, sender, limits, metrics });
+  registerIncidentsInBoxRoute(context.http, { liveData, viewerDirectory, quota });
+  registerWebSocketServer(context, { service, sender, quota, limits, metrics });
   context.scheduleJob({
     name: 'expire-incidents',
     cron: '* * * * *',

@@ -10,6 +10,7 @@ import {
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Viewer } from '../auth/viewer-directory.ts';
+import type { AddressQuota } from './address-quota.ts';
 import { countChanges } from './incident-view.ts';
 import type { LiveData } from './live-data.ts';
 import { encodeMessage, type OutgoingMessage } from './message-encoding.ts';
@@ -19,6 +20,7 @@ import type { ViewerHandler, ViewerMonitor } from './viewer-monitor.ts';
 
 export interface Connection {
   socket: WebSocket;
+  address: string;
   hasSentSubscribe: boolean;
   /** The counters of the current rate window. */
   messageCount: number;
@@ -36,6 +38,7 @@ export interface SubscriptionService {
 interface SubscriptionDependencies {
   hub: SubscriptionHub;
   liveData: LiveData;
+  quota: AddressQuota;
   sender: MessageSender;
   viewers: ViewerMonitor;
 }
@@ -62,12 +65,14 @@ function parseClientMessage(text: string): ClientMessage {
 export function createSubscriptionService({
   hub,
   liveData,
+  quota,
   sender,
   viewers,
 }: SubscriptionDependencies): SubscriptionService {
   function sendReply(connection: Connection, message: OutgoingMessage): void {
     const payload = encodeMessage(message);
     connection.replyByteCount += payload.length;
+    quota.consumeBytes(connection.address, payload.length);
     sender.sendPayload(connection.socket, payload);
   }
 
@@ -89,6 +94,9 @@ export function createSubscriptionService({
   return {
     async handleMessage(connection, text) {
       const message = parseClientMessage(text);
+      // Pings are exempt, so that one client cannot disconnect the others behind its NAT.
+      const refusal = message.type !== 'ping' && quota.findRefusal(connection.address);
+      if (refusal) throw refusal;
       if (message.type === 'subscribe') return startSubscription(connection, message);
       const view = hub.getView(connection.socket);
       if (view === undefined) {

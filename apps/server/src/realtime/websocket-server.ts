@@ -9,6 +9,7 @@ import { IDLE_TIMEOUT_MS, SUBSCRIPTION_PATH } from '@traffic/core/api/realtime';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { toApiError } from '../http/error-handler.ts';
 import type { ServerContext } from '../server-context.ts';
+import type { AddressQuota } from './address-quota.ts';
 import type { MessageSender } from './message-sender.ts';
 import type { RealtimeLimits } from './realtime-limits.ts';
 import type { RealtimeMetrics } from './realtime-metrics.ts';
@@ -17,16 +18,19 @@ import type { Connection, SubscriptionService } from './subscription-service.ts'
 interface WebSocketDependencies {
   service: SubscriptionService;
   sender: MessageSender;
+  quota: AddressQuota;
   limits: RealtimeLimits;
   metrics: RealtimeMetrics;
 }
 
+/** Charged to the address's quota, which thereby limits the rate of handshakes too. */
+const HANDSHAKE_COST_BYTES = 32 * 1024;
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 2000;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 
 export function registerWebSocketServer(
   { http, logger }: ServerContext,
-  { service, sender, limits, metrics }: WebSocketDependencies,
+  { service, sender, quota, limits, metrics }: WebSocketDependencies,
 ): void {
   const serverOptions = {
     noServer: true,
@@ -63,11 +67,13 @@ export function registerWebSocketServer(
   function acceptConnection(socket: WebSocket, address: string): void {
     const connection: Connection = {
       socket,
+      address,
       hasSentSubscribe: false,
       messageCount: 0,
       replyByteCount: 0,
       idleWindowCount: 0,
     };
+    quota.consumeBytes(address, HANDSHAKE_COST_BYTES);
     connections.add(connection);
     countConnection(address, 1);
     socket.on('message', (data: Buffer) => {
@@ -101,6 +107,7 @@ export function registerWebSocketServer(
   }
 
   function startNextWindow(): void {
+    quota.startNextWindow();
     for (const connection of connections) {
       const isActive = connection.hasSentSubscribe && connection.messageCount > 0;
       connection.idleWindowCount = isActive ? 0 : connection.idleWindowCount + 1;
@@ -116,7 +123,8 @@ export function registerWebSocketServer(
   http.server.on('upgrade', (request, stream, head) => {
     const address = http.getClientAddress(request);
     if (connections.size >= limits.maxConnectionCount) return refuseUpgrade(stream, 503);
-    if ((connectionCountByAddress.get(address) ?? 0) >= limits.maxConnectionsPerAddress) {
+    const connectionCount = connectionCountByAddress.get(address) ?? 0;
+    if (connectionCount >= limits.maxConnectionsPerAddress || quota.findRefusal(address)) {
       return refuseUpgrade(stream, 429);
     }
     server.handleUpgrade(request, stream, head, (socket) => acceptConnection(socket, address));

@@ -45,7 +45,7 @@ test.each([{ maxMessagesPerWindow: 1 }, { maxReplyBytesPerWindow: 10 }])(
 
 test.each([
   [{ maxConnectionCount: 1 }, '503'],
-  [{ maxConnectionsPerAddress: 1 }, '429'],
+  [{ maxConnectionsPerAddress: 1, addressQuotaBytesPerConnection: Infinity }, '429'],
 ])('refuses a connection beyond %o until another closes', async (limits, status) => {
   const node = await startRealtimeNode(context, { limits });
   const client = await node.subscribeClient();
@@ -53,6 +53,18 @@ test.each([
   client.socket.close();
   await waitUntil(async () => (await node.metrics.metrics()).includes('realtime_connections 0'));
   expect((await node.subscribeClient()).snapshot.type).toBe('snapshot');
+});
+
+test('refuses an address that has used its quota everything but pings', async () => {
+  const limits = { maxConnectionsPerAddress: 2, windowMs: 600_000 };
+  await insertIncident(context, { text: 'a'.repeat(100_000) });
+  const node = await startRealtimeNode(context, { limits });
+  const client = await node.subscribeClient();
+  expect(await client.takeAllMessages()).toEqual([]);
+  await expect(node.openClient()).rejects.toThrow('429');
+  expect((await node.http.inject('/v1/incidents?bbox=121,24,122,26')).statusCode).toBe(429);
+  client.sendMessage({ type: 'set_boxes', boxes: [] });
+  expect((await client.takeMessage('error')).code).toBe('rate_limited');
 });
 
 test('closes a connection that never subscribes, and later one that stops pinging', async () => {
