@@ -37,7 +37,8 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
     .flatten({ background: 'white' });
   for (const quality of JPEG_QUALITIES) {
     const { data, info } = await image
-      .jpeg({ quality })
+      // Optimized Huffman tables would double the time that the report waits, for 8% fewer bytes.
+      .jpeg({ quality, optimiseCoding: false })
       .toBuffer({ resolveWithObject: true })
       .catch(refuseUndecodable);
     if (data.length <= MAX_PHOTO_SIZE_BYTES) {

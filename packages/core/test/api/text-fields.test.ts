@@ -1,5 +1,5 @@
 import { assert, property, string } from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { errorCodeSchema } from '../../src/api/errors.ts';
 import {
   displayNameSchema,
@@ -44,6 +44,14 @@ test.each([
   ['note', 'a'.repeat(141), 'note_too_long'],
 ])('%s refuses input %# with its error code', (field, input, code) => {
   expect(SCHEMAS[field].safeParse(input).error.issues).toMatchObject([{ message: code }]);
+});
+
+test('overlong text is refused before it is normalized', () => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  const text = `a${'\u0315\u0316'.repeat(500)}`;
+  for (const schema of Object.values(SCHEMAS)) expect(schema.safeParse(text).success).toBe(false);
+  expect(normalize).not.toHaveBeenCalled();
+  normalize.mockRestore();
 });
 
 test.each(Object.keys(SCHEMAS))(
