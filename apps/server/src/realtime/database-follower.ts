@@ -8,6 +8,7 @@ import type { LiveData } from './live-data.ts';
 import type { RealtimeLimits } from './realtime-limits.ts';
 import type { RealtimeMetrics } from './realtime-metrics.ts';
 import { startRefreshLoop } from './refresh-loop.ts';
+import type { SubscriptionHub } from './subscription-hub.ts';
 import type { SubscriptionService } from './subscription-service.ts';
 import type { ViewerMonitor } from './viewer-monitor.ts';
 
@@ -17,6 +18,7 @@ export interface DatabaseFollower {
 }
 
 interface FollowerDependencies {
+  hub: SubscriptionHub;
   liveData: LiveData;
   viewers: ViewerMonitor;
   service: SubscriptionService;
@@ -24,15 +26,17 @@ interface FollowerDependencies {
   metrics: RealtimeMetrics;
 }
 
-/** Changes within this time share one query, and one socket write per subscriber. */
-const BATCH_INTERVAL_MS = 100;
+// Changes within one interval share a query, and one socket write per subscriber. A node with few
+// subscribers has little to save, so it adds little latency.
+const BATCH_INTERVAL_MS_PER_SUBSCRIBER = 0.01;
+const MAX_BATCH_INTERVAL_MS = 100;
 const POLL_INTERVAL_MS = 2000;
 const SECTION_SPEEDS_POLL_INTERVAL_MS = 20_000;
 const VIEWER_POLL_INTERVAL_MS = 300_000;
 
 export async function startDatabaseFollower(
   context: ServerContext,
-  { liveData, viewers, service, limits, metrics }: FollowerDependencies,
+  { hub, liveData, viewers, service, limits, metrics }: FollowerDependencies,
 ): Promise<DatabaseFollower> {
   await liveData.refreshIncidents();
   await liveData.refreshSectionSpeeds();
@@ -47,7 +51,11 @@ export async function startDatabaseFollower(
       name,
       refresh,
       pollIntervalMs,
-      minIntervalMs: BATCH_INTERVAL_MS,
+      getMinIntervalMs: () =>
+        Math.min(
+          MAX_BATCH_INTERVAL_MS,
+          BATCH_INTERVAL_MS_PER_SUBSCRIBER * hub.getSubscriberCount(),
+        ),
     });
   const incidentLoop = startLoop('incidents', liveData.refreshIncidents);
   const viewerLoop = startLoop('viewers', () => viewers.refreshViewers(service.applyViewer));

@@ -6,7 +6,7 @@ interface RefreshLoopOptions {
   name: string;
   refresh: () => Promise<void>;
   /** Requests that arrive within this time of the last start share one run. */
-  minIntervalMs: number;
+  getMinIntervalMs: () => number;
   /** The fallback for notifications that are lost. */
   pollIntervalMs: number;
 }
@@ -28,7 +28,7 @@ export function startRefreshLoop(logger: Logger, options: RefreshLoopOptions): R
   const pollTimer = setInterval(() => void requestRefresh(), options.pollIntervalMs);
 
   async function runRefresh(): Promise<void> {
-    const delayMs = startedAtMs + options.minIntervalMs - performance.now();
+    const delayMs = startedAtMs + options.getMinIntervalMs() - performance.now();
     if (delayMs > 0) await sleep(delayMs);
     isRunPending = false;
     if (isStopped) return;

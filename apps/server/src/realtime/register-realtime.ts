@@ -51,6 +51,7 @@ export function registerRealtime(
   let follower: DatabaseFollower | undefined;
   context.http.addHook('onReady', async () => {
     follower = await startDatabaseFollower(context, {
+      hub,
       liveData,
       viewers,
       service,

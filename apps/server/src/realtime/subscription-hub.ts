@@ -12,6 +12,7 @@ import type { MessageSender } from './message-sender.ts';
 import type { RealtimeMetrics } from './realtime-metrics.ts';
 
 export interface SubscriptionHub {
+  getSubscriberCount(): number;
   /** Returns undefined for a socket that has not subscribed. */
   getView(socket: WebSocket): IncidentView | undefined;
   setView(socket: WebSocket, view: IncidentView): void;
@@ -52,6 +53,7 @@ export function createSubscriptionHub(
   }
 
   return {
+    getSubscriberCount: () => groupBySocket.size,
     getView: (socket) => groupBySocket.get(socket)?.view,
     setView(socket, view) {
       removeSubscriber(socket);
