@@ -27,8 +27,7 @@ export interface AlertInputs {
   audioLeadMs: number;
 }
 
-/** `nowMs` is on the device's clock, like `LocationFix.timeMs`. */
-export type AlertEvent = { nowMs: number } & (
+export type UntimedAlertEvent =
   | { type: 'fixes_received'; fixes: readonly LocationFix[] }
   | { type: 'tick' }
   | { type: 'inputs_changed'; inputs: Partial<AlertInputs> }
@@ -41,8 +40,10 @@ export type AlertEvent = { nowMs: number } & (
   | { type: 'utterance_ended'; utteranceId: number }
   /** `startedAt` is earlier than `nowMs` when a driving session resumes after a relaunch. */
   | { type: 'session_started'; startedAt: number }
-  | { type: 'session_stopped' }
-);
+  | { type: 'session_stopped' };
+
+/** `nowMs` is on the device's clock, like `LocationFix.timeMs`. */
+export type AlertEvent = UntimedAlertEvent & { nowMs: number };
 
 export interface Utterance {
   id: number;

@@ -1,5 +1,4 @@
 /** Relates a placement to the vehicle: along the path where that is known, else by the sector rule. */
-import type CheapRuler from 'cheap-ruler';
 import type { RoadPlacement } from '../api/incident.ts';
 import { getDistanceM } from '../geo/geometry.ts';
 import { locateOnPath, snapPlacement } from '../roads/path-locator.ts';
@@ -7,11 +6,11 @@ import type { PathGap } from '../roads/probable-path.ts';
 import type { RoadAhead } from '../roads/road-ahead.ts';
 import type { Edge } from '../roads/road-edge.ts';
 import type { Vehicle } from './alert-view.ts';
-import { locateInSector } from './sector-rule.ts';
+import type { Sector } from './sector-rule.ts';
 
 export interface Viewpoint {
   vehicle: Vehicle;
-  ruler: CheapRuler;
+  sector: Sector;
   radiusM: number;
   roadAhead: RoadAhead;
   /** Where the path stops at a tile that did not load in time. */
@@ -28,22 +27,45 @@ export interface Approach {
   endDistanceM: number;
   isEntered: boolean;
   isInRadius: boolean;
+  /** Map matching has not yet told this road from another. */
+  isTentative: boolean;
   /** Null unless `relation` is `path`. */
   edge: Edge | null;
 }
 
+/** A cheap test that rules out most of a city's incidents before anything is measured. */
+export function canBeAhead(
+  { sector, roadAhead: { hypotheses } }: Viewpoint,
+  placement: RoadPlacement,
+): boolean {
+  const { osmWayId } = placement;
+  if (osmWayId === null || placement.extent !== null) return true;
+  for (let index = 0; index < hypotheses.length; index++) {
+    if (hypotheses[index]!.path.stepsByWayId.has(osmWayId)) return true;
+  }
+  return sector.isAhead(placement, placement.heading);
+}
+
 export function getApproach(
-  { vehicle, ruler, radiusM, roadAhead }: Viewpoint,
+  { sector, radiusM, roadAhead }: Viewpoint,
   placement: RoadPlacement,
   accuracyM: number,
 ): Approach {
-  const { distanceM, isAhead, isEntered } = locateInSector(vehicle, ruler, placement);
+  const { distanceM, isAhead, isEntered } = sector.locate(placement);
   const isInRadius = distanceM <= radiusM;
   const location = locateOnPath(roadAhead, placement, accuracyM);
   if (location === null) {
     const endDistanceM = distanceM + (placement.extent?.lengthM ?? 0);
     const relation = isAhead ? 'sector' : 'nearby';
-    return { relation, distanceM, endDistanceM, isEntered, isInRadius, edge: null };
+    return {
+      relation,
+      distanceM,
+      endDistanceM,
+      isEntered,
+      isInRadius,
+      isTentative: false,
+      edge: null,
+    };
   }
   return {
     relation: 'path',
@@ -51,6 +73,7 @@ export function getApproach(
     endDistanceM: location.endM,
     isEntered: location.startM < 0,
     isInRadius,
+    isTentative: location.isTentative,
     edge: location.edge,
   };
 }

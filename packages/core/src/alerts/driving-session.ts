@@ -3,6 +3,7 @@ import { getDistanceM, type Position } from '../geo/geometry.ts';
 import { getAccuracyM } from '../roads/motion-filter.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/clock.ts';
 import type { AlertState, AlertTransition } from './alert-state.ts';
+import { isHighwayName } from './road-description.ts';
 
 export type OutageReason = 'location' | 'data';
 
@@ -46,7 +47,7 @@ function findOutage(
 function getParkedTimeoutMs({ view: { vehicle, currentRoad } }: AlertState): number {
   const isOnHighway =
     currentRoad !== null &&
-    (['motorway', 'trunk'].includes(currentRoad.roadClass) || /^台\d/.test(currentRoad.roadName));
+    (['motorway', 'trunk'].includes(currentRoad.roadClass) || isHighwayName(currentRoad.roadName));
   return isOnHighway || vehicle?.isInTunnel ? HIGHWAY_PARKED_TIMEOUT_MS : PARKED_TIMEOUT_MS;
 }
 

@@ -5,9 +5,15 @@ import { getMilepostKm, type RoadPosition } from '../roads/road-edge.ts';
 import type { Alert } from './alert.ts';
 import type { CurrentRoad } from './alert-view.ts';
 
+/** A national freeway or a provincial highway. */
+export function isHighwayName(roadName: string): boolean {
+  return /^(國道|台)\d/.test(roadName);
+}
+
 export function describeRoadPosition(position: RoadPosition): CurrentRoad {
   const { way, isReversed } = position.edge;
-  const name = way.routeName ?? way.name;
+  // Drivers know a county road by its street name, not by its number.
+  const name = isHighwayName(way.routeName?.zh ?? '') ? way.routeName : (way.name ?? way.routeName);
   return {
     osmWayId: way.osmWayId,
     roadClass: way.roadClass,

@@ -1,74 +1,70 @@
 /** Whether a placement is ahead, judged without a road map. */
-import type CheapRuler from 'cheap-ruler';
 import type { Extent, RoadPlacement } from '../api/incident.ts';
 import {
+  createRuler,
   getDistanceM,
   getHeadingDifference,
   toLonLat,
   toPosition,
-  type LonLat,
+  type Position,
 } from '../geo/geometry.ts';
 import type { Vehicle } from './alert-view.ts';
 
-export interface SectorLocation {
+interface SectorLocation {
   /** In a straight line, to the nearest point of an extent. */
   distanceM: number;
   isAhead: boolean;
   isEntered: boolean;
 }
 
-const MAX_BEARING_DEGREES = 45;
+export interface Sector {
+  isAhead(position: Position, heading: number | null): boolean;
+  locate(placement: RoadPlacement): SectorLocation;
+}
+
 const MAX_HEADING_DEGREES = 60;
 const MAX_ENTERED_DISTANCE_M = 40;
 
-function isSameDirection(vehicle: Vehicle, heading: number | null): boolean {
-  return (
-    vehicle.heading !== null &&
-    (heading === null || getHeadingDifference(heading, vehicle.heading) <= MAX_HEADING_DEGREES)
-  );
-}
+export function createSector(vehicle: Vehicle): Sector {
+  const { lat, lon, heading: travelHeading } = vehicle;
+  const ruler = createRuler(lat);
+  const { kx: metresPerLon, ky: metresPerLat } = ruler;
+  const sine = Math.sin(((travelHeading ?? 0) * Math.PI) / 180);
+  const cosine = Math.cos(((travelHeading ?? 0) * Math.PI) / 180);
 
-function isInSector(vehicle: Vehicle, ruler: CheapRuler, point: LonLat): boolean {
-  return (
-    vehicle.heading !== null &&
-    getHeadingDifference(ruler.bearing(toLonLat(vehicle), point), vehicle.heading) <=
-      MAX_BEARING_DEGREES
-  );
-}
-
-function locateExtent(
-  vehicle: Vehicle,
-  ruler: CheapRuler,
-  { heading }: RoadPlacement,
-  { path }: Extent,
-): SectorLocation {
-  const { point, index, t } = ruler.pointOnLine(path, toLonLat(vehicle));
-  const distanceM = getDistanceM(vehicle, toPosition(point));
-  const isBeyondEnds = (index === 0 && t === 0) || (index === path.length - 2 && t === 1);
-  const localHeading = heading === null ? null : ruler.bearing(path[index]!, path[index + 1]!);
-  if (
-    !isBeyondEnds &&
-    distanceM <= MAX_ENTERED_DISTANCE_M &&
-    isSameDirection(vehicle, localHeading)
-  ) {
-    return { distanceM: 0, isAhead: true, isEntered: true };
+  function isSameDirection(heading: number | null): boolean {
+    return (
+      travelHeading !== null &&
+      (heading === null || getHeadingDifference(heading, travelHeading) <= MAX_HEADING_DEGREES)
+    );
   }
-  const isAhead = isSameDirection(vehicle, localHeading) && isInSector(vehicle, ruler, point);
-  return { distanceM, isAhead, isEntered: false };
-}
 
-/** `ruler` is for the vehicle's latitude. */
-export function locateInSector(
-  vehicle: Vehicle,
-  ruler: CheapRuler,
-  placement: RoadPlacement,
-): SectorLocation {
-  if (placement.extent !== null) return locateExtent(vehicle, ruler, placement, placement.extent);
-  return {
-    distanceM: getDistanceM(vehicle, placement),
-    isAhead:
-      isSameDirection(vehicle, placement.heading) &&
-      isInSector(vehicle, ruler, toLonLat(placement)),
-    isEntered: false,
-  };
+  /** A bearing is within ±45° when the position is at least as far forwards as sideways. */
+  function isAhead(position: Position, heading: number | null): boolean {
+    const eastM = (position.lon - lon) * metresPerLon;
+    const northM = (position.lat - lat) * metresPerLat;
+    const forwardM = eastM * sine + northM * cosine;
+    const sidewaysM = eastM * cosine - northM * sine;
+    return forwardM >= sidewaysM && forwardM >= -sidewaysM && isSameDirection(heading);
+  }
+
+  function locateExtent({ path }: Extent, isTwoWay: boolean): SectorLocation {
+    const { point, index, t } = ruler.pointOnLine(path, toLonLat(vehicle));
+    const position = toPosition(point);
+    const distanceM = getDistanceM(vehicle, position);
+    const isBeyondEnds = (index === 0 && t === 0) || (index === path.length - 2 && t === 1);
+    const heading = isTwoWay ? null : ruler.bearing(path[index]!, path[index + 1]!);
+    return !isBeyondEnds && distanceM <= MAX_ENTERED_DISTANCE_M && isSameDirection(heading)
+      ? { distanceM: 0, isAhead: true, isEntered: true }
+      : { distanceM, isAhead: isAhead(position, heading), isEntered: false };
+  }
+
+  function locate(placement: RoadPlacement): SectorLocation {
+    const { extent, heading } = placement;
+    if (extent !== null) return locateExtent(extent, heading === null);
+    const distanceM = getDistanceM(vehicle, placement);
+    return { distanceM, isAhead: isAhead(placement, heading), isEntered: false };
+  }
+
+  return { isAhead, locate };
 }

@@ -1,5 +1,5 @@
 /** Derives the road ahead, the tiles to load, the alerts and the view from the vehicle's track. */
-import { createRuler, getBoxAround, type BoundingBox } from '../geo/geometry.ts';
+import { getBoxAround, type BoundingBox } from '../geo/geometry.ts';
 import type { PositionEstimate } from '../roads/dead-reckoning.ts';
 import { MAX_SEARCH_RADIUS_M } from '../roads/map-matcher.ts';
 import { MIN_COURSE_SPEED_MPS } from '../roads/motion-filter.ts';
@@ -16,6 +16,7 @@ import type { Viewpoint } from './approach.ts';
 import { listCameraAlerts, listSectionAlerts } from './condition-alerts.ts';
 import { filterIncidents } from './incident-filter.ts';
 import { describeRoadPosition } from './road-description.ts';
+import { createSector } from './sector-rule.ts';
 import { reuseEqualList, updateWatchedItems, type WatchedItems } from './watched-items.ts';
 
 export interface Surroundings {
@@ -127,7 +128,7 @@ export function updateSurroundings(state: AlertState, nowMs: number): AlertTrans
   const isLoading = (tileKey: number): boolean => isTileLoading(tiles, tileKey, nowMs);
   const viewpoint: Viewpoint = {
     vehicle,
-    ruler: createRuler(vehicle.lat),
+    sector: createSector(vehicle),
     radiusM: inputs.settings.radiusKm * 1000,
     roadAhead,
     gaps: listPathGaps(roadAhead).filter(({ tileKey }) => !isLoading(tileKey)),

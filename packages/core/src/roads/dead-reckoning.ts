@@ -25,6 +25,7 @@ const MIN_TUNNEL_PROBABILITY = 0.1;
 const MAX_OVERSHOOT_M = 300;
 /** A vehicle that enters below this share of its cruise speed is in a jam or has just set off. */
 const SLOW_ENTRY_RATIO = 0.7;
+const MIN_FREEWAY_CRUISE_MPS = 80 / 3.6;
 const SPEED_RECOVERY_MS = 90 * SECOND_MS;
 
 function advanceHypothesis(
@@ -43,7 +44,12 @@ function advanceHypothesis(
   return { edge, offsetM: Math.min(offsetM, edge.lengthM), probability: hypothesis.probability };
 }
 
-function getTunnelSpeedMps({ smoothedSpeedMps, cruiseSpeedMps }: Motion, gapMs: number): number {
+function getTunnelSpeedMps(motion: Motion, { edge }: Hypothesis, gapMs: number): number {
+  const { smoothedSpeedMps } = motion;
+  const cruiseSpeedMps = Math.max(
+    motion.cruiseSpeedMps,
+    edge.way.roadClass === 'motorway' ? MIN_FREEWAY_CRUISE_MPS : 0,
+  );
   if (smoothedSpeedMps >= SLOW_ENTRY_RATIO * cruiseSpeedMps) return smoothedSpeedMps;
   const deficitMps = cruiseSpeedMps - smoothedSpeedMps;
   return cruiseSpeedMps - deficitMps * Math.exp(-gapMs / SPEED_RECOVERY_MS);
@@ -57,7 +63,9 @@ function stepEstimate(
 ): PositionEstimate {
   let { isInTunnel } = estimate;
   const gapMs = timeMs - motion.fix.timeMs;
-  const speedMps = isInTunnel ? getTunnelSpeedMps(motion, gapMs) : motion.speedMps;
+  const speedMps = isInTunnel
+    ? getTunnelSpeedMps(motion, estimate.hypotheses[0]!, gapMs)
+    : motion.speedMps;
   const distanceM = (speedMps * (timeMs - estimate.timeMs)) / SECOND_MS;
   let hypotheses = estimate.hypotheses.map((item) => advanceHypothesis(network, item, distanceM));
   if (!isInTunnel) {

@@ -7,9 +7,10 @@ import type { RoadNetwork } from './turn-model.ts';
 
 /** A lane is this far from the mapped centreline. */
 const LANE_OFFSET_M = 4;
-const COURSE_SIGMA_DEGREES = 15;
+const COURSE_SIGMA_DEGREES = 5;
+const HEADING_DEGREES_OF_FREEDOM = 3;
 const DERIVED_HEADING_SIGMA_DEGREES = 45;
-const MIN_HEADING_SCORE = -5;
+const MIN_HEADING_SCORE = -7;
 const SPEEDING_SIGMA_KMH = 15;
 const MIN_SPEEDING_SCORE = -4;
 const FORBIDDEN_ROAD_SCORE = -6;
@@ -36,6 +37,11 @@ function scoreGaussian(deviation: number, sigma: number): number {
   return -0.5 * (deviation / sigma) ** 2;
 }
 
+/** Its heavy tails allow for a lane change, or a bend that is mapped as a corner. */
+function scoreStudentT(deviation: number, sigma: number, degreesOfFreedom: number): number {
+  return (-(degreesOfFreedom + 1) / 2) * Math.log(1 + (deviation / sigma) ** 2 / degreesOfFreedom);
+}
+
 /** Scores the evidence whose error persists from fix to fix: the offset and the type of road. */
 export function scorePosition(
   { distanceM, edge: { way } }: Projection,
@@ -56,7 +62,7 @@ export function scoreHeading(projection: Projection, { fix, heading, speedMps }:
   const isCourse = fix.heading !== null && speedMps >= MIN_COURSE_SPEED_MPS;
   const sigma = isCourse ? COURSE_SIGMA_DEGREES : DERIVED_HEADING_SIGMA_DEGREES;
   const difference = getHeadingDifference(heading, projection.heading);
-  return Math.max(MIN_HEADING_SCORE, scoreGaussian(difference, sigma));
+  return Math.max(MIN_HEADING_SCORE, scoreStudentT(difference, sigma, HEADING_DEGREES_OF_FREEDOM));
 }
 
 /**

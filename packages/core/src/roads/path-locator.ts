@@ -9,12 +9,15 @@ import { listProjections, type RoadGraph } from './road-graph.ts';
 import { getTileId, getTileKey } from './tile-grid.ts';
 
 /** Distances from the vehicle. `startM` is negative inside an extent. */
-export interface PathLocation extends Span {
+interface PathLocation extends Span {
   edge: Edge;
+  /** The vehicle may well be on another road, which does not lead there. */
+  isTentative: boolean;
 }
 
 /** A placement is on the path when road positions that hold this probability lead to it. */
 const MIN_PATH_PROBABILITY = 0.35;
+const MIN_CERTAIN_PROBABILITY = 0.9;
 const WAY_SNAP_RADIUS_M = 40;
 /** Covers the simplification of an extent's path. */
 const EXTENT_TOLERANCE_M = 30;
@@ -33,10 +36,8 @@ function findRoadPositions(
   graph: RoadGraph,
   placement: RoadPlacement,
   accuracyM: number,
-): Projection[] | null {
+): Projection[] {
   const { osmWayId, heading } = placement;
-  if (osmWayId === null && !isJunction(placement, accuracyM)) return [];
-  if (!graph.has(getTileKey(getTileId(placement)))) return null;
   const radiusM = osmWayId === null ? accuracyM : WAY_SNAP_RADIUS_M;
   const projections = listProjections(graph, placement, radiusM, osmWayId ?? undefined)
     .filter((item) => heading === null || getHeadingDifference(heading, item.heading) < 90)
@@ -53,13 +54,16 @@ function findRoadPositions(
  * and null when its tile is not loaded.
  */
 export function snapPlacement(
-  { network, snapCache }: RoadAhead,
+  { network: { graph } }: RoadAhead,
   placement: RoadPlacement,
   accuracyM: number,
 ): Projection[] | null {
+  if (placement.osmWayId === null && !isJunction(placement, accuracyM)) return [];
+  const snapCache = graph.get(getTileKey(getTileId(placement)))?.snapCache;
+  if (snapCache === undefined) return null;
   let projections = snapCache.get(placement);
   if (projections === undefined) {
-    projections = findRoadPositions(network.graph, placement, accuracyM);
+    projections = findRoadPositions(graph, placement, accuracyM);
     snapCache.set(placement, projections);
   }
   return projections;
@@ -135,8 +139,9 @@ export function locateOnPath(
   accuracyM = 0,
 ): PathLocation | null {
   const { hypotheses } = roadAhead;
-  let location: PathLocation | null = null;
-  let totalProbability = 0;
+  let location: (Span & { edge: Edge }) | null = null;
+  let matchProbability = 0;
+  let pathProbability = 0;
   for (let index = 0; index < hypotheses.length; index++) {
     const { path, offsetM, probability } = hypotheses[index]!;
     const hit =
@@ -147,8 +152,10 @@ export function locateOnPath(
     const edgeStartM = hit.step.startM - offsetM;
     const endM = edgeStartM + hit.span.endM;
     if (endM < 0) continue;
-    totalProbability += probability * hit.step.likelihood;
+    matchProbability += probability;
+    pathProbability += probability * hit.step.likelihood;
     location ??= { edge: hit.step.edge, startM: edgeStartM + hit.span.startM, endM };
   }
-  return totalProbability >= MIN_PATH_PROBABILITY ? location : null;
+  if (location === null || pathProbability < MIN_PATH_PROBABILITY) return null;
+  return { ...location, isTentative: matchProbability < MIN_CERTAIN_PROBABILITY };
 }

@@ -3,7 +3,6 @@ import type { RoadPlacement } from '../api/incident.ts';
 import type { Position } from '../geo/geometry.ts';
 import type { Hypothesis } from './map-matcher.ts';
 import { findProbablePath, type PathGap, type ProbablePath } from './probable-path.ts';
-import type { Projection } from './road-edge.ts';
 import { listTileKeysAround } from './road-graph.ts';
 import type { RoadNetwork } from './turn-model.ts';
 
@@ -22,8 +21,7 @@ export interface RoadAhead {
   minPathLengthM: number;
   /** The best first; none without a confident match. */
   hypotheses: PathHypothesis[];
-  /** These memoize pure functions of `network`, and are dropped when it changes. */
-  snapCache: WeakMap<RoadPlacement, Projection[] | null>;
+  /** Memoizes the part of each edge, by id, that an extent covers. */
   spanCache: WeakMap<RoadPlacement, Map<string, Span | null>>;
 }
 
@@ -52,8 +50,7 @@ export function updateRoadAhead(
         reusable?.hypotheses.find(({ edge }) => edge.id === hypothesis.edge.id)?.path ??
         findProbablePath(network, hypothesis.edge, minPathLengthM),
     })),
-    snapCache: reusable?.snapCache ?? new WeakMap(),
-    spanCache: reusable?.spanCache ?? new WeakMap(),
+    spanCache: previous?.spanCache ?? new WeakMap(),
   };
 }
 

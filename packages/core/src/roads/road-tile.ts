@@ -5,10 +5,10 @@
 import type CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
 import { PbfReader } from 'pbf';
-import type { BilingualName } from '../api/incident.ts';
+import type { BilingualName, RoadPlacement } from '../api/incident.ts';
 import { createRuler, type BoundingBox, type LonLat } from '../geo/geometry.ts';
 import { ROAD_CLASSES, type RoadAttributes } from './road-attributes.ts';
-import { createEdge, type Edge } from './road-edge.ts';
+import { createEdge, type Edge, type Projection } from './road-edge.ts';
 import {
   DIRECTIONS,
   FLAG_NAMES,
@@ -28,6 +28,8 @@ export interface RoadTile {
   listEdges(box: BoundingBox, osmWayId?: number): Edge[];
   /** Memoizes `listOutgoingEdges` for the edges that end in this tile. */
   outgoingEdgeCache: WeakMap<Edge, Edge[]>;
+  /** Memoizes `snapPlacement` for the placements in this tile. */
+  snapCache: WeakMap<RoadPlacement, Projection[]>;
 }
 
 /** Positions `reader` inside the embedded message at `offset`, and returns the message's end. */
@@ -158,7 +160,11 @@ export function decodeRoadTile(tileId: TileId, bytes: Uint8Array): RoadTile {
     throw new RangeError(`Road tile is truncated: ${bytes.length} of ${reader.pos} bytes`);
   }
 
-  const tile = { key: getTileKey(tileId), outgoingEdgeCache: new WeakMap<Edge, Edge[]>() };
+  const tile = {
+    key: getTileKey(tileId),
+    outgoingEdgeCache: new WeakMap<Edge, Edge[]>(),
+    snapCache: new WeakMap<RoadPlacement, Projection[]>(),
+  };
   if (lineOffsets.length === 0) return { ...tile, listEdges: () => [] };
 
   const origin = getTileOrigin(tileId);

@@ -9,7 +9,7 @@ import { getTurnDegrees, isSameRoad } from './turn-model.ts';
 export const JUMP_SCORE = -14;
 /** A U-turn, or a move along one road that is too long to search, as through a tunnel. */
 const SAME_ROAD_JUMP_SCORE = -7;
-const ROAD_CHANGE_SCORE = -1.5;
+const ROAD_CHANGE_SCORE = -1;
 const SCORE_PER_TURN_DEGREE = -1 / 90;
 const MAX_ROUTE_LENGTH_M = 600;
 const SEARCH_MARGIN_M = 40;

@@ -1,13 +1,11 @@
 /** Runs the alert engine on a simulated clock, with a tile source and a voice that answer at once. */
-import type { AlertEffect, AlertEvent } from '../../src/alerts/alert-events.ts';
+import type { AlertEffect, UntimedAlertEvent } from '../../src/alerts/alert-events.ts';
 import { reduceAlertState } from '../../src/alerts/alert-reducer.ts';
 import type { AlertState } from '../../src/alerts/alert-state.ts';
 import type { LocationFix } from '../../src/roads/location-fix.ts';
 import type { RoadTile } from '../../src/roads/road-tile.ts';
 import type { TileId } from '../../src/roads/tile-grid.ts';
 import { SECOND_MS } from '../../src/time/clock.ts';
-
-type WithoutTime<Event> = Event extends unknown ? Omit<Event, 'nowMs'> : never;
 
 export interface EngineRunnerOptions {
   initialState: AlertState;
@@ -24,7 +22,7 @@ export interface EngineRunner {
   /** False during a phone call. */
   isAudioAvailable: boolean;
   utteranceDurationMs: number;
-  dispatch(event: WithoutTime<AlertEvent>): Promise<void>;
+  dispatch(event: UntimedAlertEvent): Promise<void>;
   /** Ticks on each second before `timeMs`. */
   advanceTo(timeMs: number): Promise<void>;
   receiveFix(fix: LocationFix): Promise<void>;
