@@ -65,11 +65,17 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      style={[styles.frame, styles.labelled, frameStyle, { minHeight: CONTROL_SIZE[size] }, style]}
+      style={[
+        styles.frame,
+        styles.labelled,
+        frameStyle,
+        { minHeight: CONTROL_SIZE[size], paddingHorizontal: isLarge ? SPACING.xs : SPACING.md },
+        style,
+      ]}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon glyph={icon} color={color} size={isLarge ? 26 : 20} />}
+      {icon && !isLoading && <Icon glyph={icon} color={color} size={isLarge ? 24 : 20} />}
       <Text
         variant={isLarge ? 'heading' : 'bodyStrong'}
         color={color}
@@ -124,7 +130,6 @@ const styles = StyleSheet.create({
   labelled: {
     flexDirection: 'row',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.md - 1,
   },
   label: { flexShrink: 1, textAlign: 'center' },

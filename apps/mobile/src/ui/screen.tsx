@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslations } from '../i18n/language-context';
@@ -50,6 +50,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
@@ -65,6 +66,9 @@ export function Screen({
         // A page of plain text needs a tab stop to be scrolled with a keyboard.
         <ScrollView
           tabIndex={0}
+          style={[styles.topRule, { borderColor: isScrolled ? colors.rule : colors.background }]}
+          scrollEventThrottle={100}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={contentStyle}
         >
@@ -74,7 +78,7 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footerRule, { borderColor: colors.rule }]}>
+        <View style={[styles.topRule, { borderColor: colors.rule }]}>
           <View style={[styles.column, styles.footer, bottomStyle]}>{footer}</View>
         </View>
       ) : null}
@@ -94,6 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   content: { flexGrow: 1, gap: SPACING.xl, padding: SPACING.lg, paddingTop: SPACING.sm },
-  footerRule: { borderTopWidth: StyleSheet.hairlineWidth },
+  topRule: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
 });

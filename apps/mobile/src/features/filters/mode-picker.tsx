@@ -67,6 +67,7 @@ export function ModePicker(props: { value: Mode; onChange: (mode: Mode) => void 
             <Text
               variant="caption"
               color={isSelected ? 'panelSecondaryText' : 'secondaryText'}
+              maxFontSizeMultiplier={1.5}
               style={styles.description}
             >
               {t(`${mode}Description`)}

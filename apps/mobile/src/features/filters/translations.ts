@@ -25,7 +25,7 @@ export const translations = defineTranslations({
     around: '周圍',
     aheadDescription: '只看同向的前方路況',
     aroundDescription: '各個方向都顯示',
-    slowNote: '時速低於 10 公里時，「前方」模式會改為顯示周圍路況。',
+    slowNote: '時速低於 10 公里時，一律顯示周圍路況。',
     radius: '顯示範圍（{{unit}}）',
     kinds: '路況類型',
     kindsNote: '關閉的類型不會顯示，也不會語音播報。',

@@ -44,7 +44,7 @@ export function AlertPanel({ style }: { style?: ViewStyle }): ReactNode {
   if (!alert) return null;
 
   const { incidentId, kind, title, distance, roadName, roadLine, detail } = alert;
-  const footer = [roadLine, distance && detail].filter(Boolean).join(' · ');
+  const footerTexts = [roadLine, distance ? detail : ''].filter((text) => text !== '');
   const panel = (
     <Panel>
       <View style={styles.main}>
@@ -70,18 +70,22 @@ export function AlertPanel({ style }: { style?: ViewStyle }): ReactNode {
           )}
         </View>
       </View>
-      {footer !== '' && (
+      {footerTexts.length > 0 && (
         <View style={[styles.footer, { borderColor: colors.panelFrame }]}>
           <RouteShield roadName={roadName} />
-          <Text
-            variant="bodyStrong"
-            color="panelText"
-            maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {footer}
-          </Text>
+          <View style={styles.footerTexts}>
+            {footerTexts.map((text) => (
+              <Text
+                key={text}
+                variant="bodyStrong"
+                color="panelText"
+                maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+                numberOfLines={1}
+              >
+                {text}
+              </Text>
+            ))}
+          </View>
         </View>
       )}
     </Panel>
@@ -102,6 +106,13 @@ const styles = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.md },
   countdown: { flexDirection: 'row', alignItems: 'baseline', marginTop: -6, marginBottom: -12 },
   digitCell: { width: DISTANCE_FONT_SIZE * 0.66, textAlign: 'center' },
+  footerTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

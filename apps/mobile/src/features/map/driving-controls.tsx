@@ -55,5 +55,5 @@ export function DrivingControls(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: SPACING.sm },
-  wide: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  wide: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
-import { SPACING } from '../../ui/theme';
+import { CONTROL_SIZE, SPACING } from '../../ui/theme';
 import { SpeedLegend } from '../conditions/speed-legend';
 import { useConditionOverlays } from '../conditions/use-condition-overlays';
 import { createIncidentOverlay } from './incident-overlay';
@@ -18,6 +18,8 @@ import { usePinMarkers } from './use-pin-markers';
 import { MapView } from './view/map-view';
 import type { MapMarker } from './view/map-view-props';
 
+const MIN_LEGEND_HEIGHT = 96;
+
 /** The base map with everything drawn on it, and the labels in the corners of its clear area. */
 export function IncidentMap({ layout }: { layout: MapLayout }): ReactNode {
   const t = useTranslations(translations);
@@ -25,14 +27,18 @@ export function IncidentMap({ layout }: { layout: MapLayout }): ReactNode {
   const { camera, viewport, vehiclePoint, isBrowsing, ...control } = useMapCamera(layout);
   const vehicle = useAlertView((view) => view.vehicle);
   const isSlowFallback = useAlertView((view) => view.isSlowFallback);
+  const alertIncidentId = useAlertView((view) => view.nextAlert?.incidentId ?? null);
   const incidents = useAlertView((view) =>
     isBrowsing ? view.activeIncidents : view.visibleIncidents,
   );
 
   const { speedOverlay, cameraOverlay } = useConditionOverlays();
   const incidentOverlay = useMemo(() => createIncidentOverlay(incidents), [incidents]);
-  const pinMarkers = usePinMarkers(incidents, viewport, (cluster) =>
-    control.zoomTo(cluster, cluster.expansionZoom + 0.5),
+  const pinMarkers = usePinMarkers(
+    incidents,
+    isBrowsing ? null : alertIncidentId,
+    viewport,
+    (cluster) => control.zoomTo(cluster, cluster.expansionZoom + 0.5),
   );
   const vehicleMarker: MapMarker | null = vehicle && {
     id: 'vehicle',
@@ -76,7 +82,7 @@ export function IncidentMap({ layout }: { layout: MapLayout }): ReactNode {
           {isSlowFallback && vehiclePoint && <Badge label={t('slow')} testID="slow-chip" />}
           {isDemoData && <Badge label={t('demoData')} tone="warning" />}
         </View>
-        <SpeedLegend />
+        {height - (isBrowsing ? CONTROL_SIZE.driving : 0) >= MIN_LEGEND_HEIGHT && <SpeedLegend />}
         {isBrowsing && (
           <IconButton
             icon={Navigation}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { AdBanner } from '../ads/ad-banner';
@@ -10,10 +10,13 @@ import { IncidentList } from './list/incident-list';
 import { ListTitle } from './list/list-title';
 import { MapFrame, type MapPanelsProps } from './map-frame';
 
+const MIN_TITLED_HEIGHT = 500;
+
 /** One column of panels at the left of the map, for a car mount and a desktop. */
 export function LandscapePanels({ onFrameLayout, onClearAreaLayout }: MapPanelsProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasRoomForTitle = useWindowDimensions().height >= MIN_TITLED_HEIGHT;
   const insetStyle = {
     paddingTop: insets.top + SPACING.sm,
     paddingRight: insets.right,
@@ -28,7 +31,7 @@ export function LandscapePanels({ onFrameLayout, onClearAreaLayout }: MapPanelsP
           <View
             style={[styles.list, { backgroundColor: colors.surface, borderColor: colors.rule }]}
           >
-            <IncidentList List={FlatList} title={<ListTitle />} />
+            <IncidentList List={FlatList} title={hasRoomForTitle && <ListTitle />} />
           </View>
         </View>
         <AdBanner />

@@ -1,6 +1,11 @@
 /** Where the camera points while the user is not browsing. Screen lengths are in points. */
 import type { Vehicle } from '@traffic/core/alerts/alert-view';
-import { getBoxAround, movePosition, type Position } from '@traffic/core/geo/geometry';
+import {
+  getBoxAround,
+  getHeadingDifference,
+  movePosition,
+  type Position,
+} from '@traffic/core/geo/geometry';
 import type { Settings } from '@traffic/core/settings/settings';
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera, type MapViewport } from './view/map-view-props';
 
@@ -28,6 +33,8 @@ const VEHICLE_BOTTOM_MARGIN = 36;
 const PIN_HEADROOM = 32;
 /** The interval between location fixes. */
 const FOLLOW_DURATION_MS = 1000;
+const ROTATION_DURATION_MS = 400;
+const MAX_NORTH_UP_ZOOM = 9;
 
 function getMetresPerPoint(lat: number, zoom: number): number {
   return (METRES_PER_POINT_AT_ZOOM_0 * Math.cos((lat * Math.PI) / 180)) / 2 ** zoom;
@@ -61,6 +68,13 @@ export function getNationalCamera(layout: MapLayout): MapCamera {
   const radiusPoints = Math.max(layout.clearArea.height / 2, MIN_RADIUS_POINTS);
   const zoom = getFittingZoom(center.lat, radiusM, radiusPoints);
   return aimCamera(center, { zoom, bearing: 0, durationMs: 0 }, layout);
+}
+
+/** The island is hard to recognize when rotated. Returns null when no rotation is needed. */
+export function getNorthUpCamera({ box, zoom, bearing }: MapViewport): MapCamera | null {
+  if (zoom > MAX_NORTH_UP_ZOOM || getHeadingDifference(bearing, 0) < 1) return null;
+  const center = { lat: (box.south + box.north) / 2, lon: (box.west + box.east) / 2 };
+  return { center, zoom, bearing: 0, durationMs: ROTATION_DURATION_MS };
 }
 
 /**

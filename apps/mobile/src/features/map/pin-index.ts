@@ -4,7 +4,7 @@ import { toLonLat, toPosition, type LonLat, type Position } from '@traffic/core/
 import Supercluster from 'supercluster';
 import type { MapViewport } from './view/map-view-props';
 
-const CLUSTER_RADIUS_POINTS = 44;
+const CLUSTER_RADIUS_POINTS = 42;
 /** From this zoom on, incidents that still overlap are drawn side by side. */
 const SPREAD_ZOOM = 16;
 /** A cluster takes the colour of its first kind in this list. */
@@ -52,7 +52,7 @@ export function createPinIndex(incidents: readonly LocatedIncident[]): {
   return {
     listPins: ({ box, zoom }) =>
       index
-        .getClusters([box.west, box.south, box.east, box.north], zoom)
+        .getClusters([box.west, box.south, box.east, box.north], Math.round(zoom))
         .flatMap<IncidentPin | ClusterPin>(({ geometry, properties }) => {
           const position = toPosition(geometry.coordinates as LonLat);
           if ('incident' in properties) return { ...position, ...properties, column: 0 };

@@ -8,6 +8,7 @@ import {
   estimateViewport,
   getFollowCamera,
   getNationalCamera,
+  getNorthUpCamera,
   type MapLayout,
 } from './map-camera';
 import { useAlertView } from './use-alert-view';
@@ -78,7 +79,9 @@ export function useMapCamera(layout: MapLayout): MapCameraControl {
     startBrowsing: () => setBrowsing((current) => current ?? { camera: null, viewport }),
     stopBrowsing: () => setBrowsing(null),
     updateViewport: (nextViewport) =>
-      setBrowsing((current) => current && { ...current, viewport: nextViewport }),
+      setBrowsing(
+        (current) => current && { camera: getNorthUpCamera(nextViewport), viewport: nextViewport },
+      ),
     zoomTo(target, zoom) {
       const view = { zoom, bearing: viewport.bearing, durationMs: ZOOM_DURATION_MS };
       setBrowsing({ viewport, camera: aimCamera(target, view, layout) });

@@ -8,18 +8,26 @@ import { Cluster, Pin, PIN_WIDTH } from './pins';
 import { translations } from './translations';
 import type { MapMarker, MapViewport } from './view/map-view-props';
 
-/** Returns a marker for each pin and cluster in `viewport`. */
+/** Returns a marker for each pin and cluster in `viewport`. `featuredId` is never clustered. */
 export function usePinMarkers(
   incidents: readonly LocatedIncident[],
+  featuredId: string | null,
   viewport: MapViewport,
   onClusterPress: (cluster: ClusterPin) => void,
 ): MapMarker[] {
   const t = useTranslations(translations);
   const language = useLanguage();
   const openIncident = useOpenIncident();
-  const pinIndex = useMemo(() => createPinIndex(incidents), [incidents]);
+  const pinIndexes = useMemo(
+    () => [
+      createPinIndex(incidents.filter(({ id }) => id !== featuredId)),
+      createPinIndex(incidents.filter(({ id }) => id === featuredId)),
+    ],
+    [incidents, featuredId],
+  );
+  const pins = pinIndexes.flatMap((pinIndex) => pinIndex.listPins(viewport));
 
-  return pinIndex.listPins(viewport).map((pin) => {
+  return pins.map((pin) => {
     const { lat, lon } = pin;
     if ('clusterId' in pin) {
       return {

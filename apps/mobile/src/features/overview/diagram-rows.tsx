@@ -20,6 +20,8 @@ import {
 import { translations } from './translations';
 import { useTripFormats } from './use-trip-formats';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface DiagramRowProps extends ViewProps {
   milepostKm?: number;
   /** The segments whose speeds colour the upper and lower half of the row's line. */
@@ -106,7 +108,7 @@ export const SpeedRow = memo(function SpeedRow(props: {
     <DiagramRow accessible line={[segment, segment]} testID="speed-row">
       <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.6} style={styles.name}>
         {speed && <Digits size={20} maxFontSizeMultiplier={1.6}>{`${speed.value} `}</Digits>}
-        {details.filter(Boolean).join(' · ')}
+        {details.flatMap((text) => (text ? text.replaceAll(' ', NO_BREAK_SPACE) : [])).join(' · ')}
       </Text>
     </DiagramRow>
   );

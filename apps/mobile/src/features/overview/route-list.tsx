@@ -1,4 +1,4 @@
-import type { RouteOverview } from '@traffic/core/api/conditions';
+import type { RouteFacility, RouteOverview } from '@traffic/core/api/conditions';
 import { localizeName } from '@traffic/core/incidents/vocabulary';
 import type { ReactNode } from 'react';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
@@ -22,10 +22,9 @@ export function RouteList({ routes, onSelect }: RouteListProps): ReactNode {
     const [first, ...others] = carriageways[0]?.facilities ?? [];
     const last = others.at(-1);
     if (!first || !last) return undefined;
-    return t('termini', {
-      first: localizeName(first.name, language),
-      last: localizeName(last.name, language),
-    });
+    const getShortName = ({ name }: RouteFacility) =>
+      localizeName(name, language).replace(/交流道$| Interchange$/, '');
+    return t('termini', { first: getShortName(first), last: getShortName(last) });
   }
 
   return ROUTE_CLASSES.map((routeClass) => {

@@ -77,7 +77,7 @@ export const IncidentRow = memo(function IncidentRow({
           <Text
             variant="bodyStrong"
             maxFontSizeMultiplier={MAX_LIST_FONT_SCALE}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}
           >
             {title}

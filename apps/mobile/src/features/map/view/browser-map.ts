@@ -56,6 +56,7 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
 
   let overlays: readonly MapOverlay[] = [];
   let isStyleLoaded = false;
+  let firstLabelLayerId: string | undefined;
 
   function drawOverlay({ id, features, layers }: MapOverlay): void {
     const data = { type: 'FeatureCollection' as const, features };
@@ -66,11 +67,20 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
     }
     map.addSource(id, { type: 'geojson', data });
     // The two MapLibre packages declare the same layer types from different package versions.
-    for (const layer of layers) map.addLayer({ ...layer, source: id } as AddLayerObject);
+    for (const layer of layers) {
+      const isBelowLabels = layer.type === 'line' || layer.type === 'fill';
+      map.addLayer(
+        { ...layer, source: id } as AddLayerObject,
+        isBelowLabels ? firstLabelLayerId : undefined,
+      );
+    }
   }
 
   map.on('style.load', () => {
     isStyleLoaded = true;
+    const layerIds = map.getLayersOrder();
+    firstLabelLayerId =
+      layerIds[layerIds.findLastIndex((id) => map.getLayer(id)?.type !== 'symbol') + 1];
     overlays.forEach(drawOverlay);
   });
   // A tile that fails later leaves its parent tile on screen, and needs no handling.
