@@ -99,6 +99,7 @@ export const audio = {
     }
     return {
       addListener: (_name, listener) => (statusListener = listener),
+      pause() {},
       seekTo: async () => {},
       play: () => setTimeout(finishChime, 2000),
     };

@@ -1,6 +1,7 @@
 import { createNativeLocationProvider } from '../../src/platform/location/native-location';
 import { createTaskKeepalive } from '../../src/platform/location/task-keepalive';
 import { deliverToTask, nativeState } from '../driving/fake-native-modules';
+import { createFakeLocation } from '../support/fake-location';
 import { createTestApplication } from '../support/test-application';
 
 jest.mock('expo-task-manager', () => require('../driving/fake-native-modules').taskManager);
@@ -29,6 +30,16 @@ test('the newest fix wins over duplicates and late fixes, but not over a clock c
     location.receiveFixes(batch.map((offsetMs) => buildFix(nowMs + offsetMs)));
   }
   expect(offsetsMs).toEqual([0, -3_600_000]);
+});
+
+test('a fix that arrives while the application starts reaches the map', async () => {
+  const location = createFakeLocation();
+  location.watchFixes.mockImplementation((onFix) => {
+    onFix(buildFix(Date.now()));
+    return () => {};
+  });
+  const { application } = await createTestApplication({ location });
+  expect(application.driving.store.getState().view.vehicle).toMatchObject({ lat: 25, lon: 121.5 });
 });
 
 test('the watch restarts when it is silent, and stops in the background', async () => {

@@ -20,7 +20,7 @@ describe('Settings', () => {
   test('changes apply to the voice test at once, and are stored', async () => {
     const { adapters } = await renderScreen(SettingsScreen);
     await fireEvent(screen.getByLabelText('My road only'), 'valueChange', false);
-    await fireEvent(screen.getByLabelText('Voice volume'), 'slidingComplete', 40);
+    await fireEvent(screen.getByLabelText('Voice volume'), 'valueChange', 40);
     await pressControl('radio', 'Scooter');
     await pressControl('radio', '繁體中文');
     await pressControl('button', '試聽語音');

@@ -1,5 +1,9 @@
+import { createNativeAudioFocus } from '../../src/platform/audio-focus/native-audio-focus';
 import { selectVoice } from '../../src/platform/speech/voice-selection';
+import { nativeState } from '../driving/fake-native-modules';
 import { createTestApplication } from '../support/test-application';
+
+jest.mock('expo-audio', () => require('../driving/fake-native-modules').audio);
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -21,6 +25,14 @@ test('the voice test does not end the ducking of an alert', async () => {
   endAlertLease();
   expect(adapters.audioFocus.acquire).toHaveBeenCalledTimes(1);
   expect(adapters.audioFocus.release).toHaveBeenCalledTimes(1);
+});
+
+test('a release during the acquisition leaves the audio session inactive', async () => {
+  const audioFocus = createNativeAudioFocus();
+  audioFocus.acquire(1);
+  await audioFocus.release();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(nativeState.audioEvents.at(-1)).toEqual({ isActive: false });
 });
 
 test('a refused release of the audio focus is retried until it succeeds', async () => {

@@ -43,6 +43,10 @@ function forwardFixesAndTicks(
   { clock, location, ticks }: DrivingContext,
   dispatchEvent: DispatchEvent,
 ): void {
+  // The watch starts before the stored state has loaded, and a stationary device sends one fix.
+  const { fix } = location.store.getState();
+  if (fix) dispatchEvent({ type: 'fixes_received', fixes: [fix] });
+
   let lastDeliveryAt = -Infinity;
   location.fixBatches.subscribe((fixes) => {
     lastDeliveryAt = clock.now();

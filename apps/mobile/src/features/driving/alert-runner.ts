@@ -1,5 +1,5 @@
 /** Holds the alert engine's state, and runs each event and its effects to completion, in order. */
-import type { AlertEffect, AlertEvent } from '@traffic/core/alerts/alert-events';
+import type { AlertEffect, AlertEvent, UntimedAlertEvent } from '@traffic/core/alerts/alert-events';
 import { reduceAlertState } from '@traffic/core/alerts/alert-reducer';
 import type { AlertState } from '@traffic/core/alerts/alert-state';
 import type { AlertView } from '@traffic/core/alerts/alert-view';
@@ -7,8 +7,7 @@ import type { Clock } from '@traffic/core/time/clock';
 import { createEventChannel, type EventSource } from '../../application/event-channel';
 import { logFailure } from '../../application/log-failure';
 
-type WithoutTime<Event> = Event extends unknown ? Omit<Event, 'nowMs'> : never;
-export type DispatchEvent = (event: WithoutTime<AlertEvent>) => void;
+export type DispatchEvent = (event: UntimedAlertEvent) => void;
 
 interface AlertRunner {
   dispatchEvent: DispatchEvent;

@@ -99,7 +99,7 @@ export async function createDrivingSession(
   });
   ticks.subscribe((nowMs) => {
     const elapsedMs = nowMs - storedSession.getState().lastActiveAt;
-    if (isActive() && elapsedMs >= ACTIVITY_WRITE_INTERVAL_MS) {
+    if (isActive() && !store.getState().isPaused && elapsedMs >= ACTIVITY_WRITE_INTERVAL_MS) {
       storedSession.setState({ lastActiveAt: nowMs });
     }
   });

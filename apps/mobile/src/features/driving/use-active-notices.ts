@@ -18,13 +18,12 @@ export type NoticeName = (typeof NOTICE_NAMES)[number];
 
 /** Lists the conditions of the device that limit or prevent alerts. */
 export function useActiveNotices(): NoticeName[] {
-  const { location, voice, driving, openSystemSettings } = useApplication();
+  const { location, voice, driving } = useApplication();
   const { voiceOn } = useSettings();
   const access = useStore(location.store, (state) => state.access);
   const { isVoiceMissing, hasSpeechFailed } = useStore(voice.store);
   const isForegroundOnly = useStore(driving.store, (state) => state.isForegroundOnly);
   const needsCharger = useStore(driving.battery, (state) => state.needsCharger);
-  const isBrowser = openSystemSettings === null;
 
   const conditions: Record<NoticeName, boolean> = {
     servicesDisabled: !access.areServicesEnabled,
@@ -34,8 +33,8 @@ export function useActiveNotices(): NoticeName[] {
     voiceMissing: voiceOn && isVoiceMissing,
     speechFailed: voiceOn && hasSpeechFailed,
     lowBattery: needsCharger,
-    foregroundOnly: isForegroundOnly && !isBrowser,
-    visiblePageOnly: isForegroundOnly && isBrowser,
+    foregroundOnly: isForegroundOnly && location.supportsBackground,
+    visiblePageOnly: isForegroundOnly && !location.supportsBackground,
   };
   return NOTICE_NAMES.filter((name) => conditions[name]);
 }

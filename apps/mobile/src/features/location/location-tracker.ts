@@ -17,6 +17,8 @@ export interface LocationState {
 
 export interface LocationTracker {
   store: StoreApi<LocationState>;
+  /** False in a browser. */
+  supportsBackground: boolean;
   /** Emits each delivery that holds a new fix, before `store` changes. */
   fixBatches: EventSource<LocationFix[]>;
   /** Accepts a delivery of the background task, in any order and with duplicates. */
@@ -44,6 +46,7 @@ export async function createLocationTracker(
     access: { permission: 'undetermined', isPrecise: true, areServicesEnabled: true },
     fix: null,
   }));
+  const supportsBackground = provider.backgroundUpdates !== null;
   const fixBatches = createEventChannel<LocationFix[]>();
   let unsubscribeWatch: Unsubscribe | null = null;
   let silenceStartedAt = clock.now();
@@ -88,7 +91,7 @@ export async function createLocationTracker(
     if (!settings.getState().disclaimerAccepted) return;
     await requestPermission('foreground');
     const canUpgrade = store.getState().access.permission === 'foreground';
-    if (canUpgrade && provider.backgroundUpdates) await requestPermission('always');
+    if (canUpgrade && supportsBackground) await requestPermission('always');
   }
 
   device.subscribe(({ isForeground }, previous) => {
@@ -104,5 +107,5 @@ export async function createLocationTracker(
   services.addDisposer(stopWatch);
   await refreshAccess();
 
-  return { store, fixBatches, receiveFixes, requestPermissions, refreshAccess };
+  return { store, supportsBackground, fixBatches, receiveFixes, requestPermissions, refreshAccess };
 }

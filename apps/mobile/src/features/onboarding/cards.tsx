@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -12,20 +13,20 @@ import { VoiceTestButton } from '../voice/voice-test-button';
 import { GantryPicture, IslandPicture, VoicePicture } from './pictures';
 import { translations } from './translations';
 
+/** In a shorter window, as on a phone in landscape, the picture goes beside the text. */
+const MIN_STACKED_HEIGHT = 500;
+
 function Card(props: { picture: ReactNode; title: string; children: ReactNode }): ReactNode {
+  const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isSideBySide && styles.sideBySideCard]}>
       {props.picture}
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="title"
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {props.title}
-      </Text>
-      {props.children}
+      <View style={[styles.texts, isSideBySide && styles.sideBySideTexts]}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          {props.title}
+        </Text>
+        {props.children}
+      </View>
     </View>
   );
 }
@@ -43,9 +44,10 @@ export function DisclaimerCard(): ReactNode {
 
 export function LocationCard(): ReactNode {
   const t = useTranslations(translations);
+  const prefix = useApplication().location.supportsBackground ? 'location' : 'browserLocation';
   return (
-    <Card picture={<IslandPicture />} title={t('locationTitle')}>
-      <Text>{t('locationBody')}</Text>
+    <Card picture={<IslandPicture />} title={t(`${prefix}Title`)}>
+      <Text>{t(`${prefix}Body`)}</Text>
       <Banner tone="warning" icon={BatteryCharging} message={t('locationNote')} />
     </Card>
   );
@@ -65,6 +67,8 @@ export function VoiceCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  title: { marginTop: SPACING.sm },
+  card: { flexGrow: 1, gap: SPACING.xl },
+  texts: { gap: SPACING.md },
+  sideBySideCard: { flexDirection: 'row' },
+  sideBySideTexts: { flex: 4, justifyContent: 'center' },
 });

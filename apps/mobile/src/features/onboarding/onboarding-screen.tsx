@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useApplication } from '../../application/application-provider';
 import { logFailure } from '../../application/log-failure';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { SPACING, useTheme } from '../../ui/theme';
 import { DisclaimerCard, LocationCard, VoiceCard } from './cards';
@@ -53,18 +54,25 @@ export function OnboardingScreen(): ReactNode {
   const CurrentCard = CARDS[cardIndex] ?? DisclaimerCard;
   const isLastCard = cardIndex === CARDS.length - 1;
 
+  async function requestPermissions(): Promise<void> {
+    await location.requestPermissions();
+    await localNotifier?.requestPermission().catch(logFailure('request notifications'));
+  }
+
   async function acceptDisclaimer(): Promise<void> {
     setIsRequesting(true);
     settings.setState({ disclaimerAccepted: true });
-    await location.requestPermissions();
-    await localNotifier?.requestPermission().catch(logFailure('request notifications'));
+    const prompts = requestPermissions();
+    // A browser's prompt is not modal, and may stay unanswered.
+    if (Platform.OS !== 'web') await prompts;
     router.replace('/');
   }
 
   const footer = (
     <View style={styles.row}>
       {cardIndex > 0 && (
-        <Button
+        <IconButton
+          icon={ArrowLeft}
           variant="secondary"
           label={t('previous')}
           isDisabled={isRequesting}
@@ -99,6 +107,6 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
   },
   step: { width: 32, height: 4 },
-  previous: { minWidth: 96 },
+  previous: { width: 56, height: 'auto' },
   next: { flex: 1 },
 });

@@ -3,21 +3,20 @@ import type { IncidentKind } from '@traffic/core/api/incident';
 import { formatDistance } from '@traffic/core/incidents/distance-text';
 import { KIND_LABELS, localizeName } from '@traffic/core/incidents/vocabulary';
 import type { ReactNode } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text, TSpan } from 'react-native-svg';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { KIND_GLYPH_PATHS } from '../../ui/kind-glyphs';
 import { DIGITS_FONT_FAMILY, KIND_COLORS, SIGN_COLORS, useTheme } from '../../ui/theme';
 import { translations } from './translations';
 
-const SYSTEM_FONT = { fontFamily: Platform.select({ web: 'system-ui' }), fontWeight: '700' };
-const MAX_HEIGHT_RATIO = 0.33;
+const SYSTEM_FONT = { fontFamily: Platform.select({ web: 'sans-serif' }), fontWeight: '700' };
 
+/** Takes the space that the card's text leaves. */
 function Picture({ children }: { children: ReactNode }): ReactNode {
-  const { width, height } = useWindowDimensions();
   return (
-    <View aria-hidden style={{ height: Math.min(height * MAX_HEIGHT_RATIO, width * 0.64) }}>
-      <Svg width="100%" height="100%" viewBox="0 0 320 220">
+    <View aria-hidden style={styles.picture}>
+      <Svg width="100%" height="100%" viewBox="0 0 320 220" style={StyleSheet.absoluteFill}>
         {children}
       </Svg>
     </View>
@@ -83,7 +82,7 @@ export function GantryPicture(): ReactNode {
         stroke={colors.panelFrame}
       />
       <KindSquare kind="accident" x={38} y={28} size={56} />
-      <Text {...SYSTEM_FONT} x={104} y={56} fontSize={18} fill={colors.panelText}>
+      <Text {...SYSTEM_FONT} x={104} y={56} fontSize={17} fill={colors.panelText}>
         {localizeName(KIND_LABELS.accident, useLanguage())}
       </Text>
       <Distance distanceM={300} x={284} y={58} size={38} />
@@ -101,12 +100,14 @@ export function GantryPicture(): ReactNode {
   );
 }
 
+const PHONE_OUTLINE = 'M40 220V48A44 44 0 0 1 84 4h152a44 44 0 0 1 44 44v172';
+
 /** The Dynamic Island above a navigation app's route. */
 export function IslandPicture(): ReactNode {
   const { colors } = useTheme();
   return (
     <Picture>
-      <Rect x={40} y={4} width={240} height={280} rx={44} fill={colors.surface} />
+      <Path d={PHONE_OUTLINE} fill={colors.surface} />
       <Path
         d="M40 110h240M40 176h240M96 64v156M160 64v156M226 64v156"
         stroke={colors.neutralFill}
@@ -128,16 +129,7 @@ export function IslandPicture(): ReactNode {
         stroke={colors.surface}
         strokeWidth={4}
       />
-      <Rect
-        x={40}
-        y={4}
-        width={240}
-        height={280}
-        rx={44}
-        stroke={colors.outline}
-        strokeWidth={5}
-        fill="none"
-      />
+      <Path d={PHONE_OUTLINE} stroke={colors.outline} strokeWidth={5} fill="none" />
       <Rect
         x={72}
         y={17}
@@ -184,3 +176,5 @@ export function VoicePicture(): ReactNode {
     </Picture>
   );
 }
+
+const styles = StyleSheet.create({ picture: { flex: 2, minHeight: 160, maxHeight: 440 } });

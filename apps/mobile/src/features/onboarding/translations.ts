@@ -6,6 +6,9 @@ export const translations = defineTranslations({
     locationTitle: 'Works behind your navigation app',
     locationBody:
       'Tap Start, then switch to any app. Allow location “Always” so that alerts continue in the background.',
+    browserLocationTitle: 'Keep this page open',
+    browserLocationBody:
+      'Allow location to see what is ahead. In a browser, alerts work only while this page is visible; the phone app also alerts in the background.',
     locationNote: 'Continuous GPS drains the battery. We recommend a car charger.',
     voiceTitle: 'Eyes on the road',
     voiceBody:
@@ -23,6 +26,9 @@ export const translations = defineTranslations({
     disclaimerTitle: '提早掌握前方路況',
     locationTitle: '開著導航，照樣提醒',
     locationBody: '按下開始後，就能切換到任何 App。請將定位設為「永遠」，在背景才能持續提醒。',
+    browserLocationTitle: '請保持頁面開啟',
+    browserLocationBody:
+      '允許定位後，就能看到前方路況。瀏覽器版只在此頁面顯示時提醒；手機 App 則能在背景持續提醒。',
     locationNote: '持續使用 GPS 較為耗電，建議接上車充。',
     voiceTitle: '專心看路，用聽的就好',
     voiceBody:

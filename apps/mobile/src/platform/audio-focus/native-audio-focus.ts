@@ -14,6 +14,7 @@ const CHIME_DURATION_MS = 2000;
 export function createNativeAudioFocus(): AudioFocus {
   let player: AudioPlayer | null = null;
   let onChimeFinished: (() => void) | null = null;
+  let releaseCount = 0;
 
   function createChimePlayer(): AudioPlayer {
     // Without keepAudioSessionActive, ducking would end with the chime, before the speech.
@@ -27,20 +28,28 @@ export function createNativeAudioFocus(): AudioFocus {
   return {
     leadTimeMs: CHIME_DURATION_MS,
     async acquire(volume) {
+      // Continuing after a release would duck other audio with nothing left to restore it.
+      const initialReleaseCount = releaseCount;
+      const isAbandoned = () => releaseCount !== initialReleaseCount;
       await setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
         interruptionMode: 'duckOthers',
       });
+      if (isAbandoned()) return;
       await setIsAudioActiveAsync(true);
       player ??= createChimePlayer();
       player.volume = volume;
+      // On Android, seeking a finished player would restart it before it has the focus.
+      player.pause();
       await player.seekTo(0);
+      if (isAbandoned()) return;
       const chimeFinished = new Promise<void>((resolve) => (onChimeFinished = resolve));
       player.play();
       await chimeFinished;
     },
     release() {
+      releaseCount++;
       onChimeFinished = null;
       return setIsAudioActiveAsync(false);
     },
