@@ -25,20 +25,29 @@ function areEndsWithin(first: RoadPlacement, second: RoadPlacement, toleranceM: 
   );
 }
 
+function getToleranceM(...events: FeedEvent[]): number {
+  const locations = events.map(({ location }) => location);
+  if (locations.some(({ type }) => type === 'intersection' || type === 'street'))
+    return EXACT_TOLERANCE_M;
+  const areWorks = events.some(
+    (event) => isLasting(event) && event.description.kind !== 'congestion',
+  );
+  const shorterLengthM = Math.min(
+    ...locations.map(({ placement }) => placement?.extent?.lengthM ?? 0),
+  );
+  const toleranceM = areWorks
+    ? Math.max(EXACT_TOLERANCE_M, shorterLengthM / 2)
+    : Math.max(ROUTE_TOLERANCE_M, ...locations.map(({ accuracyM }) => accuracyM));
+  return Math.min(MAX_TOLERANCE_M, toleranceM);
+}
+
 function haveSamePosition(firstEvent: FeedEvent, secondEvent: FeedEvent): boolean {
   const [first, second] = [firstEvent.location, secondEvent.location];
   if (first.placement === null || second.placement === null) return false;
   if (first.direction !== second.direction) return false;
   const areJunctions = first.placement.osmWayId === null && second.placement.osmWayId === null;
   if (first.roadName !== second.roadName && !areJunctions) return false;
-  const { kind } = firstEvent.description;
-  const isExact =
-    kind === 'roadworks' || kind === 'temporary' || ['intersection', 'street'].includes(first.type);
-  const toleranceM = Math.min(
-    MAX_TOLERANCE_M,
-    Math.max(ROUTE_TOLERANCE_M, first.accuracyM, second.accuracyM),
-  );
-  return areEndsWithin(first.placement, second.placement, isExact ? EXACT_TOLERANCE_M : toleranceM);
+  return areEndsWithin(first.placement, second.placement, getToleranceM(firstEvent, secondEvent));
 }
 
 function haveSameMeaning(firstEvent: FeedEvent, secondEvent: FeedEvent): boolean {
@@ -47,7 +56,9 @@ function haveSameMeaning(firstEvent: FeedEvent, secondEvent: FeedEvent): boolean
     return (
       isLasting(secondEvent) &&
       (first.kind === 'congestion') === (second.kind === 'congestion') &&
-      first.summary.isClosure === second.summary.isClosure
+      (['subject', 'isClosure', 'hasAlternatingTraffic'] as const).every(
+        (key) => first.summary[key] === second.summary[key],
+      )
     );
   }
   const { subject = second.summary.subject } = first.summary;

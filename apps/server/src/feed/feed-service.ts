@@ -1,20 +1,13 @@
 /** Polls the official feed, and keeps `incidents` in step with its records and the clock. */
-import { DAY_MS, HOUR_MS } from '@traffic/core/time/clock';
-import { createGeocoder, type Geocoder } from '../geocoding/geocoder.ts';
-import { findDatasetVersion } from '../roads/road-repository.ts';
+import { DAY_MS } from '@traffic/core/time/clock';
 import type { ServerContext } from '../server-context.ts';
-import { createFeedEvent, type FeedEvent } from './feed-event.ts';
+import { createEventReader } from './event-reader.ts';
 import { createFeedMonitor } from './feed-monitor.ts';
 import { getFeedState, withFeedLock } from './feed-state-repository.ts';
-import { parseRecord } from './parsing/parse-record.ts';
 import { planIncidents } from './plan-incidents.ts';
 import { saveIncidentStatuses } from './publication-repository.ts';
 import { publishIncidents } from './publish-incidents.ts';
-import {
-  deleteRecordsAbsentSince,
-  listCurrentRecords,
-  saveLocations,
-} from './record-repository.ts';
+import { deleteRecordsAbsentSince } from './record-repository.ts';
 import { isResponseTruncated, storeResponse } from './store-response.ts';
 import type { FeedResponse, TrafficFeed } from './traffic-feed.ts';
 
@@ -26,51 +19,15 @@ export interface FeedService {
   deleteOldRecords(): Promise<void>;
 }
 
-/** An ended record is read this much longer, because its duplicate may still use its incident. */
-const ENDED_RECORD_MARGIN_MS = HOUR_MS;
 const ABSENT_RECORD_RETENTION_MS = 30 * DAY_MS;
 
 export function createFeedService(
   context: Pick<ServerContext, 'database' | 'clock' | 'logger' | 'metrics'>,
   trafficFeed: TrafficFeed,
 ): FeedService {
-  const { database, clock, logger } = context;
+  const { database, clock } = context;
   const monitor = createFeedMonitor(context);
-  let roadData: { datasetVersion: number | null; geocoder: Geocoder } | undefined;
-
-  /** Geocodes the records that are new, edited, or older than the road data. */
-  async function listEvents(nowMs: number): Promise<FeedEvent[]> {
-    const datasetVersion = await findDatasetVersion(database);
-    if (roadData?.datasetVersion !== datasetVersion) {
-      roadData = { datasetVersion, geocoder: createGeocoder(database) };
-    }
-    const events: FeedEvent[] = [];
-    const newLocations = [];
-    for (const stored of await listCurrentRecords(
-      database,
-      new Date(nowMs - ENDED_RECORD_MARGIN_MS),
-    )) {
-      const { officialRef, record } = stored;
-      const locationKey = `${datasetVersion}/${stored.contentHash}`;
-      try {
-        const description = parseRecord(record, stored);
-        let location = stored.locationKey === locationKey ? stored.location : null;
-        if (location === null) {
-          location = await roadData.geocoder.geocodeRecord(record, description);
-          newLocations.push({ officialRef, location, locationKey });
-        }
-        events.push(createFeedEvent(stored, description, location, nowMs));
-      } catch (error) {
-        logger.error({ err: error, officialRef }, 'feed record skipped until the next run');
-      }
-    }
-    await saveLocations(database, newLocations);
-    monitor.reportGeocoding(
-      newLocations.map(({ location }) => location),
-      events.filter(({ description }) => description.kind !== null).map(({ location }) => location),
-    );
-    return events;
-  }
+  const listEvents = createEventReader(context, monitor);
 
   async function updateIncidents(): Promise<void> {
     const nowMs = clock.now();

@@ -26,6 +26,7 @@ export interface InspectedRecord extends Pick<
   endLat: number | null;
   endLon: number | null;
   heading: number | null;
+  isTwoWay: boolean;
   accuracyM: number;
   /** For a list of congested roads, the lines after the first. */
   otherLines?: InspectedRecord[];
@@ -34,6 +35,7 @@ export interface InspectedRecord extends Pick<
 function toInspectedRecord(
   event: FeedEvent,
   [plan, trafficQueuePlan]: IncidentPlan[],
+  nowMs: number,
 ): InspectedRecord {
   const { officialRef, description, location, text } = event;
   const { placement, roadName, direction, milepostKm, endMilepostKm, county, accuracyM } = location;
@@ -43,7 +45,7 @@ function toInspectedRecord(
     kind: description.kind,
     status: plan?.status ?? 'inactive',
     isCleared: description.isCleared,
-    isScheduleActive: null,
+    isScheduleActive: description.schedule && findActiveUntil(description.schedule, nowMs) !== null,
     hasActiveTrafficQueue: trafficQueuePlan?.status === 'active',
     locationType: location.type,
     lat: placement?.lat ?? null,
@@ -51,6 +53,7 @@ function toInspectedRecord(
     endLat,
     endLon,
     heading: placement?.heading ?? null,
+    isTwoWay: location.oppositePlacement !== null,
     ...{ accuracyM, roadName, direction, milepostKm, endMilepostKm, county },
     summary: event.summary,
     text,
@@ -78,13 +81,9 @@ export async function inspectRecords(
   }
   const plans = Map.groupBy(planIncidents(eventLists.flat(), nowMs), (plan) => plan.recordRef);
   return eventLists.flatMap((events) => {
-    const [firstLine, ...otherLines] = events.map((event) => {
-      const { schedule } = event.description;
-      return {
-        ...toInspectedRecord(event, plans.get(event.officialRef) ?? []),
-        isScheduleActive: schedule && findActiveUntil(schedule, nowMs) !== null,
-      };
-    });
+    const [firstLine, ...otherLines] = events.map((event) =>
+      toInspectedRecord(event, plans.get(event.officialRef) ?? [], nowMs),
+    );
     if (firstLine === undefined) return [];
     return otherLines.length === 0 ? firstLine : { ...firstLine, otherLines };
   });

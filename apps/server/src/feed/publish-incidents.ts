@@ -25,6 +25,7 @@ function needsWrite(
   if (published?.status !== 'active') return plan.status === 'active';
   if (plan.status === 'active') {
     return (
+      published.incidentStatus === 'expired' ||
       published.expiresAt.getTime() !== plan.expiresAt ||
       published.contentHash !== hashContent(plan.content)
     );

@@ -1,4 +1,5 @@
 /** Stores the records of one response, and counts the absences of the others. */
+import { setImmediate } from 'node:timers/promises';
 import { HOUR_MS } from '@traffic/core/time/clock';
 import type { Database } from '../database/database.ts';
 import { MAX_ABSENCE_COUNT } from './feed-event.ts';
@@ -48,11 +49,17 @@ export function storeResponse(
   const malformedRefs = response.malformedRecords.flatMap(({ officialRef }) => officialRef ?? []);
   return database.transaction().execute(async (transaction) => {
     const histories = await findRecordHistories(transaction, [...records.keys()]);
-    const changedRecords = [...records.values()].flatMap((record) => {
+    const changedRecords = [];
+    for (const record of records.values()) {
       const tracked = trackRecord(record, histories.get(record.officialRef), { pollCount, nowMs });
-      if (tracked === null) return [];
-      return { ...tracked, endsAt: new Date(getRecordEnd(tracked, parseRecord(record, tracked))) };
-    });
+      if (tracked === null) continue;
+      changedRecords.push({
+        ...tracked,
+        endsAt: new Date(getRecordEnd(tracked, parseRecord(record, tracked))),
+      });
+      // This process also serves the WebSocket connections.
+      await setImmediate();
+    }
     await upsertRecords(transaction, changedRecords);
     const polledAt = new Date(nowMs);
     await updateAbsences(

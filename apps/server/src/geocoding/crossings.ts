@@ -3,6 +3,7 @@ import type { BilingualName } from '@traffic/core/api/incident';
 import { getDistanceM, type Position } from '@traffic/core/geo/geometry';
 import type { Database } from '../database/database.ts';
 import { getEnglishName, toBilingualName } from '../roads/english-name.ts';
+import { splitCompoundName } from '../roads/names.ts';
 import { roundCoordinate } from '../roads/path-geometry.ts';
 import { listCrossingPoints, type CrossingPoint, type SearchArea } from './gazetteer-repository.ts';
 import type { StreetSelector } from './street-mentions.ts';
@@ -29,7 +30,9 @@ const MIN_RADIUS_M = 30;
 const OWN_POSITION_TOLERANCE_M = 500;
 
 function toName(name: string | null, nameEn: string | null): BilingualName | undefined {
-  return name === null ? undefined : { zh: name, en: nameEn ?? getEnglishName(name) };
+  // A compound name, such as 新北大道(台一線高架道路), is too long to speak.
+  if (name === null || splitCompoundName(name).length > 1) return undefined;
+  return { zh: name, en: nameEn ?? getEnglishName(name) };
 }
 
 /** Returns null when the points belong to more than one junction. */

@@ -16,7 +16,7 @@ export type FacilityMention = NameMention<RouteFacility[]>;
 
 /** The name is only the start of a longer one: a street, a district, or an unlisted facility. */
 const NAME_CONTINUATION =
-  /^(?:[東西南北中一二三四五]?(?:路(?![段肩燈面中邊樹旁])|街|大道)|[區鄉鎮縣市港溪]|[一二三\d]?號?(?:隧道|地下道)|[大陸]?橋|服務區|休息|地磅|系統|轉接|聯絡道|工業區|工務段)/;
+  /^(?:[東西南北中一二三四五]?(?:路(?![段肩燈面中邊樹旁])|街|大道)|[區鄉鎮縣市港溪]|[一二三\d]?號?(?:隧道|地下道)|[大陸]?橋|服務區|休息|地磅|系統|轉接|聯絡道|工業區|工務段|大排)/;
 
 export function indexFacilities(
   route: string,

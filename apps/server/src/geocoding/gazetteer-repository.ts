@@ -5,11 +5,10 @@ import type { WayTable } from '../roads/road-tables.ts';
 import type { RouteFacility } from './facility-mentions.ts';
 import type { StreetSelector } from './street-mentions.ts';
 
+/** The position is the centroid. */
 export interface Township extends BoundingBox, Position {
   county: string;
   name: string;
-  /** In square degrees. `lat` and `lon` are the centroid. */
-  area: number;
 }
 
 export interface SearchArea {
@@ -66,7 +65,7 @@ function isInArea(
 
 export async function listTownships(database: Database): Promise<Township[]> {
   const { rows } = await sql<Township>`
-    SELECT county, name, ST_Area(geometry) AS area,
+    SELECT county, name, 
       ST_X(ST_Centroid(geometry)) AS lon, ST_Y(ST_Centroid(geometry)) AS lat,
       ST_XMin(geometry) AS west, ST_YMin(geometry) AS south,
       ST_XMax(geometry) AS east, ST_YMax(geometry) AS north

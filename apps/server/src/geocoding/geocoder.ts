@@ -12,13 +12,8 @@ import { parseRouteDesignation } from '../roads/route-names.ts';
 import { COMPASS_HEADING } from '../roads/route.ts';
 import { createGazetteer } from './gazetteer.ts';
 import type { IncidentLocation, LocationMatch, LocationType } from './incident-location.ts';
-import {
-  findFacilityDistanceKm,
-  geocodeFacilities,
-  geocodeMileposts,
-  geocodeWholeRoute,
-  type NamedRoute,
-} from './route-geocoder.ts';
+import { geocodeFacilities, geocodeMileposts, geocodeWholeRoute } from './route-geocoder.ts';
+import { selectRoute } from './route-selection.ts';
 import { findSearchArea } from './search-area.ts';
 import { geocodeStreet } from './street-geocoder.ts';
 import { createStreetQuery } from './street-query.ts';
@@ -29,13 +24,6 @@ export interface Geocoder {
 }
 
 const SECTION_NUMERALS = '〇一二三四五六七八九十';
-
-/** Operators pick the route from a list. */
-const SIMILAR_FREEWAYS: Partial<Record<string, string>> = {
-  國道1號: '國道3號',
-  國道3號: '國道1號',
-};
-const SIMILAR_ROUTE_TOLERANCE_KM = 3;
 
 function isControlledAccess(route: string | null): boolean {
   const routeClass = parseRouteDesignation(route ?? '')?.routeClass;
@@ -75,34 +63,11 @@ export function createGeocoder(database: Database): Geocoder {
     return { type: 'coordinates', placement: { ...position, heading, osmWayId, extent: null } };
   }
 
-  /** Prefers a similarly numbered route when only that one has the named facility at the kilometre. */
-  async function selectRoute({
-    route: name,
-    phrase,
-    mileposts,
-  }: LocationDescription): Promise<NamedRoute | null> {
-    if (name === null) return null;
-    const route = await gazetteer.findRoute(name);
-    const km = mileposts[0]?.km;
-    const similarName = /^(台[6-8]\d)[甲乙]線$/.test(name)
-      ? name.replace(/[甲乙]/, '')
-      : km !== undefined && SIMILAR_FREEWAYS[name];
-    if (!similarName || phrase.includes(name.replace('線', ''))) return route;
-    if (route !== null && findFacilityDistanceKm(route, phrase, km) !== null) return route;
-    const similarRoute = await gazetteer.findRoute(similarName);
-    const distanceKm = similarRoute && findFacilityDistanceKm(similarRoute, phrase, km);
-    // A branch starts at an interchange of its parent, at kilometre 0 of both.
-    const isAtBranch = km !== undefined && km < SIMILAR_ROUTE_TOLERANCE_KM;
-    return distanceKm !== null && distanceKm <= SIMILAR_ROUTE_TOLERANCE_KM && !isAtBranch
-      ? similarRoute
-      : route;
-  }
-
   async function geocodeOnRoute({
     location,
     trafficQueue,
   }: RecordDescription): Promise<LocationMatch | null> {
-    const route = await selectRoute(location);
+    const route = await selectRoute(gazetteer, location);
     if (route === null) return null;
     const match =
       geocodeMileposts(route, location, trafficQueue) ??

@@ -14,10 +14,12 @@ export interface NamedRoute extends Route {
 }
 
 const MAX_TRAFFIC_QUEUE_KM = 30;
-/** A range may overshoot the end of a route by rounding; more than this is a typing error. */
-const MAX_OVERSHOOT_KM = 5;
+/** A range may overshoot the end of a route into a newer part; more than this is a typing error. */
+const MAX_OVERSHOOT_KM = 10;
 /** A kilometre this far from the facility beside it has lost or gained a digit. */
 const MAX_FACILITY_DISTANCE_KM = 15;
+/** A facility later in the text may belong to a second event. */
+const LEADING_PHRASE_LENGTH = 20;
 /** On a longer route, 全線 means all lanes. */
 const MAX_WHOLE_ROUTE_KM = 60;
 
@@ -87,7 +89,11 @@ export function findFacilityDistanceKm(
   phrase: string,
   km: number | undefined,
 ): number | null {
-  const facility = findFacilityMileposts(phrase, route.facilityIndex, null);
+  const facility = findFacilityMileposts(
+    phrase.slice(0, LEADING_PHRASE_LENGTH),
+    route.facilityIndex,
+    null,
+  );
   if (facility === null) return null;
   return km === undefined ? 0 : Math.max(0, facility.km - km, km - (facility.endKm ?? facility.km));
 }
@@ -100,8 +106,7 @@ export function geocodeMileposts(
 ): LocationMatch | null {
   for (const reference of description.mileposts) {
     const { km, endKm } = reference;
-    if (reference.route !== route.name || Math.max(km, endKm ?? 0) > route.endKm + MAX_OVERSHOOT_KM)
-      continue;
+    if (Math.max(km, endKm ?? 0) > route.endKm + MAX_OVERSHOOT_KM) continue;
     if (
       endKm === null &&
       (findFacilityDistanceKm(route, description.phrase, km) ?? 0) > MAX_FACILITY_DISTANCE_KM

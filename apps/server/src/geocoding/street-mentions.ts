@@ -27,7 +27,7 @@ export interface StreetDescription {
 type StreetMention = NameMention<StreetSelector>;
 
 const LANE = /^(\d{1,4}巷)(\d{1,4}弄)?(口)?/;
-const UNKNOWN_STREET = /\p{Script=Han}(?:(?<![道公叉過馬線])路(?![段口肩面燈況])|街|大道)/u;
+const UNKNOWN_STREET = /\p{Script=Han}(?:(?<![道公叉過馬線])路(?![段口肩面燈況])|街|大道|聯絡道)/u;
 /** Streets after these words are affected by the event, and do not locate it. */
 const CONSEQUENCE = /事故|造成|導致|尾端|後方|管制|火警|車多(?!回堵)/;
 /** The ends of a range often lack their 路 or 街: 泉州至師大. */
@@ -79,8 +79,15 @@ function appendLane(mention: StreetMention): StreetMention {
 
 /** In `泰林路142巷口` and `民權東路+19巷口`, the lane is the cross street of the street that it leaves. */
 function findLaneEntrance({ value, textAfter }: StreetMention): StreetSelector | null {
-  const lane = /(?<!\d)\d{1,4}巷(?=口|前)/.exec(textAfter)?.[0];
+  const lane = /(?<!\d)\d{1,4}巷(?=口|前|往[^東西南北])/.exec(textAfter)?.[0];
   return lane !== undefined && 'name' in value ? { name: value.name + lane } : null;
+}
+
+/** `內湖路.263巷~103巷`. */
+function findLaneRange({ value, textAfter }: StreetMention): StreetDescription['range'] {
+  const [, startLane, endLane] = /(?<!\d)(\d{1,4}巷)口?[~至到](\d{1,4}巷)/.exec(textAfter) ?? [];
+  if (startLane === undefined || !('name' in value)) return null;
+  return [{ name: value.name + startLane }, { name: value.name + endLane }];
 }
 
 export function findStreetMentions(
@@ -136,13 +143,13 @@ export function describeStreets(
   return {
     street: (laneEntrance === null ? appendLane(first) : first).value,
     crossStreets: [laneEntrance ?? [], crossMentions.map(({ value }) => value)].flat(),
-    range: rangeStart && rangeEnd ? [rangeStart.value, rangeEnd.value] : null,
+    range: rangeStart && rangeEnd ? [rangeStart.value, rangeEnd.value] : findLaneRange(first),
     destination: mentions.find(isDestination)?.value ?? null,
     isApproximate:
       laneEntrance === null &&
       (hasHouseNumber ||
         /[近過~至到]$/.test(crossMention?.textBefore ?? '') ||
-        /^(?:[前~至到]|附近)/.test(crossMention?.textAfter ?? '')),
+        /^(?:[前~至到]|附近|[出入]口|匝道)/.test(crossMention?.textAfter ?? '')),
     hasHouseNumber,
   };
 }

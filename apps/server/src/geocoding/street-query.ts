@@ -13,7 +13,9 @@ import { describeStreets, findStreetMentions } from './street-mentions.ts';
 const MIN_DESTINATION_DISTANCE_M = 1500;
 const MAX_DESTINATION_DISTANCE_M = 30_000;
 
-/** `往豐原`, `往台北方向`. */
+const CITY_CENTRE = /^中西?區$/;
+
+/** `往豐原`, `往台北方向`, `往市區`. */
 function findDestinationHeading(
   phrase: string,
   townships: readonly Township[],
@@ -23,10 +25,14 @@ function findDestinationHeading(
     phrase,
   )?.[1];
   if (name === undefined) return null;
+  // Further out, 市區 means the centre of the local town.
+  const maxDistanceM = MAX_DESTINATION_DISTANCE_M / (name === '市區' ? 4 : 1);
   const nearTownships = townships.filter(
-    (township) => getDistanceM(position, township) <= MAX_DESTINATION_DISTANCE_M,
+    (township) => getDistanceM(position, township) <= maxDistanceM,
   );
-  const namesakes = nearTownships.filter((township) => township.name.startsWith(name));
+  const namesakes = nearTownships.filter((township) =>
+    name === '市區' ? CITY_CENTRE.test(township.name) : township.name.startsWith(name),
+  );
   const parts =
     namesakes.length > 0
       ? namesakes

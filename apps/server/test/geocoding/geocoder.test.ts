@@ -39,6 +39,7 @@ describe('kilometres', () => {
     ['國道1號南向86K+900 事故', 'south', 86.9],
     ['南下 回堵3K 120.5k 事故', 'south', 120.5],
     ['南下在18.6公里國道1號南下81K+600 事故', 'south', 81.6],
+    ['南下7.3K上邊坡工程，0800-1700機動管制放行，另桃園交流道標線工程', 'south', 7.3],
     ['南下在50公里*0810北控:更正為52.5K*事故', 'south', 52.5],
   ])('%s', async (comment, direction, km) => {
     const location = await geocodeComment(comment);
@@ -78,6 +79,19 @@ describe('kilometres', () => {
   test('a kilometre far from the named interchange gives way to the name', async () => {
     const location = await geocodeComment('南下在4.5公里 桃園交流道 事故');
     expectPose(location.placement, getDemoPose('國道1號', 'south', getInterchangeKm('桃園')), 100);
+  });
+
+  test('a record filed under the other freeway follows its interchange and kilometre', async () => {
+    const km = Math.round(getInterchangeKm('楊梅'));
+    const overrides = { areaNm: '福爾摩沙高速公路-國道３號' };
+    expect(await geocodeComment(`南下在${km}公里.過楊梅`, overrides)).toMatchObject({
+      roadName: '國道1號',
+      milepostKm: km,
+    });
+    expect(await geocodeComment(`南下在${km}公里`, overrides)).toMatchObject({
+      roadName: '國道3號',
+      placement: null,
+    });
   });
 
   test('平面車道 selects the road under a viaduct', async () => {
@@ -152,10 +166,10 @@ describe('streets', () => {
   );
 
   test.each([
-    ['忠孝路往西.復興路前.事故', 270],
-    ['忠孝路 往光復路方向 過復興路 事故', 90],
-  ])('%s has a heading', async (comment, heading) => {
-    const location = await geocodeComment(comment, TAIPEI);
+    ['忠孝路往西.復興路前.事故', '北上', 270],
+    ['忠孝路 往光復路方向 過復興路 事故', '', 90],
+  ])('%s has a heading', async (comment, direction, heading) => {
+    const location = await geocodeComment(comment, { ...TAIPEI, direction });
     expectPose(location.placement, { ...getCityPosition(500, 500), heading });
     expect(location).toMatchObject({
       roadName: '忠孝路',

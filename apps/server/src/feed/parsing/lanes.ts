@@ -5,12 +5,13 @@ import { compileTerms } from './compact-text.ts';
 const OPEN_LANE = compileTerms(
   [
     '[內中外][^,.。;占封]{0,8}(?:正常|可|維持|開放|車道)通行',
-    '(?:開放|僅剩|調撥|切入)[^,.。;]{0,10}',
+    '(?:開放|剩|調撥|切入)[^,.。;]{0,10}',
     '[內中外]線回堵',
   ],
   'g',
 );
 
+const TWO_LANES = /([內外])側?[2二兩](?:線|車道)/g;
 const LANE_LIST = '[內中外](?:[側線間]?(?:車道)?[+/、及和與~]?[內中外]){0,2}';
 /** Characters that form a word with a following 內, 中 or 外: 台中, 處理中, 隧道內, 意外. */
 const WORD_PREFIXES = '台理往吊解制行業區圍此另以意除其集國高建大鼎惠興工閉化道';
@@ -20,8 +21,10 @@ const EVENT_STARTS =
 
 const TRAVEL_LANES = compileTerms(
   [
+    '(?<![台理])(?:中[內外](?![壢湖埔環])|內[中外](?!路肩|央))',
+    '(?<!台)[內中外](?:[+/、][內中外](?!路肩)){1,2}|[內中外](?=\\+外?路肩)',
     `${LANE_LIST}(?=側(?!路肩)|線|間(?!段)|\\d?[快慢]?車道)`,
-    `(?:(?<![${WORD_PREFIXES}])|(?<=交流道|匝道))${LANE_LIST}(?=${EVENT_STARTS}|\\+外?路肩)`,
+    `(?:(?<![${WORD_PREFIXES}])|(?<=交流道|匝道))${LANE_LIST}(?=${EVENT_STARTS})`,
   ],
   'g',
 );
@@ -39,7 +42,7 @@ const OTHER_LANES: [Lane, RegExp][] = [
 ];
 
 export function parseLanes(text: string): Lane[] {
-  const blockedText = text.replace(OPEN_LANE, '.');
+  const blockedText = text.replace(OPEN_LANE, '.').replace(TWO_LANES, '.$1+中.');
   const laneCharacters = blockedText.match(TRAVEL_LANES)?.join('') ?? '';
   return [
     ...LANE_BY_CHARACTER.filter(([, character]) => laneCharacters.includes(character)),

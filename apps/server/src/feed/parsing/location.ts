@@ -79,13 +79,17 @@ export function parseLocation(
   // A direction after the name of a connecting route belongs to that route: 往國1南下入口.
   const ownPhrase =
     phrase.split(/[往接上匯轉](?:國道?|台)[\d一二三]|交流道(?=[南北東西])/)[0] ?? '';
+  const statedDirection = parseDirection(ownPhrase);
+  // The field is meant for routes; on a street it is often left at a default.
+  const fieldDirection =
+    parseDirection(parts.header) ?? parseDirection(compactText(record.direction));
   return {
     route: mileposts[0]?.route ?? route,
     isFiledUnderRoute: areaRoute !== undefined,
     direction:
-      parseDirection(parts.header) ??
-      parseDirection(compactText(record.direction)) ??
-      parseDirection(ownPhrase),
+      areaRoute === undefined
+        ? (statedDirection ?? fieldDirection)
+        : (fieldDirection ?? statedDirection),
     mileposts,
     county: county ?? statedCounty ?? null,
     township: township ?? statedTownship ?? null,

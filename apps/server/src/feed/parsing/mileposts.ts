@@ -29,6 +29,8 @@ const CORRECTION = new RegExp(`更正(?:公里數|位置|為)?[:.係在]{0,3}(${
 const SAME_MILEPOST_TOLERANCE_KM = 1;
 
 function toRouteName(text: string): string | null {
+  // 台1高架 is a road of its own, with no mileposts.
+  if (/^台[1一]線?高架/.test(text)) return null;
   if (text.includes('臨')) return text.replace(/線?$/, '線');
   if (/[縣市]/.test(text)) return `縣道${/\d+[甲乙丙]?/.exec(text)?.[0]}線`;
   return parseRouteName(text);
