@@ -1,6 +1,11 @@
 /** The alert engine: one pure function that the background task, the map and the replay all run. */
 import { addTile, markTilesOutdated } from '../roads/tile-cache.ts';
-import { advanceTrack, applyFixes, retryMapMatch } from '../roads/vehicle-track.ts';
+import {
+  advanceTrack,
+  applyFixes,
+  isSignalBlockedByTunnel,
+  retryMapMatch,
+} from '../roads/vehicle-track.ts';
 import type { AlertEffect, AlertEvent } from './alert-events.ts';
 import { getRoadNetwork, type AlertState, type AlertTransition } from './alert-state.ts';
 import { purgeAnnouncedLog } from './announced-log.ts';
@@ -58,7 +63,8 @@ export function reduceAlertState(previous: AlertState, event: AlertEvent): Alert
   const { nowMs } = event;
   // Where no ticks run, the fix at a tunnel's exit is the first event since its entrance.
   const beforeEvent = advanceTime(previous, nowMs);
-  const wasInTunnel = beforeEvent.track?.estimate.isInTunnel === true;
+  const wasInTunnel =
+    beforeEvent.track !== null && isSignalBlockedByTunnel(beforeEvent.track, nowMs);
   // A fix may be old when it arrives, so time advances after the event too.
   let state = advanceTime(applyEvent(beforeEvent, event), nowMs);
 

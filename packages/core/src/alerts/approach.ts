@@ -27,8 +27,8 @@ export interface Approach {
   endDistanceM: number;
   isEntered: boolean;
   isInRadius: boolean;
-  /** Map matching has not yet told this road from another. */
-  isTentative: boolean;
+  /** The road is in doubt, or the vehicle joins an extent midway. */
+  isLastStepOnly: boolean;
   /** Null unless `relation` is `path`. */
   edge: Edge | null;
 }
@@ -63,7 +63,7 @@ export function getApproach(
       endDistanceM,
       isEntered,
       isInRadius,
-      isTentative: false,
+      isLastStepOnly: false,
       edge: null,
     };
   }
@@ -73,7 +73,7 @@ export function getApproach(
     endDistanceM: location.endM,
     isEntered: location.startM < 0,
     isInRadius,
-    isTentative: location.isTentative,
+    isLastStepOnly: location.isUncertain || location.isJoinedMidway,
     edge: location.edge,
   };
 }
@@ -91,7 +91,7 @@ export function isOnOwnRoad(
   if (relation !== 'sector' || !isInRadius) return relation === 'path';
   if (roadAhead.hypotheses.length === 0) return !isAwaitingTiles;
   const roadPositions = snapPlacement(roadAhead, placement, accuracyM);
-  if (roadPositions?.length === 0) return true;
+  if (roadPositions?.length === 0 && !placement.extent?.osmWayIds.length) return true;
   return gaps.some(
     (gap) =>
       (roadPositions === null || gap.distanceM < distanceM) &&

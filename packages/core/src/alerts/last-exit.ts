@@ -50,11 +50,14 @@ export function listLastExitAnnouncements(
   trafficQueues: readonly TrafficQueue[],
   context: AnnouncementContext,
 ): Announcement[] {
-  const announce = (alert: Alert, sharedLogIds: string[]): Announcement[] => {
+  const announce = (alert: Alert, trafficQueueLogIds: string[]): Announcement[] => {
     if (alert.relation !== 'path' || alert.isEntered) return [];
     const lastExit = findLastExit(roadAhead, exits, alert);
     if (lastExit === null) return [];
-    const logId = `exit:${lastExit.name.zh}:${isClosure(alert) ? 'closure' : 'congestion'}`;
+    // An exit named for a traffic queue is named again for a closure, but not the reverse.
+    const exitLogId = `exit:${lastExit.name.zh}`;
+    const logId = isClosure(alert) ? `${exitLogId}:closure` : exitLogId;
+    const sharedLogIds = [exitLogId, ...trafficQueueLogIds];
     const isDue =
       lastExit.distanceM <= LAST_EXIT_STEP_M + context.leadM &&
       lastExit.distanceM >= context.speedMps * MIN_DECISION_S &&

@@ -56,7 +56,8 @@ export function estimateSpeechDurationS(text: string): number {
   const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
   return (
     0.2 * countMatches(/[\u4e00-\u9fff.]/g) +
-    0.25 * countMatches(/[aeiouy]+/gi) +
-    0.3 * countMatches(/[1-9]/g)
+    0.22 * countMatches(/[aeiouy]+/gi) +
+    0.3 * countMatches(/[1-9]/g) +
+    0.15 * countMatches(/[，,]/g)
   );
 }

@@ -19,6 +19,11 @@ import { describeAlertRoad } from './road-description.ts';
 /** "Safety reminder ahead" names a category, not something on the road. */
 const HAZARD_LABEL: BilingualName = { zh: '有狀況', en: 'Hazard' };
 
+/** Nearer than this, a second number would only obscure the distance. */
+const MIN_MILEPOST_DISTANCE_M = 500;
+/** Longer than other announcements, because it replaces two. */
+const MAX_LAST_EXIT_DURATION_S = 6.5;
+
 function joinClauses(clauses: (string | false | null | undefined)[], language: Language): string {
   return clauses.filter(Boolean).join(language === 'en' ? ', ' : '，');
 }
@@ -76,12 +81,14 @@ function formatSections({ sections, speedKmh }: SectionAlert, { language, units 
 function listRoadPhrases(alert: IncidentAlert, language: Language): string[] {
   const road = describeAlertRoad(alert);
   if (road === null) return [];
+  const isMilepostUseful =
+    alert.incident.extent === null && alert.distanceM >= MIN_MILEPOST_DISTANCE_M;
   const words = [
     pronounceName({ zh: road.roadName, en: road.roadNameEn }, language),
-    road.direction && localizeName(DIRECTION_LABELS[road.direction], language),
-    road.milepostKm !== null &&
-      alert.incident.extent === null &&
-      pronounceMilepost(road.milepostKm, language),
+    road.direction &&
+      road.direction !== 'both' &&
+      localizeName(DIRECTION_LABELS[road.direction], language),
+    road.milepostKm !== null && isMilepostUseful && pronounceMilepost(road.milepostKm, language),
   ].filter(Boolean);
   return words.map((_, index) =>
     words.slice(0, words.length - index).join(language === 'en' ? ' ' : ''),
@@ -112,7 +119,10 @@ export function formatAnnouncement(announcement: Announcement, locale: Locale): 
     const distance = formatSpokenDistance(lastExit.distanceM, locale);
     const advice = { zh: `最後出口${name}，${distance}`, en: `last exit ${name}, in ${distance}` };
     const sections = alert.type === 'sections' && formatSections(alert, locale);
-    return joinClauses([opening, sections, localizeName(advice, language)], language);
+    const fullText = joinClauses([opening, sections, localizeName(advice, language)], language);
+    return estimateSpeechDurationS(fullText) <= MAX_LAST_EXIT_DURATION_S
+      ? fullText
+      : joinClauses([opening, localizeName(advice, language)], language);
   }
   if (alert.type === 'sections')
     return joinClauses([opening, formatSections(alert, locale)], language);

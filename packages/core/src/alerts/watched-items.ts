@@ -11,6 +11,12 @@ import { MAX_PATH_LENGTH_M } from '../roads/probable-path.ts';
 import { getTileId, getTileKey } from '../roads/tile-grid.ts';
 import type { AlertInputs } from './alert-events.ts';
 
+export interface WatchedIncident {
+  incident: LocatedIncident;
+  /** On the opposite carriageway, and on each other way where it may lie. */
+  otherPlacements: RoadPlacement[];
+}
+
 export interface SlowSection {
   section: RoadSection;
   speedKmh: number;
@@ -27,7 +33,7 @@ export interface WatchedItems {
   validUntil: number;
   /** Active, unexpired and of a selected kind, at any distance. */
   activeIncidents: readonly LocatedIncident[];
-  incidents: LocatedIncident[];
+  incidents: WatchedIncident[];
   cameras: SpeedCamera[];
   slowSections: SlowSection[];
   exits: Exit[];
@@ -55,6 +61,14 @@ export function reuseEqualList<Item>(
   const isEqual =
     previous.length === next.length && previous.every((item, index) => item === next[index]);
   return isEqual ? previous : next;
+}
+
+function toWatchedIncident(incident: LocatedIncident): WatchedIncident {
+  const otherPlacements: RoadPlacement[] = (incident.candidateOsmWayIds ?? [])
+    .filter((osmWayId) => osmWayId !== incident.osmWayId)
+    .map((osmWayId) => ({ ...incident, osmWayId }));
+  if (incident.oppositePlacement !== null) otherPlacements.push(incident.oppositePlacement);
+  return { incident, otherPlacements };
 }
 
 function listExits({ routes }: AlertInputs): Exit[] {
@@ -115,7 +129,7 @@ export function updateWatchedItems(
       slowSections.length > 0 ? speedsStaleAt : Infinity,
     ),
     activeIncidents: reuseEqualList(previous?.activeIncidents ?? [], activeIncidents),
-    incidents: activeIncidents.filter(isInRange),
+    incidents: activeIncidents.filter(isInRange).map(toWatchedIncident),
     cameras: settings.speedCamerasOn
       ? inputs.cameras.filter((item) => isWithin(item, radiusM))
       : [],

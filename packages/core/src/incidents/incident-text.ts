@@ -30,7 +30,7 @@ export function formatIncidentTitle(
   return localizeName(label, language);
 }
 
-export function formatRoadName(
+function formatRoadName(
   { roadName, roadNameEn }: Pick<RoadDescription, 'roadName' | 'roadNameEn'>,
   language: Language,
 ): string {

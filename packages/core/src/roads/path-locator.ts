@@ -12,15 +12,17 @@ import { getTileId, getTileKey } from './tile-grid.ts';
 interface PathLocation extends Span {
   edge: Edge;
   /** The vehicle may well be on another road, which does not lead there. */
-  isTentative: boolean;
+  isUncertain: boolean;
+  /** The path enters an extent between its ends, at `startM`. */
+  isJoinedMidway: boolean;
 }
 
 /** A placement is on the path when road positions that hold this probability lead to it. */
 const MIN_PATH_PROBABILITY = 0.35;
 const MIN_CERTAIN_PROBABILITY = 0.9;
 const WAY_SNAP_RADIUS_M = 40;
-/** Covers the simplification of an extent's path. */
-const EXTENT_TOLERANCE_M = 30;
+/** An extent's path is simplified, and under a viaduct it follows the viaduct. */
+const EXTENT_TOLERANCE_M = 50;
 const MAX_JUNCTION_RADIUS_M = 100;
 /** Projections this close in distance are one point, on several edges. */
 const TIE_TOLERANCE_M = 1;
@@ -139,7 +141,7 @@ export function locateOnPath(
   accuracyM = 0,
 ): PathLocation | null {
   const { hypotheses } = roadAhead;
-  let location: (Span & { edge: Edge }) | null = null;
+  let location: Omit<PathLocation, 'isUncertain'> | null = null;
   let matchProbability = 0;
   let pathProbability = 0;
   for (let index = 0; index < hypotheses.length; index++) {
@@ -154,8 +156,10 @@ export function locateOnPath(
     if (endM < 0) continue;
     matchProbability += probability;
     pathProbability += probability * hit.step.likelihood;
-    location ??= { edge: hit.step.edge, startM: edgeStartM + hit.span.startM, endM };
+    const isJoinedMidway = edgeStartM > 0 && hit.span.startM < -EXTENT_TOLERANCE_M;
+    const startM = edgeStartM + (isJoinedMidway ? 0 : hit.span.startM);
+    location ??= { edge: hit.step.edge, startM, endM, isJoinedMidway };
   }
   if (location === null || pathProbability < MIN_PATH_PROBABILITY) return null;
-  return { ...location, isTentative: matchProbability < MIN_CERTAIN_PROBABILITY };
+  return { ...location, isUncertain: matchProbability < MIN_CERTAIN_PROBABILITY };
 }

@@ -1,5 +1,6 @@
 /** Where the vehicle is: location fixes pass the motion filter, map matching and dead reckoning. */
 import { movePosition, type Position } from '../geo/geometry.ts';
+import { SECOND_MS } from '../time/clock.ts';
 import {
   advanceEstimate,
   MAX_OPEN_ROAD_RECKONING_MS,
@@ -27,6 +28,8 @@ export interface VehicleTrack {
 const MAX_TUNNEL_FIX_ACCURACY_M = 40;
 /** A receiver needs some seconds to find satellites after a tunnel. */
 const MAX_CURRENT_OVERSHOOT_M = 100;
+/** Even a jam crosses a tunnel at this mean speed. */
+const MIN_TUNNEL_SPEED_MPS = 0.5;
 
 function matchMotion(
   network: RoadNetwork,
@@ -106,4 +109,13 @@ export function isEstimateCurrent({ motion, estimate }: VehicleTrack, nowMs: num
   // Some platforms report a standing vehicle's position only now and then.
   const maxAgeFactor = motion.speedMps < MIN_MOVING_SPEED_MPS ? 4 : 1;
   return nowMs - motion.fix.timeMs <= maxAgeFactor * MAX_OPEN_ROAD_RECKONING_MS;
+}
+
+/** Whether a tunnel explains the loss of signal. An underpass cannot explain it for an hour. */
+export function isSignalBlockedByTunnel(
+  { motion, estimate }: VehicleTrack,
+  nowMs: number,
+): boolean {
+  if (!estimate.isInTunnel) return estimate.hypotheses[0]?.edge.way.isTunnel === true;
+  return ((nowMs - motion.fix.timeMs) / SECOND_MS) * MIN_TUNNEL_SPEED_MPS <= estimate.reckonedM;
 }

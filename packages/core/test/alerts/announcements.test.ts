@@ -3,7 +3,7 @@ import { announcedLogSchema } from '../../src/alerts/announced-log.ts';
 import { DEFAULT_SETTINGS } from '../../src/settings/settings.ts';
 import { HOUR_MS } from '../../src/time/clock.ts';
 import { buildIncident } from '../support/incident-factory.ts';
-import { buildIncidentOnWay, buildWay, FREEWAY, parsePosition } from '../support/road-map.ts';
+import { buildIncidentOnWay, buildWay, FREEWAY, parsePosition, RAMP } from '../support/road-map.ts';
 import { createDriftingReceiver, START_MS, startDrive } from '../support/test-drive.ts';
 
 const road = buildWay(1, '0,0 0,40000', FREEWAY);
@@ -182,6 +182,15 @@ describe('extents and priority', () => {
       expect(drive.getView().nextAlert).toBeNull();
     },
   );
+
+  test('an extent that a ramp joins midway is announced once, before the merge', async () => {
+    const freeway = buildWay(1, '0,0 0,2500 0,5000', FREEWAY);
+    const ramp = buildWay(2, '1500,1000 0,2500', RAMP);
+    const incidents = [buildIncidentOnWay('works', freeway, [200, 3000], { kind: 'roadworks' })];
+    const drive = await startDrive([freeway, ramp], { incidents });
+    await drive.followLine('1500,1000 0,2500 0,3500', 60);
+    expect(drive.listTexts()).toEqual(['前方施工，300公尺，中山路']);
+  });
 
   test('a two-way extent is measured to the end that the vehicle reaches first', async () => {
     const street = buildWay(1, '0,0 0,1500 0,5000');

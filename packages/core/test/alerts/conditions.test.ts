@@ -105,6 +105,16 @@ describe('the last exit', () => {
     expect(drive.listTexts()).toEqual(['前方道路封閉，最後出口桃園交流道，2公里']);
   });
 
+  test('is named once for a closure and a traffic queue beyond the same exit', async () => {
+    const sectionSpeeds = { measuredAt: START_MS, speedsKmh: { s0: 30, s1: 15 } };
+    const drive = await startDrive(ways, { routes, sections, sectionSpeeds, incidents: [closure] });
+    await drive.followLine('10,0 10,9000', 100);
+    expect(drive.listTexts()).toEqual([
+      '前方道路封閉，最後出口桃園交流道，2公里',
+      '前方壅塞，桃園到中壢，時速20',
+    ]);
+  });
+
   test('is not named when drivers have reported the closure cleared', async () => {
     const drive = await startDrive(ways, {
       routes,

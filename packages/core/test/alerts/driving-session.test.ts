@@ -91,6 +91,20 @@ describe('an outage', () => {
     ]);
   });
 
+  test('that starts in a short underpass is spoken once no jam can explain it', async () => {
+    const drive = await startDrive([
+      buildWay(1, '0,0 0,500'),
+      buildWay(2, '0,500 0,600', { isTunnel: true }),
+      buildWay(3, '0,600 0,2000'),
+    ]);
+    await drive.startSession();
+    await drive.followLine('0,0 0,500', 36);
+    await drive.waitSeconds(10 * 60);
+    expect(drive.listTexts()).toEqual([]);
+    await drive.waitSeconds(10 * 60);
+    expect(drive.listTexts()).toEqual(['收不到定位訊號，路況提醒暫停']);
+  });
+
   test('is not spoken without a driving session', async () => {
     const drive = await startDrive([road], { lastDataAt: null });
     await drive.waitSeconds(300);

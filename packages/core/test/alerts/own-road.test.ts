@@ -59,6 +59,19 @@ describe('a street under a viaduct', () => {
     ]);
   });
 
+  test.each([
+    ['0,100 0,3000', 45],
+    ['2,-1000 2,3000', 80],
+  ])(
+    'a report that may be on either is announced at the last step only, driving %s',
+    async (points, speedKmh) => {
+      const report = buildIncidentOnWay('either', street, 2500, { candidateOsmWayIds: [1, 2] });
+      const drive = await startDrive([street, viaduct], { incidents: [report] });
+      await drive.followLine(points, speedKmh);
+      expect(drive.listTexts()).toEqual(['前方事故，300公尺，中山路']);
+    },
+  );
+
   test('an incident at a street junction concerns both streets, and not the viaduct', async () => {
     const ways = [
       buildWay(1, '0,0 0,2000 0,4000'),

@@ -17,26 +17,26 @@ const freeway = {
 test.each<[Partial<LocatedIncident>, string, string]>([
   [
     { ...freeway, summary: { lanes: ['inner'] } },
-    '前方事故，300公尺，國道1號南下，內側車道',
-    'Accident ahead, 300 metres, Freeway 1 southbound, left lane',
+    '前方事故，1公里，國道1號南下，內側車道',
+    'Accident ahead, 1 kilometre, Freeway 1 southbound, left lane',
   ],
   [
     { ...freeway, roadName: '台61線', roadNameEn: 'Highway 61', kind: 'roadworks' },
-    '前方施工，300公尺，台六十一線南下45.2公里處',
-    'Roadworks ahead, 300 metres, Highway 61 southbound',
+    '前方施工，1公里，台六十一線南下45.2公里處',
+    'Roadworks ahead, 1 kilometre, Highway 61 southbound',
   ],
   [
-    { kind: 'safety', summary: { subject: 'obstacle' }, accuracyM: 500 },
-    '前方散落物，約300公尺，中山路',
-    'Debris ahead, about 300 metres, Zhongshan Road',
+    { kind: 'safety', summary: { subject: 'obstacle' }, accuracyM: 500, direction: 'both' },
+    '前方散落物，約1公里，中山路',
+    'Debris ahead, about 1 kilometre, Zhongshan Road',
   ],
   [
     { kind: 'safety', text: '這段備註不會念出來', roadName: UNKNOWN_ROAD_NAME },
-    '前方有狀況，300公尺，國道1號北上',
-    'Hazard ahead, 300 metres, Freeway 1 northbound',
+    '前方有狀況，1公里，國道1號北上',
+    'Hazard ahead, 1 kilometre, Freeway 1 northbound',
   ],
 ])('speaks %j', async (overrides, expectedChinese, expectedEnglish) => {
-  const incidents = [buildIncidentOnWay('a', road, 320, overrides)];
+  const incidents = [buildIncidentOnWay('a', road, 1020, overrides)];
   for (const [language, expected] of [
     ['zh-TW', expectedChinese],
     ['en', expectedEnglish],

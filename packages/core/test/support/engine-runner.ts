@@ -16,7 +16,7 @@ export interface EngineRunnerOptions {
   reduce?: typeof reduceAlertState;
 }
 
-export interface EngineRunner {
+interface EngineRunner {
   state: AlertState;
   nowMs: number;
   /** False during a phone call. */
