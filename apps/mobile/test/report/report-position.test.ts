@@ -38,7 +38,8 @@ test.each([
   ['locating', { fix: { accuracyM: 900 } }],
   ['locating', { fix: { timeMs: NOW_MS - 10_000, speedMps: 28 } }],
   ['locating', { fix: { timeMs: NOW_MS - 1_800_000 } }],
-  ['outsideTaiwan', { vehicle: { lat: 35.7, lon: 139.7 } }],
+  ['locating', { fix: { lat: 25.01 } }],
+  ['outsideTaiwan', { fix: { lon: 139.7 }, vehicle: { lon: 139.7 } }],
 ])('returns %s for %j', (expectedProblem, overrides) => {
   expect(capturePosition(overrides)).toBe(expectedProblem);
 });

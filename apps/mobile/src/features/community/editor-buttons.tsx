@@ -15,10 +15,14 @@ interface EditorButtonsProps {
 /** Cancel and Save for a form that is edited in place. */
 export function EditorButtons(props: EditorButtonsProps): ReactNode {
   const t = useTranslations(translations);
-  useDiscardGuard(props.isDirty);
+  const { requestDiscard } = useDiscardGuard(props.isDirty);
   return (
     <ButtonRow>
-      <Button label={t('cancel')} variant="secondary" onPress={props.onCancel} />
+      <Button
+        label={t('cancel')}
+        variant="secondary"
+        onPress={() => requestDiscard(props.onCancel)}
+      />
       <Button label={t('save')} isLoading={props.isSaving} onPress={props.onSave} />
     </ButtonRow>
   );

@@ -4,27 +4,43 @@ import { useTranslations } from '../../i18n/language-context';
 import { useDialogs } from '../../ui/dialog';
 import { translations } from './translations';
 
-/** Asks before the screen closes with unsaved input. Returns a function that ends the guard. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+interface DiscardGuard {
+  /** Calls `discardInput`, after a confirmation if there is unsaved input. */
+  requestDiscard: (discardInput: () => void) => void;
+  /** Lets the screen close without a question from now on. */
+  releaseGuard: () => void;
+}
+
+/** Asks before the screen closes with unsaved input. */
+export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const t = useTranslations(translations);
   const { confirmAction } = useDialogs();
   const [isReleased, setIsReleased] = useState(false);
 
-  const disablePrevention = usePreventRemove(hasUnsavedInput && !isReleased, ({ repeat }) => {
+  function requestDiscard(discardInput: () => void): void {
+    if (!hasUnsavedInput) return discardInput();
     void confirmAction({
       title: t('discardTitle'),
       confirmLabel: t('discard'),
       cancelLabel: t('keepEditing'),
       isDestructive: true,
     }).then((isConfirmed) => {
-      if (!isConfirmed) return;
+      if (isConfirmed) discardInput();
+    });
+  }
+
+  const disablePrevention = usePreventRemove(hasUnsavedInput && !isReleased, ({ repeat }) =>
+    requestDiscard(() => {
       setIsReleased(true);
       repeat();
-    });
-  });
+    }),
+  );
 
-  return () => {
-    setIsReleased(true);
-    disablePrevention();
+  return {
+    requestDiscard,
+    releaseGuard() {
+      setIsReleased(true);
+      disablePrevention();
+    },
   };
 }

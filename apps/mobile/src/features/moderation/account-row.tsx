@@ -37,7 +37,7 @@ export function AccountRow({ account, involvement }: AccountRowProps): ReactNode
   return (
     <ActionRow
       title={account.displayName}
-      description={involvement ? `${involvement} · ${joined}` : joined}
+      description={involvement ? `${involvement}\n${joined}` : joined}
       action={{
         label,
         accessibilityLabel: `${label} ${account.displayName}`,

@@ -6,8 +6,8 @@ import type { OfflineQueue } from './offline-queue';
 import { translations } from './translations';
 
 /**
- * Shows a toast for each result that the user is there to see. Any other failure stays in the store,
- * and `PendingWritesBar` shows it until the user dismisses it.
+ * Shows results as toasts in the foreground. A toast is enough only for an immediate refusal: any
+ * other failure stays in the store, and `PendingWritesBar` shows it until the user dismisses it.
  */
 export function showResultToasts(
   offlineQueue: OfflineQueue,
@@ -23,10 +23,10 @@ export function showResultToasts(
       toasts.showToast(t(result.receipt.outcome), 'success');
     } else if (isFirstAttempt && result.status === 'deferred') {
       toasts.showToast(t('deferred'));
-    } else if (isFirstAttempt && result.status === 'refused') {
+    } else if (result.status === 'refused') {
       const reason = formatRefusal(createTranslator(errorTranslations, language), result.error);
       toasts.showToast(reason, 'error');
-      offlineQueue.discardWrites(({ id }) => id === result.write.id);
+      if (isFirstAttempt) offlineQueue.discardWrites(({ id }) => id === result.write.id);
     }
   });
 }

@@ -68,7 +68,7 @@ export const translations = defineTranslations({
     signedOutTitle: '尚未登入',
     signedOutMessage: '登入後可以回報路況、感謝其他駕駛，還能移除廣告。',
     invitedTitle: '朋友邀請你加入',
-    invitedMessage: '登入並兌換推薦碼，你們兩人都能免廣告。',
+    invitedMessage: '登入並兌換，兩人都能免廣告。',
     signIn: '登入',
     editName: '修改暱稱',
     thanksReceived: '收到的感謝',

@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/touchable';
 /** `compact` is for a phone in landscape. */
 const LAYOUTS = {
   compact: { columnCount: 3, iconSize: 40, labelVariant: 'bodyStrong', maxFontScale: 1 },
-  regular: { columnCount: 2, iconSize: 60, labelVariant: 'heading', maxFontScale: 1.1 },
+  regular: { columnCount: 2, iconSize: 64, labelVariant: 'bodyStrong', maxFontScale: 1.15 },
   tall: { columnCount: 2, iconSize: 80, labelVariant: 'heading', maxFontScale: 1.3 },
 } as const;
 type LayoutName = keyof typeof LAYOUTS;

@@ -57,7 +57,9 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
   const form = useNoteForm('');
   const photo = useReportPhoto();
   const hasAttachment = form.formState.isDirty || photo.uri !== null;
-  const releaseGuard = useDiscardGuard(hasAttachment && !isSending);
+  const { releaseGuard } = useDiscardGuard(hasAttachment && !isSending);
+  // In landscape, the keyboard and the controls together leave no room for the note.
+  const areControlsHidden = useIsKeyboardOpen() && layout === 'compact';
 
   function selectKind(newKind: IncidentKind): void {
     if (isSending) return;
@@ -102,19 +104,21 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
       headerAction={<RoadLabel road={position.road} />}
       testID="report-screen"
       footer={
-        <ReportControls
-          kind={kind}
-          isPaused={noteState === 'editing'}
-          isSending={isSending}
-          photo={photo}
-          isCompact={layout === 'compact'}
-          onAddNote={() => {
-            setNoteState('editing');
-            form.setFocus('note');
-          }}
-          onCancel={kind ? () => setKind(null) : goBack}
-          onSend={() => void sendReport()}
-        />
+        !areControlsHidden && (
+          <ReportControls
+            kind={kind}
+            isPaused={noteState === 'editing'}
+            isSending={isSending}
+            photo={photo}
+            isCompact={layout === 'compact'}
+            onAddNote={() => {
+              setNoteState('editing');
+              form.setFocus('note');
+            }}
+            onCancel={kind ? () => setKind(null) : goBack}
+            onSend={() => void sendReport()}
+          />
+        )
       }
     >
       <View style={styles.content}>

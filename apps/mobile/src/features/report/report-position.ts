@@ -1,6 +1,11 @@
 /** Decides whether the vehicle's position is good enough for a pin: a wrong one is worse than none. */
 import type { AlertView, CurrentRoad } from '@traffic/core/alerts/alert-view';
-import { isPositionInBox, TAIWAN_BOX, type Position } from '@traffic/core/geo/geometry';
+import {
+  getDistanceM,
+  isPositionInBox,
+  TAIWAN_BOX,
+  type Position,
+} from '@traffic/core/geo/geometry';
 import type { LocationFix } from '@traffic/core/roads/location-fix';
 import { MINUTE_MS, SECOND_MS } from '@traffic/core/time/clock';
 import { isLocationAvailable, type LocationState } from '../location/location-tracker';
@@ -17,7 +22,10 @@ export interface ReportPosition extends Position {
 
 export type PositionProblem = 'locationOff' | 'imprecise' | 'locating' | 'outsideTaiwan';
 
-function isFixUsable({ timeMs, accuracyM, speedMps }: LocationFix, nowMs: number): boolean {
+/** The alert engine ignores implausible fixes, so `vehicle` can be older than `fix`. */
+function isConfirmedByFix(vehicle: Position, fix: LocationFix | null, nowMs: number): boolean {
+  if (!fix || getDistanceM(vehicle, fix) > MAX_POSITION_ERROR_M) return false;
+  const { timeMs, accuracyM, speedMps } = fix;
   const ageMs = Math.max(0, nowMs - timeMs);
   const errorM = (accuracyM ?? 0) + ((speedMps ?? 0) * ageMs) / SECOND_MS;
   return ageMs <= MAX_FIX_AGE_MS && errorM <= MAX_POSITION_ERROR_M;
@@ -31,7 +39,7 @@ export function captureReportPosition(
   if (!isLocationAvailable(access)) return 'locationOff';
   if (!access.isPrecise) return 'imprecise';
   // In a tunnel, dead reckoning follows the road without location fixes.
-  if (!vehicle || !fix || !(vehicle.isInTunnel || isFixUsable(fix, nowMs))) return 'locating';
+  if (!vehicle || !(vehicle.isInTunnel || isConfirmedByFix(vehicle, fix, nowMs))) return 'locating';
   if (!isPositionInBox(vehicle, TAIWAN_BOX)) return 'outsideTaiwan';
   const { lat, lon, heading } = vehicle;
   return { lat, lon, heading, road: currentRoad, capturedAt: nowMs };
