@@ -6,7 +6,7 @@ import type {
   IncidentSummary,
   RoadPlacement,
 } from '@traffic/core/api/incident';
-import type { Generated, GeneratedAlways, Insertable, Selectable } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways, Insertable, Selectable } from 'kysely';
 
 export interface IncidentTable {
   id: Generated<string>;
@@ -19,6 +19,8 @@ export interface IncidentTable {
   lon: number | null;
   heading: number | null;
   osmWayId: number | null;
+  /** node-postgres returns the elements of a `bigint[]` as strings. */
+  candidateOsmWayIds: ColumnType<string[] | null, number[] | undefined, number[]>;
   extent: Extent | null;
   oppositePlacement: RoadPlacement | null;
   accuracyM: Generated<number>;

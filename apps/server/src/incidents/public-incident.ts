@@ -26,5 +26,15 @@ export function toPublicIncident(row: IncidentRow): Incident {
   };
   const { lat, lon, heading, osmWayId, extent, accuracyM, oppositePlacement } = row;
   if (lat === null || lon === null) return { ...fields, lat: null, lon: null };
-  return { ...fields, lat, lon, heading, osmWayId, extent, accuracyM, oppositePlacement };
+  return {
+    ...fields,
+    lat,
+    lon,
+    heading,
+    osmWayId,
+    extent,
+    accuracyM,
+    oppositePlacement,
+    ...(row.candidateOsmWayIds && { candidateOsmWayIds: row.candidateOsmWayIds.map(Number) }),
+  };
 }

@@ -16,6 +16,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       lon double precision,
       heading smallint CHECK (heading BETWEEN 0 AND 359),
       osm_way_id bigint,
+      candidate_osm_way_ids bigint[],
       extent jsonb,
       opposite_placement jsonb,
       accuracy_m integer NOT NULL DEFAULT 0,
