@@ -15,6 +15,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { registerAddressLimit } from './address-limit.ts';
+import { drainConnectionsOnClose } from './connection-drain.ts';
 import { sendError } from './error-handler.ts';
 import { DEFAULT_HTTP_OPTIONS, type HttpOptions } from './http-options.ts';
 import { LOG_SERIALIZERS } from './logger.ts';
@@ -61,6 +62,8 @@ export async function createHttpServer(
   http.server.prependListener('request', ({ socket }) =>
     socket.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS),
   );
+
+  drainConnectionsOnClose(http);
 
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);

@@ -6,8 +6,8 @@ const HEALTHY_RESPONSE = { status: 'ok' } as const;
 
 export function registerHealthRoutes(http: HttpServer, isReady: () => boolean): void {
   const createRouteOptions = (operationId: string, summary: string) => ({
-    // Probes arrive every few seconds, so only their failures are logged.
-    logLevel: 'warn' as const,
+    // Probes arrive every few seconds, and a database failure is logged where it occurs.
+    logLevel: 'silent' as const,
     schema: { operationId, summary, response: { 200: z.object({ status: z.literal('ok') }) } },
   });
 

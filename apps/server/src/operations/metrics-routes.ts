@@ -33,7 +33,7 @@ export function registerMetrics({ http, pool, metrics }: ServerContext, token: s
   });
 
   const expectedDigest = hash('sha256', `Bearer ${token}`, 'buffer');
-  http.get('/metrics', { logLevel: 'warn', schema: { hide: true } }, async (request, reply) => {
+  http.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
     const digest = hash('sha256', request.headers.authorization ?? '', 'buffer');
     if (!timingSafeEqual(digest, expectedDigest)) {
       throw new ApiError('unauthenticated', 'Expected METRICS_TOKEN as the bearer token');

@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { ApiError } from '@traffic/core/api/errors';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { httpEnvironmentSchema, toHttpOptions } from '../../src/http/http-options.ts';
 import { createHttpServer } from '../../src/http/http-server.ts';
@@ -79,6 +79,21 @@ test('allows only the configured origins', async () => {
   expect(await getAllowedOrigin(configured, 'https://app.example')).toBe('https://app.example');
   expect(await getAllowedOrigin(configured, 'https://other.example')).toBeUndefined();
   expect(await getAllowedOrigin(http, 'https://app.example')).toBeUndefined();
+});
+
+test('finishes a request during shutdown, then closes its keep-alive connection', async () => {
+  const server = await createExampleServer();
+  let shutdown;
+  server.get('/slow', async () => {
+    shutdown = server.close();
+    await vi.waitUntil(() => !server.server.listening);
+    return 'done';
+  });
+  const origin = await server.listen({ host: '127.0.0.1', port: 0 });
+  const closeAllConnections = vi.spyOn(server.server, 'closeAllConnections');
+  expect(await (await fetch(`${origin}/slow`)).text()).toBe('done');
+  await shutdown;
+  expect(closeAllConnections).not.toHaveBeenCalled();
 });
 
 describe('client addresses', () => {
