@@ -133,6 +133,8 @@ export const locatedIncidentSchema = incidentFieldsSchema.extend({
   accuracyM: z.number(),
   /** The same event for traffic in the opposite direction, when it applies to both. */
   oppositePlacement: roadPlacementSchema.nullable(),
+  /** The ways that the position fits about equally well, when there are several. */
+  candidateOsmWayIds: z.array(z.int()).optional(),
 });
 export type LocatedIncident = z.infer<typeof locatedIncidentSchema>;
 
