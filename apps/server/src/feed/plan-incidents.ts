@@ -8,7 +8,7 @@ import { groupDuplicates } from './duplicates.ts';
 import type { FeedEvent } from './feed-event.ts';
 
 /** The columns of an incident that come from the feed. */
-export type IncidentContent = Pick<
+type IncidentContent = Pick<
   IncidentRow,
   | 'kind'
   | 'lat'

@@ -5,7 +5,7 @@ import type { Database } from '../database/database.ts';
 import type { NewIncidentRow } from '../incidents/incident-table.ts';
 import { referToExcluded, splitIntoBatches } from './upsert.ts';
 
-export interface Publication {
+interface Publication {
   incidentId: string;
   recordRef: string;
   contentHash: string;
@@ -51,7 +51,7 @@ export async function saveIncidentStatuses(database: Database): Promise<void> {
   await database
     .updateTable('feedPublications')
     .from('incidents')
-    .set(({ ref }) => ({ lastIncidentStatus: ref('incidents.status') }))
+    .set((builder) => ({ lastIncidentStatus: builder.ref('incidents.status') }))
     .whereRef('incidents.id', '=', 'incidentId')
     .whereRef('incidents.status', 'is distinct from', 'lastIncidentStatus')
     .execute();

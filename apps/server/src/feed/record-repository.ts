@@ -4,7 +4,7 @@ import type { IncidentLocation } from '../geocoding/incident-location.ts';
 import type { RecordHistory, TrackedRecord } from './record-history.ts';
 import { referToExcluded, splitIntoBatches } from './upsert.ts';
 
-export interface StoredLocation {
+interface StoredLocation {
   location: IncidentLocation | null;
   /** Identifies the road data and the content that `location` was computed from. */
   locationKey: string | null;
@@ -69,7 +69,7 @@ export async function updateAbsences(
     .updateTable('feedRecords')
     .set({ absenceCount: sql`absence_count + 1`, absentSince: sql`coalesce(absent_since, ${now})` })
     .where('absenceCount', '<', maxAbsenceCount)
-    .where(({ not }) => not(isListed))
+    .where((builder) => builder.not(isListed))
     .execute();
 }
 
@@ -83,7 +83,7 @@ export function listCurrentRecords(database: Database, since: Date): Promise<Sto
   return database
     .selectFrom('feedRecords')
     .selectAll()
-    .where(({ eb, or }) => or([eb('endsAt', '>', since), eb('officialRef', 'in', publishedRefs)]))
+    .where((builder) => builder('endsAt', '>', since).or('officialRef', 'in', publishedRefs))
     .execute();
 }
 

@@ -13,7 +13,7 @@ export interface Travel {
   sign: number;
 }
 
-export interface FacilityMileposts {
+interface FacilityMileposts {
   km: number;
   endKm: number | null;
   accuracyM: number;

@@ -79,6 +79,14 @@ test('the estimated clearance of an accident is no schedule', () => {
   expect(parseComment('3車追撞 預計08:20排除').schedule).toBeNull();
 });
 
+test('a precautionary closure has its schedule in any category', () => {
+  const schedule = parseWorks('於3/2下午1700實施預警性封閉，並於隔天3/3早上0800視天候開放', {
+    roadtype: '災變',
+  });
+  expect(findActiveUntil(schedule, toTimeMs('03-02 12:00'))).toBeNull();
+  expect(findActiveUntil(schedule, toTimeMs('03-02 17:00'))).toBe(toTimeMs('03-03 08:00'));
+});
+
 test('a note after midnight does not move 今晚', () => {
   const schedule = parseWorks('*0100北控:施工中*今晚22--6時', { modDttm: '2026-03-03 01:00:10.5' });
   expect(findActiveUntil(schedule, toTimeMs('03-03 02:00'))).toBe(toTimeMs('03-03 06:00'));

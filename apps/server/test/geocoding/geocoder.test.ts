@@ -76,6 +76,12 @@ describe('kilometres', () => {
     });
   });
 
+  test('the header spans a list of ranges', async () => {
+    expect(
+      await geocodeComment('南下在3公里到11公里之間國道1號南下3K-4K、10K-11K施工'),
+    ).toMatchObject({ milepostKm: 3, endMilepostKm: 11 });
+  });
+
   test('a kilometre far from the named interchange gives way to the name', async () => {
     const location = await geocodeComment('南下在4.5公里 桃園交流道 事故');
     expectPose(location.placement, getDemoPose('國道1號', 'south', getInterchangeKm('桃園')), 100);

@@ -8,7 +8,7 @@ const BODY_CLEARANCE_TERMS = [
   '未見|未發現',
   '已經?(?:結束|撤除|撤收|撤離|解除|取消|修復|清除|[紓疏]解|駛離|離開|恢復)',
   '\\d\\d:?\\d\\d(?:施工)?(?:結束|撤除|撤收)',
-  '解除(?:管制|封閉){0,2},?恢復',
+  '解除(?:管制|封閉){0,2},?恢復(?!.{0,8}惟)',
 ];
 
 const NOTE_CLEARANCE_TERMS = [
@@ -42,6 +42,7 @@ const VOID_CLEARANCE = compileTerms(
     `(?:受|因|先前)[^,。]{0,24}?[已皆均]${VERBS}[^,。]{0,4}影響`,
     `[至到~]\\d\\d:?\\d\\d${VERBS}`,
     '\\(遇雨取消',
+    '另[^.,]{1,6}(?:未見|未發現|排除)',
   ],
   'g',
 );
@@ -62,7 +63,9 @@ const NOTE_CLEARANCE = compileTerms(NOTE_CLEARANCE_TERMS);
 function statesClearance(text: string, clearancePattern: RegExp): boolean {
   const remainingText = text.replace(VOID_CLEARANCE, '.');
   const index = remainingText.search(clearancePattern);
-  return index >= 0 && !ONGOING.test(remainingText.slice(index));
+  // Later sentences are standing advice, such as 管制路段仍視現況調整.
+  const [sentence = ''] = remainingText.slice(index).split(/[。【\n]|請/, 1);
+  return index >= 0 && !ONGOING.test(sentence);
 }
 
 /** Returns the newest clearance note and the notes after it, or null if the incident is open. */

@@ -18,9 +18,9 @@ const PLAIN_CLOSURE = /封閉|封路|封橋|無法通行|禁止通行/;
 
 /** Within a clause: the closure is hypothetical, or covers only a part of the road. */
 const QUALIFIER =
-  /或|是否|不排除|可能|不封|非全|機動|輪流|交替|局部|部[分份]|短時|單[線側邊]|[一1]線|[一1]車道|[快慢機]車道|人行|專用道|側車道|平面|噸|大[客貨型]車|解除|撤除|已恢復/;
-/** The cause of the reported event. */
-const OTHER_CLOSURE = /因[^,。]{0,8}封閉,?(?:導致|造成|影響)/g;
+  /或|是否|不排除|可能|即封|如遇|必要時|不封|非全|機動|輪流|交替|局部|部[分份]|短時|單[線側邊]|[一1]線|[一1]車道|[快慢機]車道|人行|專用道|側車道|平面|噸|大[客貨型]車|解除|撤除|已恢復/;
+/** The cause of the reported event, or last night's closure. */
+const OTHER_CLOSURE = /因[^,。]{0,8}封閉,?(?:導致|造成|影響)|昨[^,。]{0,16}封[閉路]/g;
 const PARTIAL_OBJECT = /車道|匝道|引道|交流道|服務區|休息站|地磅|停車場|園區|路口/;
 
 const ALTERNATING_TRAFFIC = /單線[^,。]{0,4}雙向|雙向單線|單線(?:機動)?管制|輪放|放行|單邊管制/;
@@ -28,7 +28,7 @@ const PASSING_TRAFFIC = compileTerms([
   ALTERNATING_TRAFFIC.source,
   '調撥|半半|移動|臨時便道|改走[^,。]{0,6}便道',
   '(?:主線|[內中外][側線]|車道)(?:車道)?仍?(?:正常|維持|可|開放)通行',
-  '開放[內中外單]|僅剩',
+  '開放[內中外單]|僅剩|非全路幅',
 ]);
 
 /** Returns null when the text says nothing about it. */

@@ -20,7 +20,7 @@ export const NOTICES: { pattern: RegExp; categories?: string[] }[] = [
   { pattern: /儀控|專用道已?開啟|開放路肩|通行路肩/, categories: ['交通管制', '其他'] },
   { pattern: /停車場[^。]{0,16}滿|滿場|車位已滿/, categories: ['其他'] },
   {
-    pattern: /^(?!.*(?:預警性|道路)封).*(?:震度|級地震|特報|警報|照明測試)/s,
+    pattern: /^(?!.*(?:預警性|道路)封).*(?:震度|級地震|發生規模|特報|警報|照明測試)/s,
     categories: ['其他'],
   },
 ];

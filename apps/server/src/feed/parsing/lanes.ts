@@ -14,10 +14,10 @@ const OPEN_LANE = compileTerms(
 const TWO_LANES = /([內外])側?[2二兩](?:線|車道)/g;
 const LANE_LIST = '[內中外](?:[側線間]?(?:車道)?[+/、及和與~]?[內中外]){0,2}';
 /** Characters that form a word with a following 內, 中 or 外: 台中, 處理中, 隧道內, 意外. */
-const WORD_PREFIXES = '台理往吊解制行業區圍此另以意除其集國高建大鼎惠興工閉化道';
+const WORD_PREFIXES = '台理往吊解制行業區圍此另以意除其集國高建大鼎惠興工閉化道隊溝掃駛走動修';
 /** How the description of an event starts when a lane is given as a single character. */
 const EVENT_STARTS =
-  '[.,\\d有一兩多輪掉散動鐵木狗貓]|$|自小|[大小][客貨鐵木型塊]|[機貨汽轎]車|故障|拋錨|事故|交通事故|施工';
+  '[.,\\d有一兩多輪掉散動鐵木狗貓帆紙塑鋁棧石]|$|自小|[大小][客貨鐵木型塊]|[機貨汽轎]車|故障|拋錨|事故|交通事故|施工';
 
 const TRAVEL_LANES = compileTerms(
   [

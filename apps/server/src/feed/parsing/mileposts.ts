@@ -83,6 +83,10 @@ function containsKm({ km, endKm }: KilometreRange, otherKm: number): boolean {
   );
 }
 
+function isFollowedByRange(phrase: string): boolean {
+  return /[、及][\d.]{1,8}K/.test(phrase);
+}
+
 /**
  * Returns the readings of a comment's kilometres, most credible first. An operator copies the
  * header from the road authority's text, rounded and sometimes mistyped, so that text comes first.
@@ -106,7 +110,12 @@ export function parseMileposts(
     // 國道1號高架 starts with 國道1號.
     const isSameRoute = body.route === undefined || route?.startsWith(body.route) === true;
     const agrees = header === null || containsKm(header, body.km);
-    const isLessComplete = header?.endKm !== null && body.endKm === null;
+    // The header may span several ranges of the text.
+    const isLessComplete =
+      header !== null &&
+      header.endKm !== null &&
+      (body.endKm === null ||
+        (agrees && containsKm(header, body.endKm) && isFollowedByRange(phrase)));
     if (
       header === null ||
       (body.isFormal && (isSameRoute || agrees) && !(isLessComplete && isSameRoute))

@@ -28,7 +28,8 @@ export const REWRITE_VALIDITY_MS = 75 * MINUTE_MS;
 
 const DUPLICATE_REFERENCE = /(?:同|跟|整理至|更新至)(1\d{10})(?!\d)/;
 /** In reports of unplanned events, other times say when they happened or may be cleared. */
-const EXPLICIT_SCHEDULE = /時間:|每[日天晚]|\d月\d\d?日|日[^,。]{1,8}起|[今翌]\(\d/;
+const EXPLICIT_SCHEDULE =
+  /時間:|每[日天晚]|\d月\d\d?日|日[^,。]{1,8}起|[今翌]\(\d|[於自]\d{1,3}\/\d|預警性/;
 const NIGHT_CLOSURE = /(?:實施|執行|進行)夜間(?:道路)?預警性(?:道路)?封[閉路]/;
 const OVERRUN = /持續|延[長遲後]|仍|尚/;
 

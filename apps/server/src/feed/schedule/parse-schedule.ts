@@ -4,7 +4,7 @@ import { parseExcludedDays } from './excluded-days.ts';
 import type { DailyWindow, Period, Schedule, ScheduleRule } from './schedule.ts';
 import { findTimeSpans, type TimeSpan } from './time-spans.ts';
 
-export interface ScheduleContext {
+interface ScheduleContext {
   /** The time that 今晚 and dates with no year are relative to. */
   reportedAt: number;
   /** The last time at which the publisher still listed the record as valid. */
