@@ -14,11 +14,17 @@ interface Source {
   bytesPerPixel: number;
 }
 
-/** Imitates the library: it scales to the limit, even up, and may return a smaller source as it is. */
+/**
+ * Imitates the library: it scales to the limit, even up, may return a smaller source as it is, and
+ * copies the source's dimensions into the output's EXIF.
+ */
 async function compressSource({ width, height, sizeBytes = Infinity, bytesPerPixel }: Source) {
   const files = new Map([['source', { ImageWidth: width, ImageHeight: height, size: sizeBytes }]]);
   const attempts: [longEdgePx: number, quality: number][] = [];
-  (getImageMetaData as jest.Mock).mockImplementation(async (uri) => files.get(uri));
+  (getImageMetaData as jest.Mock).mockImplementation(async (uri) => ({
+    ...files.get('source'),
+    size: files.get(uri)!.size,
+  }));
   (Image.compress as jest.Mock).mockImplementation(async (sourceUri, options) => {
     expect([sourceUri, options.compressionMethod]).toEqual(['source', 'manual']);
     attempts.push([options.maxWidth, options.quality]);

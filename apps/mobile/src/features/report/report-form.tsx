@@ -22,6 +22,7 @@ import { ReportControls } from './report-controls';
 import type { ReportPosition } from './report-position';
 import { translations } from './translations';
 import { COUNTDOWN_DURATION_S } from './use-countdown';
+import { useIsKeyboardOpen } from './use-is-keyboard-open';
 import { useReportPhoto } from './use-report-photo';
 import { useSubmitWrite } from './use-submit-write';
 

@@ -2,9 +2,9 @@ import { createPhotoCompressor, type PhotoCompressor } from './photo-compressor'
 
 /** Returns data URLs. Drawing applies the EXIF orientation and drops all metadata. */
 export function createCanvasPhotoCompressor(): PhotoCompressor {
-  return createPhotoCompressor(async (sourceUri, { longEdgePx, quality }) => {
+  return createPhotoCompressor(async (source, { longEdgePx, quality }) => {
     const image = new Image();
-    image.src = sourceUri;
+    image.src = source.uri;
     await image.decode();
 
     const scale = longEdgePx / Math.max(image.naturalWidth, image.naturalHeight);

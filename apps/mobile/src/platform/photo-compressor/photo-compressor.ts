@@ -14,7 +14,7 @@ interface EncodingOptions {
 }
 
 type EncodeJpeg = (
-  sourceUri: string,
+  source: CapturedPhoto,
   options: EncodingOptions,
 ) => Promise<{ uri: string; longEdgePx: number; sizeBytes: number }>;
 
@@ -28,11 +28,12 @@ const ENCODING_STEPS: EncodingOptions[] = [
 
 export function createPhotoCompressor(encodeJpeg: EncodeJpeg): PhotoCompressor {
   return {
-    async compressPhoto({ uri, width, height }) {
+    async compressPhoto(photo) {
+      const { width, height } = photo;
       for (const step of ENCODING_STEPS) {
         // An encoder scales to exactly `longEdgePx`, which would enlarge a small photo.
         const longEdgePx = Math.min(step.longEdgePx, Math.max(width, height) || Infinity);
-        const result = await encodeJpeg(uri, { ...step, longEdgePx });
+        const result = await encodeJpeg(photo, { ...step, longEdgePx });
         if (result.sizeBytes <= MAX_PHOTO_SIZE_BYTES && result.longEdgePx <= MAX_PHOTO_EDGE_PX) {
           return result.uri;
         }
