@@ -12,6 +12,8 @@ export interface NamedRoadPosition extends Position {
   /** The carriageway's heading as an integer; null when the query has no heading. */
   heading: number | null;
   osmWayId: number | null;
+  /** The ways that fit about equally well, when there are several and the phone matched none. */
+  candidateOsmWayIds?: number[];
   roadName: string;
   roadNameEn: string;
   direction: RouteDirection | null;

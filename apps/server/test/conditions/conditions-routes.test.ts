@@ -30,6 +30,7 @@ const CAMERA_ROWS = [
   [56, '自強隧道區間測速', '南向北', 3000, -400],
   [57, '文心路三段', '西向(區間測速)', 1200, 10],
   [58, '新闢道路', '南向', 5000, 5000],
+  [40, '國道一號南向5.1公里', '往南', -22, -5100],
 ] as const;
 
 const section = { route: '國道1號', direction: 'south' } as const;
@@ -113,6 +114,7 @@ test.each([
       { point: '1495,8', heading: 270 },
     ],
   ],
+  ['on the ramp when its limit is too low for the main line', 40, [{ osmWayId: WAY_IDS.exitRamp }]],
   ['once on an undivided road', 52, [{ osmWayId: WAY_IDS.highway, heading: null }]],
   ['on the named street, not the viaduct above it', 53, [{ osmWayId: WAY_IDS.streetUnderViaduct }]],
   ['with its eastbound limit', 60, [{ point: '-2000,-5500', heading: 90 }]],

@@ -148,6 +148,7 @@ test.each([
     'tabs, an empty cell and capitals',
     `${CAMERA_HEADER.toUpperCase()}\n${CAMERA_ROW.slice(3)}`.replaceAll(',', '\t'),
   ],
+  ['control characters', `${CAMERA_HEADER}\n${CAMERA_ROW.replace('號', '號\0')}`],
   ['full-width digits', `${CAMERA_HEADER}\n${CAMERA_ROW.replace('50', ' ５０ ')}`],
 ])('reads a CSV file with %s', async (_form, text) => {
   expect((await readFiles({ 'speed-cameras/list.csv': text })).cameras).toMatchObject([

@@ -68,6 +68,15 @@ test("the phone's way decides between a viaduct and the street beneath it", asyn
   });
 });
 
+test('lists the ways that fit equally well, unless the phone matched one', async () => {
+  expect((await nameRoad(-24, -2000, 180)).candidateOsmWayIds).toEqual([
+    WAY_IDS.southbound,
+    WAY_IDS.viaduct,
+  ]);
+  expect(await nameRoad(-24, -2000, 180, WAY_IDS.viaduct)).not.toHaveProperty('candidateOsmWayIds');
+  expect(await nameRoad(-14, -7002, 180)).not.toHaveProperty('candidateOsmWayIds');
+});
+
 test.each([
   ['runs against the heading', WAY_IDS.northbound],
   ['is far away', WAY_IDS.lane],

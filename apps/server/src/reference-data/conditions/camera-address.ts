@@ -35,7 +35,8 @@ export function parseCameraAddress(address: string): CameraAddress {
     text,
     route: isViaduct ? `${surfaceRoute}高架` : surfaceRoute,
     km: milepost && toKm(milepost[1], milepost[2]),
-    isSideRoad: /側車道|平面|[橋道架]下(?!行|坡)/.test(text) && !surfaceRoute?.startsWith('國道'),
+    isSideRoad:
+      /側車道|平面|下方|[橋道架線]下(?![行坡山])/.test(text) && !surfaceRoute?.startsWith('國道'),
     ranges: [...text.matchAll(RANGE_PATTERN)]
       .filter(([range]) => MILEPOST_PATTERN.test(range))
       .map((match) => [toKm(match[1], match[2]), toKm(match[3], match[4])]),

@@ -1,5 +1,6 @@
 import type { RoadPlacement } from '@traffic/core/api/incident';
 import type { Position } from '@traffic/core/geo/geometry';
+import { parseRouteDesignation } from '../../roads/route-names.ts';
 import type { ReferenceCamera } from '../reference-data.ts';
 import { parseCameraAddress, type CameraAddress } from './camera-address.ts';
 import { parseCameraDirections, type EnforcedDirection } from './camera-direction.ts';
@@ -11,19 +12,22 @@ export interface CameraDescription {
   /** Empty for both directions of whichever road the camera is on. */
   directions: EnforcedDirection[];
   isAverageSpeedZone: boolean;
+  /** The limit is too low for the main line of its route, unless the camera stands on that. */
+  hasRampLimit: boolean;
 }
 
 export interface CameraPlacement extends RoadPlacement, Pick<EnforcedDirection, 'speedLimitKmh'> {}
 
-export function describeCamera({
-  position,
-  address,
-  directionText,
-}: ReferenceCamera): CameraDescription {
+const MAX_RAMP_LIMIT_KMH = { freeway: 60, expressway: 50, provincial_highway: 0 };
+
+export function describeCamera(row: ReferenceCamera): CameraDescription {
+  const address = parseCameraAddress(row.address);
+  const routeClass = parseRouteDesignation(address.route ?? '')?.routeClass ?? 'provincial_highway';
   return {
-    position,
-    address: parseCameraAddress(address),
-    directions: parseCameraDirections(directionText, address),
-    isAverageSpeedZone: /區間(?:測速|平均)/.test(address + directionText),
+    position: row.position,
+    address,
+    directions: parseCameraDirections(row.directionText, row.address),
+    isAverageSpeedZone: /區間(?:測速|平均)/.test(row.address + row.directionText),
+    hasRampLimit: (row.speedLimitKmh ?? Infinity) <= MAX_RAMP_LIMIT_KMH[routeClass],
   };
 }

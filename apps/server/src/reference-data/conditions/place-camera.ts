@@ -1,10 +1,10 @@
 /** Chooses the evidence by which a row of the camera list is placed. */
-import { getBoxAround, type BoundingBox } from '@traffic/core/geo/geometry';
+import { getBoxAround, type BoundingBox, type Position } from '@traffic/core/geo/geometry';
 import type { Way } from '../../roads/road-repository.ts';
 import type { IndexedRoute } from '../calibration/indexed-route.ts';
 import type { CameraDescription, CameraPlacement } from './camera-description.ts';
 import { placeCameraOnRoute, placeZoneRanges } from './route-cameras.ts';
-import { CAMERA_TOLERANCE, placeCameraOnStreet } from './street-cameras.ts';
+import { CAMERA_TOLERANCE, listRampsAndSideRoads, placeCameraOnStreet } from './street-cameras.ts';
 import { placeTunnelZone } from './tunnel-zones.ts';
 
 export type WayLister = (box: BoundingBox) => Promise<Way[]>;
@@ -26,17 +26,26 @@ async function placeZone(
   );
 }
 
-/** The coordinates refine the address's kilometre where they agree with it. */
+function findCameraKm({ position }: CameraDescription, route: IndexedRoute): number | null {
+  return position && route.findKm(position, CAMERA_TOLERANCE.maxDistanceM);
+}
+
+/** Returns false when the coordinates disagree with the address's kilometre. */
+function isAtMilepost(camera: CameraDescription, route: IndexedRoute | undefined): boolean {
+  if (route === undefined || camera.address.km === null) return true;
+  return (
+    Math.abs((findCameraKm(camera, route) ?? Infinity) - camera.address.km) <= MAX_MILEPOST_ERROR_KM
+  );
+}
+
 function placeByMilepost(
-  { address, position, directions }: CameraDescription,
+  camera: CameraDescription,
   route: IndexedRoute | undefined,
 ): CameraPlacement[] {
   // With no kilometre, the address may name the route as the cross street, or name a ramp.
-  if (route === undefined || address.km === null) return [];
-  const projectedKm =
-    (position && route.findKm(position, CAMERA_TOLERANCE.maxDistanceM)) ?? address.km;
-  const isAgreeing = Math.abs(projectedKm - address.km) <= MAX_MILEPOST_ERROR_KM;
-  return placeCameraOnRoute(route, directions, isAgreeing ? projectedKm : address.km);
+  if (route === undefined || camera.address.km === null) return [];
+  const refinedKm = isAtMilepost(camera, route) ? findCameraKm(camera, route) : null;
+  return placeCameraOnRoute(route, camera.directions, refinedKm ?? camera.address.km);
 }
 
 /** Returns no placement when the camera lies on no known road. */
@@ -48,10 +57,17 @@ export async function placeCamera(
   const route = routes.get(camera.address.route ?? '');
   const zonePlacements = camera.isAverageSpeedZone ? await placeZone(camera, route, listWays) : [];
   if (zonePlacements.length > 0) return zonePlacements;
+  const listNearbyWays = (position: Position): Promise<Way[]> =>
+    listWays(getBoxAround(position, CAMERA_TOLERANCE.maxDistanceM));
+  if (camera.hasRampLimit && camera.position !== null) {
+    const ways = listRampsAndSideRoads(await listNearbyWays(camera.position), camera.position);
+    const placements = placeCameraOnStreet(camera, camera.position, ways);
+    if (placements.length > 0 && isAtMilepost(camera, route)) return placements;
+  }
   const mainLinePlacements = placeByMilepost(camera, route);
   if (mainLinePlacements.length > 0 && !camera.address.isSideRoad) return mainLinePlacements;
   const position = mainLinePlacements[0] ?? camera.position;
-  if (position === null) return [];
-  const ways = await listWays(getBoxAround(position, CAMERA_TOLERANCE.maxDistanceM));
-  return placeCameraOnStreet(camera, position, ways);
+  return position === null
+    ? []
+    : placeCameraOnStreet(camera, position, await listNearbyWays(position));
 }

@@ -21,7 +21,8 @@ function toRouteFacility(
 ): RouteFacility[] {
   if (kind !== 'interchange' && kind !== 'service_area') return [];
   const sign = carriageway.isIncreasing ? 1 : -1;
-  const [ramp] = ramps
+  // The end (端) of a route or a viaduct is no exit, whatever ramps are near it.
+  const [ramp] = (name.endsWith('端') ? [] : ramps)
     .filter(({ type, direction }) => type === 'exit' && direction === carriageway.direction)
     .sort((first, second) => sign * (first.km - second.km));
   const approach = ramp && placeMilepost(carriageway, ramp.km - sign * EXIT_APPROACH_KM);

@@ -1,5 +1,7 @@
 /** Places a camera by its coordinates, preferring the road that its address names. */
 import { getHeadingDifference, type Position } from '@traffic/core/geo/geometry';
+import { isControlledAccess } from '@traffic/core/roads/road-attributes';
+import { projectOntoPath } from '../../roads/path-geometry.ts';
 import type { Way } from '../../roads/road-repository.ts';
 import { rankSnaps, type Snap, type SnapTolerance } from '../../roads/snapping.ts';
 import type { CameraAddress } from './camera-address.ts';
@@ -20,6 +22,7 @@ const OPPOSITE_CARRIAGEWAY_TOLERANCE: SnapTolerance = {
 };
 /** A road that the address does not name must be this close. */
 const MAX_UNNAMED_ROAD_DISTANCE_M = 30;
+const MAX_MAIN_LINE_DISTANCE_M = 5;
 const FIRST_MENTION_COST = -5;
 const LATER_MENTION_COST = -3.5;
 /** An address on an expressway says so; any other lies on the street beneath. */
@@ -52,6 +55,15 @@ function selectSnap(address: CameraAddress, snaps: Snap[]): Snap | undefined {
     .map((snap) => ({ ...snap, cost: getCost(snap) + getLevelCost(snap) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((first, second) => first.cost - second.cost)[0];
+}
+
+/** Omits main lines, except one that passes through `position`. */
+export function listRampsAndSideRoads(ways: Way[], position: Position): Way[] {
+  return ways.filter(
+    (way) =>
+      !isControlledAccess(way) ||
+      projectOntoPath(way.path, position).distanceM <= MAX_MAIN_LINE_DISTANCE_M,
+  );
 }
 
 function findOppositeSnap(snap: Snap, ways: Way[]): Snap | undefined {

@@ -55,7 +55,12 @@ export async function readCsvTable<Shape extends z.ZodRawShape>(
     relax_quotes: true,
     trim: true,
     on_record(record, { lines: rowNumber }) {
-      const cells = record.map((cell) => cell.normalize('NFKC').trim());
+      const cells = record.map((cell) =>
+        cell
+          .normalize('NFKC')
+          .replace(/\p{Cc}+/gu, ' ')
+          .trim(),
+      );
       if (cells.every((cell) => cell === '') || isCaptionRow(cells)) return null;
       const isTruncated = cells.length <= Math.max(...header.columnIndexes);
       if (isTruncated || cells.slice(header.columnCount).some((cell) => cell !== '')) {
