@@ -1,6 +1,7 @@
 /** Turns the endpoint declarations of the core package into routes that check access first. */
 import type { Access, Endpoint } from '@traffic/core/api/endpoint';
 import { ApiError, errorCodeSchema } from '@traffic/core/api/errors';
+import { MINUTE_MS } from '@traffic/core/time/clock';
 import type { FastifyRequest, FastifySchema, FastifySchemaValidationError } from 'fastify';
 import type { z } from 'zod';
 import { assertAccess } from '../auth/access.ts';
@@ -8,6 +9,12 @@ import type { Caller } from '../auth/session-repository.ts';
 import { authenticateToken } from '../auth/session-service.ts';
 import type { HttpServer } from '../http/http-server.ts';
 import type { CommunityContext } from './community-context.ts';
+
+/**
+ * Counted in each node's memory. A write that is refused or changes nothing uses no other limit, and
+ * still takes the lock that all writes share.
+ */
+const MAX_REQUESTS_PER_ACCOUNT_PER_MINUTE = 600;
 
 interface EndpointRequest<Declaration extends Endpoint> {
   caller: Declaration['access'] extends 'public' | 'optional' ? Caller | null : Caller;
@@ -56,6 +63,11 @@ function assertValidInput({ validationError }: FastifyRequest): void {
 
 export function createEndpointRouter(http: HttpServer, context: CommunityContext): AddEndpoints {
   const callerByRequest = new WeakMap<FastifyRequest, Caller>();
+  const countAccountRequest = http.createRateLimit({
+    max: MAX_REQUESTS_PER_ACCOUNT_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    keyGenerator: (request) => callerByRequest.get(request)!.rateLimitSubject,
+  });
 
   async function authorizeRequest(request: FastifyRequest, access: Access): Promise<void> {
     const { authorization } = request.headers;
@@ -64,6 +76,10 @@ export function createEndpointRouter(http: HttpServer, context: CommunityContext
     const caller = token === undefined ? undefined : await authenticateToken(context, token);
     assertAccess(caller, access);
     callerByRequest.set(request, caller);
+    const limit = await countAccountRequest(request);
+    if (limit.isAllowed || !limit.isExceeded) return;
+    const message = `More than ${limit.max} requests per minute from this account`;
+    throw new ApiError('rate_limited', message, limit.ttlInSeconds);
   }
 
   return (endpoints, handlers) => {

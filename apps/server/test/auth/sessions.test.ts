@@ -2,7 +2,7 @@ import { DAY_MS } from '@traffic/core/time/clock';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { createKeyring } from '../../src/auth/keyring.ts';
-import { createApiClient, runInParallel } from '../community/api-client.ts';
+import { countResults, createApiClient, runInParallel } from '../community/api-client.ts';
 import { createTestCommunity } from '../community/test-community.ts';
 
 const community = await createTestCommunity();
@@ -60,4 +60,11 @@ test('an authentication session ends after 90 idle days, or after a year of use'
   }
   clock.advanceTime(DAY_MS);
   expect((await activeUser.getProfile()).statusCode).toBe(401);
+});
+
+test('a node serves one account 600 requests a minute, and still serves other accounts', async () => {
+  const user = await createUser();
+  const responses = await runInParallel(601, () => user.getProfile());
+  expect(countResults(responses)).toEqual({ ok: 600, rate_limited: 1 });
+  expect((await (await createUser()).getProfile()).statusCode).toBe(200);
 });

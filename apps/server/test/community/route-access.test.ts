@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { expect, test } from 'vitest';
 import { startFakeAppleServer } from '../auth/fake-apple-server.ts';
 import { createPhotoBase64 } from '../photos/test-images.ts';
@@ -7,17 +7,18 @@ import { runInParallel } from './api-client.ts';
 import { startWholeServer, TAIWAN_INCIDENTS_URL } from './whole-server.ts';
 
 const registeredRoutes: string[] = [];
-subscribe('fastify.initialization', ({ fastify }) =>
+const recordRoutes = ({ fastify }) =>
   fastify.addHook('onRoute', ({ method, url }) => {
     // Fastify derives each HEAD route from a GET route, with the same hooks.
     if (method !== 'HEAD') registeredRoutes.push(`${method} ${url}`);
-  }),
-);
+  });
+subscribe('fastify.initialization', recordRoutes);
 const apple = await startFakeAppleServer();
 const server = await startWholeServer(
   { appleClient: apple.createClient() },
   { metricsToken: randomUUID() },
 );
+unsubscribe('fastify.initialization', recordRoutes);
 const { datasetVersion } = (await server.http.inject('/v1/dataset')).json();
 const photoBase64 = await createPhotoBase64();
 

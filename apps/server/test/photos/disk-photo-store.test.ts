@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { createDiskPhotoStore } from '../../src/photos/disk-photo-store.ts';
 import { createThreadPoolLimit } from '../../src/photos/thread-pool-limit.ts';

@@ -7,8 +7,8 @@ import type { ErrorCode } from './errors.ts';
 
 export const EMAIL_CODE_LENGTH = 6;
 export const REFERRAL_CODE_LENGTH = 6;
-export const MIN_DISPLAY_NAME_LENGTH = 2;
-export const MAX_DISPLAY_NAME_LENGTH = 20;
+const MIN_DISPLAY_NAME_LENGTH = 2;
+const MAX_DISPLAY_NAME_LENGTH = 20;
 export const MAX_NOTE_LENGTH = 140;
 const MAX_EMAIL_LENGTH = 254;
 /** Checked before Unicode normalization, whose time is quadratic in a run of combining marks. */

@@ -1,7 +1,7 @@
 import type { Incident } from '../api/incident.ts';
 import type { VoteType } from '../api/reports.ts';
 
-export const CLEARED_VOTE_THRESHOLD = 3;
+const CLEARED_VOTE_THRESHOLD = 3;
 const FLAG_THRESHOLD = 5;
 
 /** A closure or a wrong-way vehicle. */
