@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import path from 'node:path';
 import type { ComponentType, ReactNode } from 'react';
 import type { Application } from '../../src/application/application';
 import { ApplicationProvider, useApplication } from '../../src/application/application-provider';
@@ -31,12 +30,4 @@ export function renderScreens(
     { _layout: MinimalLayout, ...routes },
     { initialUrl, wrapper: createWrapper(application) },
   );
-}
-
-/** Renders every route of src/app, which loads all screens. Switches to Jest's fake timers. */
-export function renderApp(application: Application, initialUrl = '/') {
-  return renderRouter(path.resolve(__dirname, '../../src/app'), {
-    initialUrl,
-    wrapper: createWrapper(application),
-  });
 }
