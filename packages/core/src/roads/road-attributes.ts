@@ -41,6 +41,9 @@ export interface RoadAttributes {
 }
 
 /** The main line of a freeway or an expressway. */
-export function isControlledAccess({ roadClass, isLink }: RoadAttributes): boolean {
+export function isControlledAccess({
+  roadClass,
+  isLink,
+}: Pick<RoadAttributes, 'roadClass' | 'isLink'>): boolean {
   return !isLink && (roadClass === 'motorway' || roadClass === 'trunk');
 }
