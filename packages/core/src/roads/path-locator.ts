@@ -11,7 +11,7 @@ import { getTileId, getTileKey } from './tile-grid.ts';
 /** Distances from the vehicle. `startM` is negative inside an extent. */
 interface PathLocation extends Span {
   edge: Edge;
-  /** The vehicle may well be on another road, which does not lead there. */
+  /** The vehicle may well be on another road, or its road splits on the way there. */
   isUncertain: boolean;
   /** The path enters an extent between its ends, at `startM`. */
   isJoinedMidway: boolean;
@@ -142,7 +142,7 @@ export function locateOnPath(
 ): PathLocation | null {
   const { hypotheses } = roadAhead;
   let location: Omit<PathLocation, 'isUncertain'> | null = null;
-  let matchProbability = 0;
+  let directProbability = 0;
   let pathProbability = 0;
   for (let index = 0; index < hypotheses.length; index++) {
     const { path, offsetM, probability } = hypotheses[index]!;
@@ -154,12 +154,12 @@ export function locateOnPath(
     const edgeStartM = hit.step.startM - offsetM;
     const endM = edgeStartM + hit.span.endM;
     if (endM < 0) continue;
-    matchProbability += probability;
+    if (!hit.step.isBeyondSplit) directProbability += probability;
     pathProbability += probability * hit.step.likelihood;
     const isJoinedMidway = edgeStartM > 0 && hit.span.startM < -EXTENT_TOLERANCE_M;
     const startM = edgeStartM + (isJoinedMidway ? 0 : hit.span.startM);
     location ??= { edge: hit.step.edge, startM, endM, isJoinedMidway };
   }
   if (location === null || pathProbability < MIN_PATH_PROBABILITY) return null;
-  return { ...location, isUncertain: matchProbability < MIN_CERTAIN_PROBABILITY };
+  return { ...location, isUncertain: directProbability < MIN_CERTAIN_PROBABILITY };
 }

@@ -9,6 +9,7 @@ export interface PathStep {
   /** From the start of the path's first edge. */
   startM: number;
   likelihood: number;
+  isBeyondSplit: boolean;
 }
 
 /** Where a path stops because the next tile is not loaded. */
@@ -50,7 +51,9 @@ export function findProbablePath(
   const tileKeys = new Set<number>();
   const gaps: PathGap[] = [];
   const visitedEdgeIds = new Set<string>();
-  const branchStarts: PathStep[] = [{ edge: firstEdge, startM: 0, likelihood: 1 }];
+  const branchStarts: PathStep[] = [
+    { edge: firstEdge, startM: 0, likelihood: 1, isBeyondSplit: false },
+  ];
 
   // The loop also visits the branches that it appends.
   for (const branchStart of branchStarts) {
@@ -77,12 +80,14 @@ export function findProbablePath(
         gaps.push({ tileKey: edge.endTileKey, position, distanceM: endM });
         break;
       }
+      const isBeyondSplit: boolean = step.isBeyondSplit || turns[0]?.isSplit === true;
       step = undefined;
       for (const turn of turns) {
         const next: PathStep = {
           edge: turn.edge,
           startM: endM,
           likelihood: likelihood * turn.likelihood,
+          isBeyondSplit,
         };
         if (next.likelihood < BRANCH_LIKELIHOOD) continue;
         if (step === undefined) step = next;

@@ -16,6 +16,8 @@ interface Turn {
   edge: Edge;
   /** 1 when the edge needs no manoeuvre, else `BRANCH_LIKELIHOOD`. */
   likelihood: number;
+  /** The road splits here, as into an underpass and a side lane, and the driver may take either. */
+  isSplit?: boolean;
 }
 
 export const BRANCH_LIKELIHOOD = 0.5;
@@ -30,6 +32,7 @@ const SCORE_PER_LOWER_CLASS = -0.7;
 const SCORE_PER_DEGREE = -1 / 30;
 /** An edge within this score of the best one is a plausible branch. */
 const BRANCH_SCORE_MARGIN = 1;
+const SPLIT_SCORE_MARGIN = 2;
 const MAX_STRAIGHT_ON_DEGREES = 50;
 
 export function getTurnDegrees(from: Edge, to: Edge): number {
@@ -93,7 +96,16 @@ export function listPlausibleTurns(
     getTurnDegrees(edge, best) <= MAX_STRAIGHT_ON_DEGREES ||
     best.way.isRoundabout ||
     isSameRoad(entry.way, best.way);
-  const turns = [{ edge: best, likelihood: isContinuation ? 1 : BRANCH_LIKELIHOOD }];
+  const isSplit = edges.some(
+    (next, index) =>
+      next !== best &&
+      scores[index]! >= bestScore - SPLIT_SCORE_MARGIN &&
+      !next.way.isLink &&
+      isSameRoad(entry.way, next.way),
+  );
+  const turns: Turn[] = [
+    { edge: best, likelihood: isContinuation ? 1 : BRANCH_LIKELIHOOD, isSplit },
+  ];
   edges.forEach((next, index) => {
     if (next !== best && scores[index]! >= bestScore - BRANCH_SCORE_MARGIN) {
       turns.push({ edge: next, likelihood: BRANCH_LIKELIHOOD });

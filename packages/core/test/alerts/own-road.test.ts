@@ -192,6 +192,19 @@ describe('the most probable path', () => {
     expect(drive.listAnnouncements()).toEqual(['left@1000', 'right@1000', 'right@300']);
   });
 
+  test('where a street splits in two, the first announcement waits for the choice', async () => {
+    const name = { zh: '光明路', en: 'Guangming Road' };
+    const main = buildWay(2, '0,1500 0,3500', { name });
+    const ways = [
+      buildWay(1, '0,0 0,1500', { name }),
+      main,
+      buildWay(3, '0,1500 1000,2500', { name }),
+    ];
+    const drive = await startDrive(ways, { incidents: [buildIncidentOnWay('a', main, 700)] });
+    await drive.followLine('0,0 0,2500', 50);
+    expect(drive.listTexts()).toEqual(['前方事故，700公尺，中山路', '前方事故，300公尺，中山路']);
+  });
+
   test('a road is followed by its name through a roundabout', async () => {
     const name = { zh: '仁愛路', en: 'Renai Road' };
     const [beyond, side] = [
