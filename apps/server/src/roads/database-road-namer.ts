@@ -19,17 +19,24 @@ const GPS_TOLERANCE: SnapTolerance = {
 const MAX_PARALLEL_DISTANCE_M = 25;
 const MAX_PARALLEL_HEADING_DIFFERENCE = 25;
 
-/** A candidate is at least 45% as likely as the best way. */
-const MAX_CANDIDATE_COST_DIFFERENCE = 0.8;
+/** The road is in doubt when another way is at least 14% as likely as the best one. */
+const MAX_DOUBT_COST_DIFFERENCE = 2;
+/** A candidate is at least 67% as likely as the best way. */
+const MAX_CANDIDATE_COST_DIFFERENCE = 0.4;
 
-/** A way that ends before the position merely continues another one, so it is no candidate. */
-function listCandidateWayIds(bestSnap: Snap, snaps: Snap[]): number[] {
+/** Returns null when the road is not in doubt. */
+function listCandidateWayIds(bestSnap: Snap, snaps: Snap[]): number[] | null {
+  // A way that ends before the position merely continues another one.
   const isWithinWay = ({ way, segmentIndex, fraction }: Snap): boolean =>
     segmentIndex + fraction > 0 && segmentIndex + fraction < way.path.length - 1;
-  return snaps
-    .filter((snap) => snap.cost <= bestSnap.cost + MAX_CANDIDATE_COST_DIFFERENCE)
-    .filter((snap) => snap === bestSnap || isWithinWay(snap))
-    .map(({ way }) => way.osmWayId);
+  const listWayIds = (maxCostDifference: number): number[] =>
+    snaps
+      .filter((snap) => snap.cost <= bestSnap.cost + maxCostDifference)
+      .filter((snap) => snap === bestSnap || isWithinWay(snap))
+      .map(({ way }) => way.osmWayId);
+  return listWayIds(MAX_DOUBT_COST_DIFFERENCE).length > 1
+    ? listWayIds(MAX_CANDIDATE_COST_DIFFERENCE)
+    : null;
 }
 
 function getMilepostKm({ way, segmentIndex, fraction }: Snap): number | null {
@@ -71,13 +78,13 @@ export function createRoadNamer(database: Database): RoadNamer {
       // With no heading, only the phone's match distinguishes the carriageways of a divided road.
       const isDirectionKnown = query.heading !== null || matchedSnap?.way.isOneWay === true;
       const direction = isDirectionKnown ? snap.way.direction : null;
-      const candidateOsmWayIds = matchedSnap ? [] : listCandidateWayIds(snap, snaps);
+      const candidateOsmWayIds = matchedSnap ? null : listCandidateWayIds(snap, snaps);
       return {
         lat: snap.lat,
         lon: snap.lon,
         heading: query.heading === null ? null : snap.heading,
         osmWayId: snap.way.osmWayId,
-        ...(candidateOsmWayIds.length > 1 && { candidateOsmWayIds }),
+        ...(candidateOsmWayIds && { candidateOsmWayIds }),
         roadName: name?.zh ?? UNKNOWN_ROAD_NAME,
         roadNameEn: name?.en ?? UNKNOWN_ROAD_NAME,
         direction: direction && (snap.isForward ? direction : OPPOSITE_DIRECTION[direction]),

@@ -12,7 +12,7 @@ export interface NamedRoadPosition extends Position {
   /** The carriageway's heading as an integer; null when the query has no heading. */
   heading: number | null;
   osmWayId: number | null;
-  /** The ways that fit about equally well, when there are several and the phone matched none. */
+  /** Present when the road is in doubt: the ways that the position fits about equally well. */
   candidateOsmWayIds?: number[];
   roadName: string;
   roadNameEn: string;

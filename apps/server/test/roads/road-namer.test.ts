@@ -69,11 +69,12 @@ test("the phone's way decides between a viaduct and the street beneath it", asyn
 });
 
 test('lists the ways that fit equally well, unless the phone matched one', async () => {
-  expect((await nameRoad(-24, -2000, 180)).candidateOsmWayIds).toEqual([
+  expect((await nameRoad(-24.5, -2000, 180)).candidateOsmWayIds).toEqual([
     WAY_IDS.southbound,
     WAY_IDS.viaduct,
   ]);
   expect(await nameRoad(-24, -2000, 180, WAY_IDS.viaduct)).not.toHaveProperty('candidateOsmWayIds');
+  expect((await nameRoad(-21, -2000, 180)).candidateOsmWayIds).toEqual([WAY_IDS.southbound]);
   expect(await nameRoad(-14, -7002, 180)).not.toHaveProperty('candidateOsmWayIds');
 });
 
