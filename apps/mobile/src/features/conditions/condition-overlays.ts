@@ -20,8 +20,9 @@ const SPEED_LAYERS: OverlayLayer[] = [
   },
 ];
 
-const CAMERA_DOT_MIN_ZOOM = 9;
-const CAMERA_SIGN_MIN_ZOOM = 11;
+const CAMERA_DOT_MIN_ZOOM = 10;
+/** Below this zoom, a city's cameras would outnumber and outshine its incidents. */
+const CAMERA_SIGN_MIN_ZOOM = 13;
 const CAMERA_COLOR = KIND_COLORS.speed_enforcement.fill;
 
 const CAMERA_LAYERS: OverlayLayer[] = [
@@ -30,7 +31,10 @@ const CAMERA_LAYERS: OverlayLayer[] = [
     type: 'circle',
     minzoom: CAMERA_DOT_MIN_ZOOM,
     maxzoom: CAMERA_SIGN_MIN_ZOOM,
-    paint: { 'circle-color': CAMERA_COLOR, 'circle-radius': 2.5 },
+    paint: {
+      'circle-color': CAMERA_COLOR,
+      'circle-radius': ['interpolate', ['linear'], ['zoom'], 10, 2, 13, 4],
+    },
   },
   {
     id: 'camera-signs',

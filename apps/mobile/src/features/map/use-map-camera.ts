@@ -15,7 +15,7 @@ import { useAlertView } from './use-alert-view';
 import type { MapCamera, MapViewport } from './view/map-view-props';
 
 /** Ahead mode zooms in to this range while an incident on the vehicle's road is within it. */
-const APPROACH_RANGE_M = 1200;
+const APPROACH_RANGE_M = 1500;
 const ZOOM_DURATION_MS = 300;
 /** Most launches get a location fix within this time, and then need no national subscription. */
 const FIRST_FIX_TIMEOUT_MS = 1500;

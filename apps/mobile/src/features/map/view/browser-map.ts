@@ -3,7 +3,6 @@ import { toLonLat } from '@traffic/core/geo/geometry';
 import {
   Map as MapLibreMap,
   setWorkerUrl,
-  type AddLayerObject,
   type GeoJSONSource,
   type StyleSpecification,
 } from 'maplibre-gl';
@@ -37,6 +36,9 @@ export interface BrowserMap {
 
 /** Throws when the browser has no WebGL 2. */
 export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
+  let requestedStyle: string | StyleSpecification | null = null;
+  let isHostUnreachable = false;
+
   setWorkerUrl(WORKER_URL);
   const map = new MapLibreMap({
     container: options.container,
@@ -49,8 +51,11 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
     renderWorldCopies: false,
     attributionControl: false,
     locale: { 'Map.Title': options.label },
-    // Offline, an expired response in the HTTP cache is better than none.
-    transformRequest: (url) => ({ url, cache: navigator.onLine ? 'default' : 'force-cache' }),
+    // Without the host, an expired response in the HTTP cache is better than none.
+    transformRequest: (url) => ({
+      url,
+      cache: navigator.onLine && !isHostUnreachable ? 'default' : 'force-cache',
+    }),
   });
   map.touchZoomRotate.disableRotation();
 
@@ -66,13 +71,9 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
       return;
     }
     map.addSource(id, { type: 'geojson', data });
-    // The two MapLibre packages declare the same layer types from different package versions.
     for (const layer of layers) {
       const isBelowLabels = layer.type === 'line' || layer.type === 'fill';
-      map.addLayer(
-        { ...layer, source: id } as AddLayerObject,
-        isBelowLabels ? firstLabelLayerId : undefined,
-      );
+      map.addLayer({ ...layer, source: id }, isBelowLabels ? firstLabelLayerId : undefined);
     }
   }
 
@@ -85,7 +86,10 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
   });
   // A tile that fails later leaves its parent tile on screen, and needs no handling.
   map.on('error', () => {
-    if (!isStyleLoaded) options.onLoadFailure();
+    if (isStyleLoaded) return;
+    if (isHostUnreachable) return options.onLoadFailure();
+    isHostUnreachable = true;
+    map.setStyle(requestedStyle, { diff: false });
   });
   map.on('movestart', (event) => {
     if (event.originalEvent) options.onGesture();
@@ -105,6 +109,8 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
   return {
     map,
     setStyle(style) {
+      requestedStyle = style;
+      isHostUnreachable = false;
       isStyleLoaded = false;
       map.setStyle(style, { diff: false });
     },
