@@ -86,14 +86,17 @@ function toTrafficQueueContent(
   };
 }
 
-/** Orders duplicates: critical first, then the most precise position, then the latest edit. */
+/** Orders duplicates: critical first, then the most precise, the longest works, and the latest edit. */
 function compareEvents(first: FeedEvent, second: FeedEvent): number {
   const getAccuracyM = ({ location }: FeedEvent): number =>
     location.placement === null ? Number.MAX_VALUE : location.accuracyM;
+  const getWorksLengthM = ({ description, location }: FeedEvent): number =>
+    description.kind === 'roadworks' ? (location.placement?.extent?.lengthM ?? 0) : 0;
   return (
     Number(isCriticalIncident(second.description)) -
       Number(isCriticalIncident(first.description)) ||
     getAccuracyM(first) - getAccuracyM(second) ||
+    getWorksLengthM(second) - getWorksLengthM(first) ||
     second.editedAt.getTime() - first.editedAt.getTime()
   );
 }

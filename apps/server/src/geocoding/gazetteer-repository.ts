@@ -107,16 +107,23 @@ export function listSurfaceWays(
   const coordinates = path.length > 1 ? path : [...path, ...path];
   const line = sql`ST_GeomFromGeoJSON(${JSON.stringify({ type: 'LineString', coordinates })}::text)`;
   const offset = maxOffsetM * DEGREES_PER_METRE;
-  return selectStreetWays(database)
-    .select(
-      sql<boolean>`ST_DWithin(ST_StartPoint(geometry), ${line}, ${offset})
+  return (
+    selectStreetWays(database)
+      .select(
+        sql<boolean>`ST_DWithin(ST_StartPoint(geometry), ${line}, ${offset})
       AND ST_DWithin(ST_EndPoint(geometry), ${line}, ${offset})
       AND ST_Length(geometry) > ${2 * offset}`.as('isParallel'),
-    )
-    .where('roadClass', 'in', ['primary', 'secondary', 'tertiary'])
-    .where(sql<boolean>`ST_DWithin(geometry, ${line}, ${offset})`)
-    .orderBy('osmWayId')
-    .execute();
+      )
+      .where('roadClass', 'in', ['primary', 'secondary', 'tertiary'])
+      // The box of a long path holds thousands of ways, so the index is searched by segment.
+      .where(
+        sql<boolean>`geometry && ANY(ARRAY(
+      SELECT ST_Expand(geom, ${offset}) FROM ST_DumpSegments(${line})))`,
+      )
+      .where(sql<boolean>`ST_Distance(geometry, ${line}) <= ${offset}`)
+      .orderBy('osmWayId')
+      .execute()
+  );
 }
 
 export function listStreetWays(

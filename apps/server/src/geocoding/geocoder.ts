@@ -7,14 +7,13 @@ import type { RecordDescription } from '../feed/parsing/parse-record.ts';
 import type { FeedRecord, StructuredRecord } from '../feed/traffic-feed.ts';
 import { createRoadNamer } from '../roads/database-road-namer.ts';
 import { getEnglishName } from '../roads/english-name.ts';
-import { findCounty } from '../roads/road-repository.ts';
 import { parseRouteDesignation } from '../roads/route-names.ts';
 import { COMPASS_HEADING } from '../roads/route.ts';
 import { createGazetteer } from './gazetteer.ts';
 import type { IncidentLocation, LocationMatch, LocationType } from './incident-location.ts';
 import { geocodeFacilities, geocodeMileposts, geocodeWholeRoute } from './route-geocoder.ts';
 import { selectRoute } from './route-selection.ts';
-import { findSearchArea } from './search-area.ts';
+import { findCountyAt, findSearchArea } from './search-area.ts';
 import { geocodeStreet } from './street-geocoder.ts';
 import { createStreetQuery } from './street-query.ts';
 import { moveToSurfaceRoad } from './surface-road.ts';
@@ -130,7 +129,9 @@ export function createGeocoder(database: Database): Geocoder {
         trafficQueue: match.trafficQueue ?? null,
         roadName: names.map(({ zh }) => zh).join('') || fallbackName,
         roadNameEn: names.map(({ en }) => en).join(', ') || getEnglishName(fallbackName),
-        county: match.county ?? (placement && (await findCounty(database, placement))),
+        county:
+          match.county ??
+          (placement && (await findCountyAt(database, await gazetteer.listTownships(), placement))),
       };
     },
   };

@@ -1,5 +1,10 @@
 /** The county and township in which a record's street names are looked up. */
-import { getBoxAround, getDistanceM, type Position } from '@traffic/core/geo/geometry';
+import {
+  getBoxAround,
+  getDistanceM,
+  isPositionInBox,
+  type Position,
+} from '@traffic/core/geo/geometry';
 import type { Database } from '../database/database.ts';
 import type { LocationDescription } from '../feed/parsing/location.ts';
 import { findCounty } from '../roads/road-repository.ts';
@@ -24,6 +29,20 @@ export function findOwnPosition(
   return isDefault ? null : positionHint;
 }
 
+/** Needs a query only near a county boundary. */
+export async function findCountyAt(
+  database: Database,
+  townships: readonly Township[],
+  position: Position,
+): Promise<string | null> {
+  const [county, ...otherCounties] = new Set(
+    townships.filter((box) => isPositionInBox(position, box)).map((township) => township.county),
+  );
+  return county !== undefined && otherCounties.length === 0
+    ? county
+    : findCounty(database, position);
+}
+
 async function selectCounty(
   database: Database,
   { county, township, isFiledUnderRoute, positionHint }: LocationDescription,
@@ -33,7 +52,9 @@ async function selectCounty(
   const namesakes = townships.filter(({ name }) => name === township);
   if (namesakes.length === 1) return namesakes[0]?.county ?? null;
   // The default point of a route is its kilometre 0, which may lie in any county.
-  return positionHint === null || isFiledUnderRoute ? null : findCounty(database, positionHint);
+  return positionHint === null || isFiledUnderRoute
+    ? null
+    : findCountyAt(database, townships, positionHint);
 }
 
 export async function findSearchArea(

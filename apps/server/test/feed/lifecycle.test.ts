@@ -144,13 +144,13 @@ describe('duplicates', () => {
   });
 
   test('of works merge when their extents mostly coincide', async () => {
-    const ranges = ['30公里到32', '30.5公里到31.7', '32公里到34'];
+    const ranges = ['30.5公里到31.7', '30公里到32', '32公里到34'];
     await pollItems(
       ...ranges.map((range, index) =>
         buildItem(`南下在${range}公里之間外側施工`, { UID: `W${index}`, roadtype: '道路施工' }),
       ),
     );
-    await expectIncidents({ officialRef: 'W0' }, { officialRef: 'W2' });
+    await expectIncidents({ officialRef: 'W0', milepostKm: 30 }, { officialRef: 'W2' });
   });
 
   test('merge when an operator links them', async () => {

@@ -15,7 +15,10 @@ const envelopeSchema = z.union(
   { error: `expected an array or { "result": [...] } of at most ${MAX_RECORD_COUNT} records` },
 );
 
-const fieldSchema = z.string().max(MAX_FIELD_LENGTH).transform(cleanComment);
+const fieldSchema = z
+  .string()
+  .max(MAX_FIELD_LENGTH)
+  .transform((text) => (/^\p{Unified_Ideograph}*$/u.test(text) ? text : cleanComment(text)));
 const optionalFieldSchema = fieldSchema.nullish().transform((text) => text ?? '');
 const coordinateSchema = z.coerce.number().catch(0);
 const identifiedItemSchema = z.object({
