@@ -1,4 +1,5 @@
 import { TAIWAN_BOX } from '@traffic/core/geo/geometry';
+import { encodeIncident } from '@traffic/core/realtime/incident-encoding';
 import { HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
 import { createStore } from 'zustand';
 import {
@@ -79,19 +80,26 @@ test.each([
 test("relaunches offline with the stored incidents, the vehicle's first", async () => {
   const first = await launchSync();
   first.setVehicleBox(VEHICLE_BOX);
-  const distant = Array.from({ length: 700 }, (_value, index) =>
+  const path = [
+    [121.5, 25],
+    [121.512345, 24.987654],
+  ];
+  const near = buildIncident({ extent: { path, lengthM: 1850, osmWayIds: [1] } });
+  const distant = Array.from({ length: 5000 }, (_value, index) =>
     buildIncident({ id: `distant-${index}`, lat: 23, updatedAt: 1 }),
   );
   first.socket.acceptSubscription({
     status,
-    incidents: [...distant, buildIncident({ id: 'near' })],
+    incidents: [...distant, encodeIncident(near)],
   });
   first.advanceTime(1000);
 
   const { store, device, serverClock } = await launchSync(first.storage);
   device.setState({ isOnline: false });
   const { incidents, connectionState, lastDataAt } = store.getState();
-  expect([incidents.length, incidents[0].id, connectionState]).toEqual([600, 'near', 'offline']);
+  expect([incidents[0], connectionState]).toEqual([near, 'offline']);
+  expect(incidents.length).toBeGreaterThan(1000);
+  expect(Buffer.byteLength(first.storage.values.get('incident-cache'))).toBeLessThan(1_000_000);
   expect([lastDataAt, serverClock.now()]).toEqual([SERVER_TIME_MS, SERVER_TIME_MS]);
 });
 

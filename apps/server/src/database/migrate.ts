@@ -3,7 +3,7 @@ import path from 'node:path';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import type { Database } from './database.ts';
 
-export const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
+const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
 /** Safe when several nodes start together: the migrator holds an advisory lock. */
 export async function migrateDatabase(database: Database): Promise<void> {

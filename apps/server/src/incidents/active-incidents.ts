@@ -1,4 +1,5 @@
 /** A node's in-memory copy of the active incidents, which follows the database by version. */
+import { encodeIncident } from '@traffic/core/realtime/incident-encoding';
 import {
   getIncidentFootprint,
   type IncidentFootprint,
@@ -50,7 +51,7 @@ function toActiveIncident(row: IncidentRow): ActiveIncident {
     expiresAt: incident.expiresAt,
     footprint: incident.lat === null ? null : getIncidentFootprint(incident),
     // A small `Buffer` is a slice of a shared pool, all of which it would keep alive.
-    json: new TextEncoder().encode(JSON.stringify(incident)),
+    json: new TextEncoder().encode(JSON.stringify(encodeIncident(incident))),
   };
 }
 

@@ -1,4 +1,5 @@
 import { snapshotSchema } from '@traffic/core/api/realtime';
+import { decodeIncident } from '@traffic/core/realtime/incident-encoding';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { writeSectionSpeeds } from '../../src/conditions/section-speed-repository.ts';
 import { toPublicIncident } from '../../src/incidents/public-incident.ts';
@@ -44,6 +45,23 @@ test('sends nothing for another box, an unrequested topic or a private column', 
   await writeSectionSpeeds(context.database, { measuredAt: 1, speedsKmh: { a: 90 } });
   await updateAllIncidents({ flagCount: 2 });
   expect(await client.takeAllMessages()).toEqual([]);
+});
+
+test('sends an extent that crosses the box, with its paths as encoded polylines', async () => {
+  const path = [
+    [121.100001, 24.912345],
+    [121.9, 25.1],
+  ];
+  const extent = { path, lengthM: 83_000, osmWayIds: [1] };
+  const oppositePlacement = { lat: 25.1, lon: 121.9, heading: 250, osmWayId: 2, extent };
+  const row = await insertIncident(context, {
+    lat: 24.912345,
+    lon: 121.100001,
+    extent,
+    oppositePlacement,
+  });
+  const { snapshot } = await (await startRealtimeNode(context)).subscribeClient();
+  expect(snapshot.incidents.map(decodeIncident)).toEqual([toPublicIncident(row)]);
 });
 
 test('removes an incident that is geocoded again outside the box', async () => {

@@ -4,7 +4,7 @@ import type { BoundingBox } from '../geo/geometry.ts';
 import { MINUTE_MS } from '../time/clock.ts';
 import { sectionSpeedsSchema } from './conditions.ts';
 import { errorResponseSchema } from './errors.ts';
-import { incidentSchema } from './incident.ts';
+import { locatedIncidentSchema, roadPlacementSchema, textOnlyIncidentSchema } from './incident.ts';
 
 export const PROTOCOL_VERSION = 1;
 export const SUBSCRIPTION_PATH = '/v1/subscription';
@@ -61,6 +61,21 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
+const encodedExtentSchema = roadPlacementSchema.shape.extent
+  .unwrap()
+  .extend({ path: z.string().describe('An encoded polyline of precision 6') })
+  .nullable();
+
+/** An `Incident` whose paths are encoded polylines. */
+export const encodedIncidentSchema = z.union([
+  locatedIncidentSchema.extend({
+    extent: encodedExtentSchema,
+    oppositePlacement: roadPlacementSchema.extend({ extent: encodedExtentSchema }).nullable(),
+  }),
+  textOnlyIncidentSchema,
+]);
+export type EncodedIncident = z.infer<typeof encodedIncidentSchema>;
+
 const serverStatusSchema = z.object({
   sentAt: z.int(),
   /** When the official data last changed; null before the first successful poll. */
@@ -73,7 +88,7 @@ export type ServerStatus = z.infer<typeof serverStatusSchema>;
 export const snapshotSchema = z.object({
   version: versionSchema,
   status: serverStatusSchema,
-  incidents: z.array(incidentSchema),
+  incidents: z.array(encodedIncidentSchema),
   /** The rest of the snapshot: incidents that have not changed since the resume point. */
   unchangedIds: z.array(z.string()),
   sectionSpeeds: sectionSpeedsSchema.optional(),
@@ -83,7 +98,7 @@ export type Snapshot = z.infer<typeof snapshotSchema>;
 const incidentChangesSchema = z.object({
   version: versionSchema,
   /** New or changed, or newly inside the boxes. */
-  incidents: z.array(incidentSchema),
+  incidents: z.array(encodedIncidentSchema),
   /** Ended, blocked or no longer inside the boxes. */
   removedIds: z.array(z.string()),
 });

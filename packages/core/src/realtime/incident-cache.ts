@@ -3,6 +3,7 @@ import { NO_SECTION_SPEEDS, type SectionSpeeds } from '../api/conditions.ts';
 import type { Incident } from '../api/incident.ts';
 import type { IncidentChanges, ResumePoint, ServerStatus, Snapshot } from '../api/realtime.ts';
 import type { BoundingBox } from '../geo/geometry.ts';
+import { decodeIncident } from './incident-encoding.ts';
 
 export interface IncidentCache extends ResumePoint {
   incidentById: ReadonlyMap<string, Incident>;
@@ -28,7 +29,8 @@ export function applySnapshot(
     if (incident === undefined) throw new ResumeError(`Incident ${id} is not in the cache`);
     incidentById.set(id, incident);
   }
-  for (const incident of snapshot.incidents) incidentById.set(incident.id, incident);
+  for (const incident of snapshot.incidents)
+    incidentById.set(incident.id, decodeIncident(incident));
   const isUnchanged =
     snapshot.incidents.length === 0 && incidentById.size === resumedCache?.incidentById.size;
   return {
@@ -47,6 +49,6 @@ export function applyIncidentChanges(
   if (incidents.length === 0 && removedIds.length === 0) return { ...cache, version };
   const incidentById = new Map(cache.incidentById);
   for (const id of removedIds) incidentById.delete(id);
-  for (const incident of incidents) incidentById.set(incident.id, incident);
+  for (const incident of incidents) incidentById.set(incident.id, decodeIncident(incident));
   return { ...cache, version, incidentById };
 }

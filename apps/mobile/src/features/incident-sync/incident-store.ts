@@ -30,8 +30,9 @@ interface IncidentStore {
 const MAX_FEED_AGE_MS = 90 * MINUTE_MS;
 /** A smaller change of the measured offset is network latency. */
 const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
-const INCIDENT_SAVE_INTERVAL_MS = 2 * SECOND_MS;
-const STATUS_SAVE_INTERVAL_MS = MINUTE_MS;
+/** A save encodes every incident, so a larger cache is saved less often. */
+const SAVE_INTERVAL_MS_PER_INCIDENT = 200;
+const MAX_SAVE_INTERVAL_MS = MINUTE_MS;
 
 export async function createIncidentStore({
   clock,
@@ -98,8 +99,11 @@ export async function createIncidentStore({
       if (serverClock.now() >= nextExpiryAt) store.setState(deriveState);
       const saveIntervalMs =
         data.incidents === savedData.incidents
-          ? STATUS_SAVE_INTERVAL_MS
-          : INCIDENT_SAVE_INTERVAL_MS;
+          ? MAX_SAVE_INTERVAL_MS
+          : Math.min(
+              MAX_SAVE_INTERVAL_MS,
+              savedData.incidents.length * SAVE_INTERVAL_MS_PER_INCIDENT,
+            );
       if (data === savedData || Math.abs(clock.now() - savedAtMs) < saveIntervalMs) return;
       savedData = data;
       savedAtMs = clock.now();
