@@ -66,6 +66,15 @@ test('shows the next incident and lists the nearest three ahead', async () => {
   expect(screen.getByTestId('alert-panel')).toHaveAccessibleName('Accident, 800 m, Zhongshan Road');
 });
 
+test('clusters overlapping pins, but never the pin of the next incident', async () => {
+  await renderMap({
+    incidents: [800, 850, 900].map((distanceM) => placeIncident(`${distanceM}`, distanceM, 0)),
+  });
+
+  expect(listTestIds(/^pin-/)).toEqual(['pin-800']);
+  expect(screen.getByTestId('cluster')).toHaveAccessibleName('2 incidents. Zoom in');
+});
+
 test('labels an official pin, and opens its incident on a tap', async () => {
   await renderMap({ incidents: [placeIncident('a', 2000, 0, { source: 'official' })] });
 

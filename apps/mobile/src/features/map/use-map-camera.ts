@@ -1,7 +1,9 @@
 import type { Position } from '@traffic/core/geo/geometry';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { useApplication } from '../../application/application-provider';
+import { isLocationAvailable } from '../location/location-tracker';
 import { useSettings } from '../settings/use-settings';
 import {
   aimCamera,
@@ -34,7 +36,9 @@ interface MapCameraControl {
 
 /** Follows the vehicle until the user moves the map, and then subscribes to the browsed area. */
 export function useMapCamera(layout: MapLayout): MapCameraControl {
-  const { incidentSync } = useApplication();
+  const { incidentSync, location } = useApplication();
+  const isFocused = useIsFocused();
+  const hasLocationAccess = useStore(location.store, ({ access }) => isLocationAvailable(access));
   const { mode, radiusKm } = useSettings();
   const lat = useAlertView((view) => view.vehicle?.lat);
   const lon = useAlertView((view) => view.vehicle?.lon);
@@ -62,17 +66,19 @@ export function useMapCamera(layout: MapLayout): MapCameraControl {
   const isBrowsing = browsing !== null;
   const vehiclePoint = isBrowsing ? null : automatic.vehiclePoint;
   const browsedBox = vehiclePoint ? null : viewport.box;
+  const isAwaitingFix = hasLocationAccess && !isBrowsing && vehiclePoint === null;
 
   useFocusEffect(
     useCallback(() => {
-      if (isBrowsing || browsedBox === null) return incidentSync.setBrowsedBox(browsedBox);
+      if (!isAwaitingFix) return incidentSync.setBrowsedBox(browsedBox);
       const timer = setTimeout(() => incidentSync.setBrowsedBox(browsedBox), FIRST_FIX_TIMEOUT_MS);
       return () => clearTimeout(timer);
-    }, [incidentSync, browsedBox, isBrowsing]),
+    }, [incidentSync, browsedBox, isAwaitingFix]),
   );
 
   return {
-    camera,
+    // A map that another screen covers would still draw every frame of a camera move.
+    camera: isFocused ? camera : null,
     viewport,
     vehiclePoint,
     isBrowsing,

@@ -94,7 +94,8 @@ export function MapView({
       compass={false}
       dragPan={isInteractive}
       touchZoom={isInteractive}
-      doubleTapZoom={isInteractive}
+      // Its zoom is animated, so it cannot be told from a camera move and would not stop one.
+      doubleTapZoom={camera === null}
       doubleTapHoldZoom={isInteractive}
       touchRotate={false}
       touchPitch={false}
