@@ -1,14 +1,6 @@
 import type { CommunityAdapters } from '../../src/features/community/community-adapters';
-
-function createFakeSecureStorage() {
-  const values = new Map<string, string>();
-  return {
-    values,
-    getItem: async (key: string) => values.get(key) ?? null,
-    setItem: async (key: string, value: string) => void values.set(key, value),
-    removeItem: async (key: string) => void values.delete(key),
-  };
-}
+import { createSingleInstanceStorage } from '../../src/platform/storage/atomic-storage';
+import { createMemoryStorage } from '../support/memory-storage';
 
 /** The content of a saved photo is its source URI. */
 function createFakePhotoFiles() {
@@ -25,7 +17,8 @@ function createFakePhotoFiles() {
 export function createFakeCommunityAdapters() {
   let uuidCount = 0;
   return {
-    secureStorage: createFakeSecureStorage(),
+    secureStorage: createMemoryStorage(),
+    atomicStorage: createSingleInstanceStorage(createMemoryStorage()),
     createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
     camera: {
       isPermissionDenied: async () => false,

@@ -45,6 +45,7 @@ test('times a request out and retries on location fixes while timers are paused'
       : server.fetch(url, init);
   const { community } = (await createTestApplication({ ...adapters, fetch })).application;
   await community.offlineQueue.enqueueWrite({ operation });
+  await advanceTime(0);
   isStalled = false;
 
   for (const elapsedMs of [15_000, 5000]) {
@@ -121,8 +122,44 @@ test('keeps a write whose token was revoked, and asks for a sign-in', async () =
 test('rejects a write that cannot be stored', async () => {
   const { offlineQueue, adapters } = await createQueue();
   const warn = jest.spyOn(console, 'warn').mockImplementation();
-  jest.spyOn(adapters.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+  jest.spyOn(adapters.atomicStorage, 'updateItem').mockRejectedValueOnce(new Error('Disk full'));
   await expect(offlineQueue.enqueueWrite({ operation })).rejects.toThrow('Disk full');
   expect(offlineQueue.store.getState().writes).toEqual([]);
   warn.mockRestore();
+});
+
+test('two tabs keep each other’s writes, and neither sends one that the other discarded', async () => {
+  const { application, offlineQueue, adapters, server } = await createQueue();
+  const post = acceptReports(server);
+  server.isReachable = false;
+  const discardedId = await offlineQueue.enqueueWrite({ operation });
+  const secondTab = (await createTestApplication(adapters)).application;
+  const secondQueue = secondTab.community.offlineQueue;
+  await offlineQueue.enqueueWrite({ operation: createReportOperation('first tab') });
+  await advanceTime();
+  await secondQueue.enqueueWrite({ operation: createReportOperation('second tab') });
+  secondQueue.discardWrites(({ id }) => id === discardedId);
+  await advanceTime();
+  secondTab.dispose();
+
+  server.isReachable = true;
+  await advanceTime(6000);
+  expect(post.mock.calls.map(([{ body }]) => body.note)).toEqual(['first tab', 'second tab']);
+  expect(application.community.offlineQueue.store.getState().writes).toEqual([]);
+});
+
+test('a storage failure at launch loses neither a write nor its photo', async () => {
+  const { application, offlineQueue, adapters, server } = await createQueue();
+  await offlineQueue.enqueueWrite({ operation, photoUri: 'photo' });
+  await advanceTime();
+  application.dispose();
+
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(adapters.atomicStorage, 'updateItem').mockRejectedValueOnce(new Error('Locked'));
+  const { community } = (await createTestApplication(adapters)).application;
+  warn.mockRestore();
+  const post = acceptReports(server);
+  await community.offlineQueue.enqueueWrite({ operation });
+  await advanceTime(6000);
+  expect(post.mock.calls.map(([{ body }]) => body.photoBase64)).toEqual([null, btoa('photo')]);
 });

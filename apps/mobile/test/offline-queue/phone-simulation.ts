@@ -3,6 +3,7 @@ import { createHttpClient } from '../../src/api/http-client';
 import { createEventChannel } from '../../src/application/event-channel';
 import { createAccountService } from '../../src/features/account/account-service';
 import { createOfflineQueue } from '../../src/features/offline-queue/offline-queue';
+import { createSingleInstanceStorage } from '../../src/platform/storage/atomic-storage';
 import { createFakeCommunityAdapters } from '../community/fake-community-adapters';
 import type { FakeServer } from '../community/fake-server';
 import { createMemoryStorage } from '../support/memory-storage';
@@ -18,11 +19,11 @@ export async function createPhoneSimulation(server: FakeServer) {
   const pendingRequests: ((delivery: Delivery) => Promise<void>)[] = [];
 
   async function launchProcess() {
-    const state = { isAlive: true, pendingCommits: [] as (() => void)[] };
+    const state = { isAlive: true, isLaunched: false, pendingCommits: [] as (() => void)[] };
     const storage = {
       ...disk,
       setItem: (key: string, value: string) =>
-        key === 'offline-queue'
+        state.isLaunched && key === 'offline-queue'
           ? new Promise<void>((resolve) => {
               state.pendingCommits.push(() => resolve(disk.setItem(key, value)));
             })
@@ -42,7 +43,13 @@ export async function createPhoneSimulation(server: FakeServer) {
     const httpClient = createHttpClient({ serverUrl: 'https://server.test', fetch });
     const ticks = createEventChannel<number>();
     const account = await createAccountService({ httpClient, storage }, adapters.secureStorage);
-    const offlineQueue = await createOfflineQueue({ clock, storage, ticks }, adapters, account);
+    const atomicStorage = createSingleInstanceStorage(storage);
+    const offlineQueue = await createOfflineQueue(
+      { clock, ticks },
+      { ...adapters, atomicStorage },
+      account,
+    );
+    state.isLaunched = true;
     return { state, ticks, account, offlineQueue };
   }
 

@@ -5,11 +5,14 @@ import type { PhotoCompressor } from '../../platform/photo-compressor/photo-comp
 import type { PhotoFiles } from '../../platform/photo-files/photo-files';
 import type { PushChannel } from '../../platform/push/push-channel';
 import type { ShareSheet } from '../../platform/share/share-sheet';
+import type { AtomicStorage } from '../../platform/storage/atomic-storage';
 import type { KeyValueStorage } from '../../platform/storage/key-value-storage';
 
 export interface CommunityAdapters {
   /** Holds the token and nothing else. */
   secureStorage: KeyValueStorage;
+  /** Holds the offline queue. */
+  atomicStorage: AtomicStorage;
   createUuid: () => string;
   camera: Camera;
   photoCompressor: PhotoCompressor;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { createAdMobProvider } from '../../platform/ads/admob-provider';
@@ -8,6 +9,7 @@ import { createDocumentPhotoFiles } from '../../platform/photo-files/document-ph
 import { createPushChannel } from '../../platform/push/push-channel';
 import { createSecureStorage } from '../../platform/secure-storage/secure-storage';
 import { createShareSheet } from '../../platform/share/share-sheet';
+import { createSingleInstanceStorage } from '../../platform/storage/atomic-storage';
 import type { CommunityAdapters } from './community-adapters';
 
 export function createCommunityAdapters(): CommunityAdapters {
@@ -17,6 +19,7 @@ export function createCommunityAdapters(): CommunityAdapters {
   });
   return {
     secureStorage: createSecureStorage(),
+    atomicStorage: createSingleInstanceStorage(AsyncStorage),
     createUuid: randomUUID,
     camera: createCamera(),
     photoCompressor: createNativePhotoCompressor(),

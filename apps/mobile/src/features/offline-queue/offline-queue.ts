@@ -55,24 +55,33 @@ interface Attempt {
   isRetryRequested: boolean;
 }
 
+function hasExpired({ createdAt }: QueuedWrite, nowMs: number): boolean {
+  return nowMs - createdAt >= MAX_REPORT_AGE_MS;
+}
+
 export async function createOfflineQueue(
-  { clock, storage, ticks }: Pick<BaseServices, 'clock' | 'storage' | 'ticks'>,
-  { photoFiles, createUuid }: Pick<CommunityAdapters, 'photoFiles' | 'createUuid'>,
+  { clock, ticks }: Pick<BaseServices, 'clock' | 'ticks'>,
+  adapters: Pick<CommunityAdapters, 'atomicStorage' | 'photoFiles' | 'createUuid'>,
   account: Pick<AccountService, 'store' | 'callEndpoint'>,
 ): Promise<OfflineQueue> {
-  const store = await createOfflineQueueStore(storage, photoFiles);
+  const { atomicStorage, photoFiles, createUuid } = adapters;
+  const store = await createOfflineQueueStore(atomicStorage, photoFiles);
   const results = createEventChannel<AttemptResult>();
   const getUserId = () => account.store.getState().profile?.id;
   let currentAttempt: Attempt | null = null;
 
-  async function attemptWrite(write: QueuedWrite): Promise<AttemptResult> {
+  /** Resolves to null when the write has just expired, or another tab has removed it. */
+  async function attemptWrite(write: QueuedWrite): Promise<AttemptResult | null> {
     const timeoutMs = write.hasPhoto ? PHOTO_TIMEOUT_MS : TIMEOUT_MS;
     const controller = new AbortController();
     const attempt = { controller, deadlineAt: clock.now() + timeoutMs, isRetryRequested: false };
     currentAttempt = attempt;
     try {
       const photoBase64 = write.hasPhoto ? await photoFiles.readBase64(write.id) : null;
-      // The account may have changed while the photo was read.
+      await store.synchronize();
+      const isQueued = store.getState().writes.some(({ id }) => id === write.id);
+      if (!isQueued || hasExpired(write, clock.now())) return null;
+      // The account may have changed during the reads.
       if (write.userId !== getUserId()) return { write, status: 'deferred' };
       const { callEndpoint } = account;
       const options = { callEndpoint, clock, photoBase64, timeoutMs, signal: controller.signal };
@@ -86,7 +95,8 @@ export async function createOfflineQueue(
       }
       const attemptCount = write.attemptCount + 1;
       const delayMs = attempt.isRetryRequested ? 0 : getRetryDelayMs(attemptCount, error);
-      store.updateWrite(write.id, { attemptCount, nextAttemptAt: clock.now() + delayMs });
+      const deferredWrite = { ...write, attemptCount, nextAttemptAt: clock.now() + delayMs };
+      store.updateWrites((other) => (other.id === write.id ? deferredWrite : other));
       return { write, status: 'deferred' };
     } finally {
       currentAttempt = null;
@@ -100,14 +110,14 @@ export async function createOfflineQueue(
       return;
     }
     for (const write of store.getState().writes) {
-      if (nowMs - write.createdAt >= MAX_REPORT_AGE_MS) store.failWrite(write, 'expired');
+      if (hasExpired(write, nowMs)) store.failWrite(write, 'expired');
     }
     const dueWrite = store
       .getState()
       .writes.find((write) => write.userId === getUserId() && write.nextAttemptAt <= nowMs);
     if (!dueWrite) return;
     void attemptWrite(dueWrite).then((result) => {
-      results.emit(result);
+      if (result) results.emit(result);
       processWrites();
     });
   }
@@ -124,7 +134,7 @@ export async function createOfflineQueue(
       const write = {
         id: createUuid(),
         userId,
-        // One invalid write would invalidate the stored list at the next launch.
+        // An invalid write would be dropped silently when the storage is next read.
         operation: writeOperationSchema.parse(operation),
         hasPhoto: photoUri !== null,
         createdAt,
@@ -137,7 +147,7 @@ export async function createOfflineQueue(
     },
     retryNow() {
       if (currentAttempt) currentAttempt.isRetryRequested = true;
-      for (const { id } of store.getState().writes) store.updateWrite(id, { nextAttemptAt: 0 });
+      store.updateWrites((write) => ({ ...write, nextAttemptAt: 0 }));
       processWrites();
     },
   };

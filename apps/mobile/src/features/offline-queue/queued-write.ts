@@ -46,11 +46,33 @@ const failedWriteSchema = queuedWriteSchema
   .extend({ reason: z.union([errorCodeSchema, z.literal('expired')]) });
 export type FailedWrite = z.infer<typeof failedWriteSchema>;
 
-export const offlineQueueStateSchema = z.object({
-  writes: z.array(queuedWriteSchema),
-  failures: z.array(failedWriteSchema),
+export interface OfflineQueueState {
+  writes: QueuedWrite[];
+  failures: FailedWrite[];
+}
+
+const STORAGE_VERSION = 1;
+const storedListsSchema = z.object({
+  writes: z.array(z.unknown()),
+  failures: z.array(z.unknown()),
 });
-export type OfflineQueueState = z.infer<typeof offlineQueueStateSchema>;
+
+export function serializeOfflineQueue(state: OfflineQueueState): string {
+  return JSON.stringify({ version: STORAGE_VERSION, ...state });
+}
+
+/** Drops an invalid item and keeps the others. Missing or corrupt `json` gives an empty state. */
+export function parseOfflineQueue(json: string | null): OfflineQueueState {
+  try {
+    const { writes, failures } = storedListsSchema.parse(JSON.parse(json ?? ''));
+    return {
+      writes: writes.flatMap((write) => queuedWriteSchema.safeParse(write).data ?? []),
+      failures: failures.flatMap((failure) => failedWriteSchema.safeParse(failure).data ?? []),
+    };
+  } catch {
+    return { writes: [], failures: [] };
+  }
+}
 
 export function isPermanentRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && !TRANSIENT_ERROR_CODES.includes(error.code);

@@ -31,7 +31,7 @@ export const translations = defineTranslations({
   },
   'zh-TW': {
     created: '回報已送出，謝謝你！',
-    merged: '剛剛已有人回報，你的回報已計為一次感謝。',
+    merged: '剛剛有人回報過了，已幫你送出感謝。',
     duplicate: '你已經回報過這個狀況了。',
     expired: '回報已送出，但已超過時效，不會顯示在地圖上。',
     edited: '備註已更新。',
