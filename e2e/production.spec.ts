@@ -48,6 +48,7 @@ test('npm start serves a web build with no fake, which announces a feed record',
     WEB_DIRECTORY: webDirectory,
   });
   const policyViolations: string[] = [];
+  const requestedOrigins = new Set<string>();
   const phone = await createPhone(browser, server.origin, {
     path: server.origin,
     fix: { ...getDemoPose('國道1號', 'south', 23), speedKmh: 100 },
@@ -56,6 +57,7 @@ test('npm start serves a web build with no fake, which announces a feed record',
         if (message.text().includes('Content Security Policy'))
           policyViolations.push(message.text());
       });
+      page.on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));
       return page.addInitScript(interceptSpeech);
     },
   });
@@ -72,6 +74,7 @@ test('npm start serves a web build with no fake, which announces a feed record',
       .poll(() => phone.page.evaluate(() => window.spokenTexts))
       .toContainEqual(expect.stringMatching(/^Accident ahead, 1 kilometre, Freeway 1 southbound/));
     await expect(phone.page.getByTestId('ad-banner')).toHaveCount(0);
+    expect([...requestedOrigins]).toEqual([server.origin]);
     expect(policyViolations).toEqual([]);
     expect(phone.pageErrors).toEqual([]);
   } finally {

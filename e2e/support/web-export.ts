@@ -1,6 +1,9 @@
 import path from 'node:path';
 import { execa } from 'execa';
-import { OFFLINE_EXPO_ENVIRONMENT } from '../../apps/server/dev/expo-project.ts';
+import {
+  OFFLINE_EXPO_ENVIRONMENT,
+  OWN_BASE_MAP_ENVIRONMENT,
+} from '../../apps/server/dev/expo-project.ts';
 
 /** Exports an Expo project's web build, with source maps, and returns its directory. */
 export async function exportWebBuild(projectDirectory: string): Promise<string> {
@@ -8,7 +11,7 @@ export async function exportWebBuild(projectDirectory: string): Promise<string> 
   await execa({
     cwd: projectDirectory,
     preferLocal: true,
-    env: OFFLINE_EXPO_ENVIRONMENT,
+    env: { ...OFFLINE_EXPO_ENVIRONMENT, ...OWN_BASE_MAP_ENVIRONMENT },
   })`expo export --platform web --source-maps --output-dir ${outputDirectory}`;
   return outputDirectory;
 }

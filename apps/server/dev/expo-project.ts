@@ -10,3 +10,8 @@ export const OFFLINE_EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };
+
+export const OWN_BASE_MAP_ENVIRONMENT = {
+  EXPO_PUBLIC_MAP_STYLE_LIGHT: '/v1/base-map/style.json?theme=light',
+  EXPO_PUBLIC_MAP_STYLE_DARK: '/v1/base-map/style.json?theme=dark',
+};

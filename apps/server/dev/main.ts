@@ -9,12 +9,8 @@ import { enableGracefulShutdown } from '../src/operations/graceful-shutdown.ts';
 import { prepareDevDatabase } from './dev-database.ts';
 import { parseDevOptions } from './dev-options.ts';
 import { createDevServer } from './dev-server.ts';
+import { OWN_BASE_MAP_ENVIRONMENT } from './expo-project.ts';
 import { startWebBundler } from './web-bundler.ts';
-
-const OWN_BASE_MAP_ENVIRONMENT = {
-  EXPO_PUBLIC_MAP_STYLE_LIGHT: '/v1/base-map/style.json?theme=light',
-  EXPO_PUBLIC_MAP_STYLE_DARK: '/v1/base-map/style.json?theme=dark',
-};
 
 /** Rejects with EADDRINUSE before any slow work starts. */
 async function assertPortIsFree(port: number): Promise<void> {

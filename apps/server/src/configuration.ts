@@ -1,6 +1,7 @@
 /** The production server's environment variables. */
 import path from 'node:path';
 import { z } from 'zod';
+import { appLinksEnvironmentSchema } from './app-links/register-app-links.ts';
 import { databaseEnvironmentSchema } from './commands/environment.ts';
 import { communityEnvironmentSchema } from './community/community-environment.ts';
 import { conditionsEnvironmentSchema } from './conditions/live-traffic-feed.ts';
@@ -20,6 +21,7 @@ export const configurationSchema = z.object({
     .default('apps/mobile/dist/web')
     .describe('Output of `npm run build:web`, relative to the repository'),
   ...communityEnvironmentSchema.shape,
+  ...appLinksEnvironmentSchema.shape,
   ...feedEnvironmentSchema.shape,
   ...conditionsEnvironmentSchema.shape,
   ...httpEnvironmentSchema.shape,

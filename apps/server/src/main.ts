@@ -1,6 +1,7 @@
 /** The production entry point: reads the configuration and builds the real adapters. */
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { registerAppLinks } from './app-links/register-app-links.ts';
 import { parseEnvironment } from './commands/environment.ts';
 import { runCommand } from './commands/run-command.ts';
 import { createCommunityAdapters } from './community/community-adapters.ts';
@@ -35,6 +36,7 @@ await runCommand(async () => {
   );
   enableGracefulShutdown(logger, server.close);
 
+  registerAppLinks(server.http, configuration);
   const directory = path.resolve(REPOSITORY_DIRECTORY, configuration.WEB_DIRECTORY);
   if (existsSync(path.join(directory, 'index.html'))) {
     await registerWebApp(server.http, {
