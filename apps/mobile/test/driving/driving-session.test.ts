@@ -154,3 +154,41 @@ test('the driving session ends with a notification after 30 minutes stationary',
     [{ title: 'Driving stopped automatically' }],
   ]);
 });
+
+test('the Live Activity recovers when location services return in the background', async () => {
+  const { adapters, vehicle } = await startDrive();
+  adapters.appState.setForeground(false);
+  await vehicle.driveTo(200);
+  adapters.location.access.areServicesEnabled = false;
+  await jest.advanceTimersByTimeAsync(20_000);
+  adapters.location.access.areServicesEnabled = true;
+  await vehicle.driveTo(400);
+  expect(adapters.liveActivity.views.at(-1).status).toBe('clear');
+});
+
+test('swiping the Android app away sends a warning and removes the task, until it is reopened', async () => {
+  const { adapters, vehicle } = await startDrive();
+  const { backgroundUpdates } = adapters.location;
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  adapters.appState.setForeground(false);
+  await vehicle.driveTo(200);
+  backgroundUpdates.isRunning = false;
+  backgroundUpdates.start.mockRejectedValueOnce(new Error('The session requires the foreground'));
+  backgroundUpdates.stop.mockClear();
+  await jest.advanceTimersByTimeAsync(5000);
+  warn.mockRestore();
+  expect(adapters.localNotifier.show.mock.calls).toMatchObject([[{ title: 'Alerts are paused' }]]);
+  expect(backgroundUpdates.stop).toHaveBeenCalledTimes(1);
+
+  adapters.appState.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(backgroundUpdates.isRunning).toBe(true);
+});
+
+test('Start prompts again after a one-time permission has expired', async () => {
+  const location = createFakeLocation({ permission: 'denied' });
+  location.requestPermission.mockImplementation(
+    async () => (location.access.permission = 'foreground'),
+  );
+  expect(getState(await startDrive({ overrides: { location } })).isSessionActive).toBe(true);
+});

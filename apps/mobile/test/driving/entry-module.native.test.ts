@@ -72,6 +72,7 @@ test('the voice ducks other audio, in silent mode and in the background, and res
     { text: '前方事故，800公尺，中山路', ...voiceOptions },
     { isActive: false },
   ]);
+  expect(nativeState.audioPlayerCount).toBe(0);
 });
 
 test('road tiles are stored in the cache directory', async () => {

@@ -10,6 +10,8 @@ export const nativeState = {
   activities: [],
   layoutSource: '',
   audioEvents: [],
+  audioPlayerCount: 0,
+  isInPhoneCall: false,
 };
 
 export const taskManager = {
@@ -24,6 +26,11 @@ export const iosLocation = {
   hasServicesEnabledAsync: async () => true,
   async startLocationUpdatesAsync(registeredTaskName, iosTaskOptions) {
     Object.assign(nativeState, { registeredTaskName, iosTaskOptions });
+  },
+  hasStartedLocationUpdatesAsync: async (taskName) => nativeState.registeredTaskName === taskName,
+  async stopLocationUpdatesAsync(taskName) {
+    if (nativeState.registeredTaskName !== taskName) throw new Error(`Task ${taskName} not found`);
+    nativeState.registeredTaskName = null;
   },
 };
 
@@ -41,13 +48,16 @@ export const androidLocation = {
     hasLocationServicesEnabled: () => true,
     ensureBackgroundSessionStarted: async (options) =>
       nativeState.serviceNotifications.push(options),
+    stopBackgroundSession: async () => void (nativeState.serviceNotifications = []),
     getBackgroundSessionStatus: () => ({
       state: nativeState.serviceNotifications.length > 0 ? 'PROMOTED' : 'NOT_RUNNING',
+      unthrottled: nativeState.serviceNotifications.length > 0,
     }),
   },
   LocationUpdatesHandle: function (taskName) {
     this.withProfile = () => this;
     this.start = async () => void (nativeState.registeredTaskName = taskName);
+    this.stop = async () => void (nativeState.registeredTaskName = null);
   },
 };
 
@@ -97,21 +107,26 @@ export const audio = {
       nativeState.audioEvents.push({ isChimeFinished: true, isActive: keepAudioSessionActive });
       statusListener({ didJustFinish: true });
     }
+    nativeState.audioPlayerCount++;
     return {
+      isLoaded: true,
+      playing: false,
       addListener: (_name, listener) => (statusListener = listener),
-      pause() {},
-      seekTo: async () => {},
-      play: () => setTimeout(finishChime, 2000),
+      play() {
+        this.playing = !nativeState.isInPhoneCall;
+        if (this.playing) setTimeout(finishChime, 2000);
+      },
+      release: () => nativeState.audioPlayerCount--,
     };
   },
 };
 
 export const speech = {
-  getAvailableVoicesAsync: async () => [
+  getAvailableVoicesAsync: jest.fn(async () => [
     { identifier: 'cmn-cn-x-ccc-local', language: 'zh-CN' },
     { identifier: 'cmn-tw-x-ctc-network', language: 'zh-TW' },
     { identifier: 'cmn-tw-x-ctc-local', language: 'zh-TW' },
-  ],
+  ]),
   speak(text, { language, voice, onDone }) {
     nativeState.audioEvents.push({ text, language, voice });
     setTimeout(onDone, 3000);

@@ -68,6 +68,7 @@ export function createFakeAdapters() {
     speech: createFakeSpeech(),
     audioFocus: {
       leadTimeMs: 0,
+      isWithheld: jest.fn(() => false),
       acquire: jest.fn(async () => {}),
       release: jest.fn(async () => {}),
     },

@@ -2,7 +2,7 @@ import type { LocationFix } from '@traffic/core/roads/location-fix';
 import { createEventChannel } from '../../src/application/event-channel';
 import type { LocationAccess } from '../../src/platform/location/location-provider';
 
-/** A device whose user grants each permission that the app requests. */
+/** A device whose user grants each permission that the app requests, unless it is denied. */
 export function createFakeLocation(initialAccess: Partial<LocationAccess> = {}) {
   const fixes = createEventChannel<LocationFix>();
   const access: LocationAccess = {
@@ -14,6 +14,7 @@ export function createFakeLocation(initialAccess: Partial<LocationAccess> = {}) 
   const backgroundUpdates = {
     isRunning: false,
     mayPauseTimers: false,
+    isThrottled: () => !backgroundUpdates.isRunning,
     defineTask: jest.fn(),
     start: jest.fn(async () => void (backgroundUpdates.isRunning = true)),
     stop: jest.fn(async () => void (backgroundUpdates.isRunning = false)),
@@ -26,7 +27,7 @@ export function createFakeLocation(initialAccess: Partial<LocationAccess> = {}) 
     emitFix: fixes.emit,
     getAccess: jest.fn(async () => ({ ...access })),
     requestPermission: jest.fn(async (scope: 'foreground' | 'always') => {
-      if (access.permission !== 'always') access.permission = scope;
+      if (!['always', 'denied'].includes(access.permission)) access.permission = scope;
     }),
     watchFixes: jest.fn(fixes.subscribe),
   };

@@ -55,6 +55,7 @@ export async function createDrivingSession(
   const isActive = () => store.getState().startedAt !== null;
   const getTranslator = () => createTranslator(translations, settings.getState().language);
   const runSerially = createSerialExecutor();
+  let isTaskRunning = false;
 
   function setForegroundOnly(isForegroundOnly: boolean): void {
     store.setState({
@@ -66,7 +67,7 @@ export async function createDrivingSession(
   function synchronizeTask(): Promise<void> {
     return runSerially('synchronize the location task', async () => {
       const { permission, areServicesEnabled } = location.store.getState().access;
-      let isTaskRunning = false;
+      isTaskRunning = false;
       try {
         if (isActive() && permission === 'always' && areServicesEnabled && backgroundUpdates) {
           const t = getTranslator();
@@ -76,6 +77,10 @@ export async function createDrivingSession(
           // With services off the task stays registered, and delivers again when they return.
           await backgroundUpdates?.stop();
         }
+      } catch (error) {
+        // Android refuses a start in the background. A task left registered would relaunch the app.
+        await backgroundUpdates?.stop();
+        throw error;
       } finally {
         setForegroundOnly(isActive() && !isTaskRunning);
       }
@@ -98,6 +103,8 @@ export async function createDrivingSession(
     if (isForeground) void synchronizeTask();
   });
   ticks.subscribe((nowMs) => {
+    // Swiping the app away ends Android's foreground service, with no event, but not this process.
+    if (isTaskRunning && backgroundUpdates?.isThrottled?.()) void synchronizeTask();
     const elapsedMs = nowMs - storedSession.getState().lastActiveAt;
     if (isActive() && !store.getState().isPaused && elapsedMs >= ACTIVITY_WRITE_INTERVAL_MS) {
       storedSession.setState({ lastActiveAt: nowMs });
@@ -110,8 +117,11 @@ export async function createDrivingSession(
     store,
     async start() {
       const getAccess = () => location.store.getState().access;
-      if (getAccess().permission === 'undetermined') await location.requestPermissions();
-      else await location.refreshAccess();
+      await location.refreshAccess();
+      // Android reports an expired "Only this time" as denied, although it would prompt again.
+      const { permission } = getAccess();
+      if (permission === 'undetermined' || permission === 'denied')
+        await location.requestPermissions();
       if (!isLocationAvailable(getAccess())) {
         toasts.showToast(getTranslator()('locationRequired'), 'error');
       } else if (!isActive()) {

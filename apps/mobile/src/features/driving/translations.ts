@@ -1,4 +1,5 @@
 import { defineTranslations } from '../../i18n/translator';
+import { ALWAYS_OPTION_NAMES } from '../location/always-option-names';
 
 export const translations = defineTranslations({
   en: {
@@ -14,7 +15,7 @@ export const translations = defineTranslations({
     permissionUndetermined: 'Allow location to get alerts.',
     permissionDenied: 'Location is not allowed. No alerts.',
     approximateLocation: 'Turn on precise location for alerts on your road.',
-    foregroundOnly: 'Alerts stop when you leave the app. Allow location “Always”.',
+    foregroundOnly: `Alerts stop when you leave the app. Set location to “${ALWAYS_OPTION_NAMES.en}”.`,
     visiblePageOnly: 'Alerts stop when you leave this page.',
     voiceMissing: 'This device has no English voice. Install one to hear alerts.',
     speechFailed: 'The last alert could not be spoken.',
@@ -30,16 +31,16 @@ export const translations = defineTranslations({
     pausedTitle: '路況提醒已暫停',
     pausedBody: '目前無法在背景取得位置，請開啟 App 以恢復提醒。',
     stoppedTitle: '已自動結束行車',
-    stoppedBody: '車輛已停放一段時間，為節省電力，已關閉背景定位。',
+    stoppedBody: '車輛已有一段時間沒有移動，為了省電，已關閉背景定位。',
     locationRequired: '請先開啟定位，才能開始行車。',
     servicesDisabled: '定位服務已關閉，無法提醒路況。',
     permissionUndetermined: '允許定位，才能提醒前方路況。',
     permissionDenied: '未允許定位，無法提醒路況。',
     approximateLocation: '請開啟精確位置，才能判斷所在道路。',
-    foregroundOnly: '離開 App 後不會提醒，請將定位設為「永遠」。',
+    foregroundOnly: `離開 App 後不會提醒，請將定位設為「${ALWAYS_OPTION_NAMES['zh-TW']}」。`,
     visiblePageOnly: '離開此頁面後不會提醒。',
     voiceMissing: '此裝置沒有中文語音，安裝後才能播報。',
-    speechFailed: '上一則提醒無法播報。',
+    speechFailed: '上一則提醒播報失敗。',
     lowBattery: '電量低於 20%，建議接上車充。',
     allow: '允許',
     openSettings: '設定',

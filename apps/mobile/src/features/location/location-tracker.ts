@@ -58,6 +58,8 @@ export async function createLocationTracker(
     const delayMs = (store.getState().fix?.timeMs ?? -Infinity) - newestFix.timeMs;
     if (delayMs >= 0 && delayMs <= MAX_REORDERING_MS) return;
     silenceStartedAt = clock.now();
+    // In the background, a fix is the only sign that location services are on again.
+    if (!isLocationAvailable(store.getState().access)) void refreshAccess();
     fixBatches.emit(fixes);
     store.setState({ fix: newestFix });
   }

@@ -33,14 +33,19 @@ export function createAudioLeases(
     [...leases].forEach((lease) => lease.onReady());
   }
 
+  /** If the chime fails or never reports its end, speech without ducking is better than silence. */
+  function handleChimeTimeout(): void {
+    if (audioFocus.isWithheld()) acquireFocus();
+    else grantLeases();
+  }
+
   function acquireFocus(): void {
-    // If the chime never reports its end, speech without ducking is better than silence.
     const deadlineAt = clock.now() + audioFocus.leadTimeMs + CHIME_TIMEOUT_MARGIN_MS;
-    const attempt: Phase = { name: 'acquiring', deadlineAt, onDeadline: grantLeases };
+    const attempt: Phase = { name: 'acquiring', deadlineAt, onDeadline: handleChimeTimeout };
     phase = attempt;
     audioFocus.acquire(settings.getState().voiceVolume).then(
       () => phase === attempt && grantLeases(),
-      // The system refuses for the whole of a phone call.
+      // iOS refuses for the whole of a phone call.
       () => scheduleRetry(attempt, acquireFocus),
     );
   }

@@ -6,6 +6,8 @@ export interface AudioFocus {
    * time to wake. During a phone call it rejects on iOS and stays pending on Android.
    */
   acquire(volume: number): Promise<void>;
+  /** The system keeps the chime of a pending `acquire` from playing, as during a phone call. */
+  isWithheld(): boolean;
   /** Restores other audio, and abandons a pending `acquire`. Safe to call without the focus. */
   release(): Promise<void>;
 }

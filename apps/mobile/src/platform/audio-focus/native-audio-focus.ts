@@ -5,6 +5,7 @@ import {
   setIsAudioActiveAsync,
   type AudioPlayer,
 } from 'expo-audio';
+import { Platform } from 'react-native';
 import chimeAsset from '../../../assets/chime.wav';
 import type { AudioFocus } from './audio-focus';
 
@@ -13,24 +14,22 @@ const CHIME_DURATION_MS = 2000;
 
 export function createNativeAudioFocus(): AudioFocus {
   let player: AudioPlayer | null = null;
-  let onChimeFinished: (() => void) | null = null;
-  let releaseCount = 0;
+  let generation = 0;
 
-  function createChimePlayer(): AudioPlayer {
-    // Without keepAudioSessionActive, ducking would end with the chime, before the speech.
-    const chimePlayer = createAudioPlayer(chimeAsset, { keepAudioSessionActive: true });
-    chimePlayer.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-      if (didJustFinish) onChimeFinished?.();
-    });
-    return chimePlayer;
+  /** An Android player holds a media session, which would receive the car's Play button. */
+  function discardPlayer(): void {
+    generation++;
+    player?.release();
+    player = null;
   }
 
   return {
     leadTimeMs: CHIME_DURATION_MS,
     async acquire(volume) {
+      discardPlayer();
       // Continuing after a release would duck other audio with nothing left to restore it.
-      const initialReleaseCount = releaseCount;
-      const isAbandoned = () => releaseCount !== initialReleaseCount;
+      const initialGeneration = generation;
+      const isAbandoned = () => generation !== initialGeneration;
       await setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
@@ -38,19 +37,22 @@ export function createNativeAudioFocus(): AudioFocus {
       });
       if (isAbandoned()) return;
       await setIsAudioActiveAsync(true);
-      player ??= createChimePlayer();
-      player.volume = volume;
-      // On Android, seeking a finished player would restart it before it has the focus.
-      player.pause();
-      await player.seekTo(0);
       if (isAbandoned()) return;
-      const chimeFinished = new Promise<void>((resolve) => (onChimeFinished = resolve));
-      player.play();
-      await chimeFinished;
+      await new Promise<void>((resolve) => {
+        // Without keepAudioSessionActive, ducking would end with the chime, before the speech.
+        player = createAudioPlayer(chimeAsset, { keepAudioSessionActive: true });
+        player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+          if (didJustFinish) resolve();
+        });
+        player.volume = volume;
+        player.play();
+      });
     },
+    // Android's `play` reports no refusal. A finished or failed player is no longer loaded there.
+    isWithheld: () =>
+      Platform.OS === 'android' && player !== null && player.isLoaded && !player.playing,
     release() {
-      releaseCount++;
-      onChimeFinished = null;
+      discardPlayer();
       return setIsAudioActiveAsync(false);
     },
   };

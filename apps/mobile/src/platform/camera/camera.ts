@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export interface CapturedPhoto {
   uri: string;
@@ -15,13 +16,16 @@ export interface Camera {
 
 /** In a browser, expo-image-picker opens a file input, which needs no permission. */
 export function createCamera(): Camera {
+  // Android also reports an expired "Only this time" as denied, so only a request can tell.
+  let isStatusReliable = Platform.OS !== 'android';
   return {
     async isPermissionDenied() {
       const { status } = await ImagePicker.getCameraPermissionsAsync();
-      return status === ImagePicker.PermissionStatus.DENIED;
+      return isStatusReliable && status === ImagePicker.PermissionStatus.DENIED;
     },
     async takePhoto() {
       const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+      isStatusReliable = true;
       if (!granted) return null;
       const { assets } = await ImagePicker.launchCameraAsync({
         mediaTypes: ['images'],

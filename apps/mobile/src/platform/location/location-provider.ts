@@ -30,6 +30,8 @@ export interface BackgroundUpdates {
   defineTask(handleDelivery: (fixes: LocationFix[]) => Promise<void>): void;
   /** `notice` is the text of the notification that Android shows for the foreground service. */
   start(notice: { title: string; body: string }): Promise<void>;
+  /** Android only: the foreground service is not running, so a few fixes arrive in an hour. */
+  isThrottled?(): boolean;
   /** Safe to call when the task is not running. */
   stop(): Promise<void>;
 }

@@ -72,6 +72,7 @@ export function createNativeLocationProvider(): LocationProvider {
         });
         await new LocationUpdatesHandle(LOCATION_TASK_NAME).withProfile(profile).start();
       },
+      isThrottled: () => !Location.getBackgroundSessionStatus().unthrottled,
       async stop() {
         await new LocationUpdatesHandle(LOCATION_TASK_NAME).stop();
         await Location.stopBackgroundSession();

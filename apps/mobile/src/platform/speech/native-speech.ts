@@ -1,4 +1,5 @@
 import type { Language } from '@traffic/core/settings/settings';
+import { reloadAppAsync } from 'expo';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import type { SpeechEngine } from './speech-engine';
@@ -23,6 +24,17 @@ export function createNativeSpeechEngine(): SpeechEngine {
     return { language: language.split('-')[0], voice: findVoiceIdentifier(voices, language) };
   }
 
+  /**
+   * On Android, expo-speech shuts its engine down with the activity and never creates another, so an
+   * app that is swiped away and reopened in the same process is silent. Only a reload creates a new
+   * module. The dead engine cannot list its voices; one that never could must not cause a loop.
+   */
+  async function restartEngine(error: unknown): Promise<never> {
+    if (Platform.OS === 'android' && voices?.length)
+      await reloadAppAsync('Speech engine shut down');
+    throw error;
+  }
+
   return {
     async speak({ text, language, volume }) {
       const voiceOptions = await getVoiceOptions(language);
@@ -39,7 +51,7 @@ export function createNativeSpeechEngine(): SpeechEngine {
     },
     stop: Speech.stop,
     async hasVoice(language) {
-      voices = await Speech.getAvailableVoicesAsync();
+      voices = await Speech.getAvailableVoicesAsync().catch(restartEngine);
       return findVoiceIdentifier(voices, language) !== undefined;
     },
   };
