@@ -7,6 +7,9 @@ import { THEMES } from './src/ui/theme.ts';
 const environment = readBuildEnvironment(process.env);
 const { panel, amber } = THEMES.light.colors;
 const foregroundImage = './assets/icon-foreground.png';
+const serverUrl = URL.parse(environment.EXPO_PUBLIC_SERVER_URL ?? '');
+/** Referral links to this host open the app. Both systems verify the association over HTTPS. */
+const linkHosts = serverUrl?.protocol === 'https:' ? [serverUrl.hostname] : [];
 
 const config: ExpoConfig = {
   name: ENGLISH_STRINGS.appName,
@@ -22,6 +25,7 @@ const config: ExpoConfig = {
     bundleIdentifier: environment.APP_IDENTIFIER,
     appleTeamId: environment.APPLE_TEAM_ID,
     usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: { UIBackgroundModes: ['audio'] },
     privacyManifests: PRIVACY_MANIFEST,
@@ -32,7 +36,18 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage, monochromeImage: foregroundImage, backgroundColor: panel },
     // A cloud backup would hold the announcement log and queued reports, which show where one drove.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // With it, each setAudioModeAsync of expo-audio resets the call mode and turns the
+      // speakerphone on, also during a call. Without it, Android ignores both requests.
+      'android.permission.MODIFY_AUDIO_SETTINGS',
+    ],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, path: '/redeem' },
+    })),
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: panel },
   plugins: [

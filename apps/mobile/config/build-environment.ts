@@ -3,6 +3,7 @@ import { z } from 'zod';
 const adMobAppIdSchema = z.string().regex(/^ca-app-pub-\d+~\d+$/);
 
 const environmentSchema = z.object({
+  EXPO_PUBLIC_SERVER_URL: z.string().optional(),
   APP_IDENTIFIER: z.string().default('tw.trafficalert.app'),
   APPLE_TEAM_ID: z.string().optional(),
   EAS_PROJECT_ID: z.string().optional(),

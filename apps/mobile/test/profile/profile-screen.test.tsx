@@ -41,7 +41,7 @@ test('shows the account, pages through own reports and shares a link with the co
 
   await pressButton('Share');
   expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(
-    expect.stringMatching(/code AB12CD .* trafficalert:\/\/redeem\?code=AB12CD$/),
+    expect.stringMatching(/code AB12CD .* https:\/\/server\.test\/redeem\?code=AB12CD&/),
   );
 });
 

@@ -9,6 +9,7 @@ import { readBuildEnvironment } from '../../config/build-environment';
 const APP_DIRECTORY = path.resolve(__dirname, '../..');
 const BUILD_VARIABLES = {
   APP_IDENTIFIER: 'com.example.alerts',
+  EXPO_PUBLIC_SERVER_URL: 'https://alerts.example.com/',
   ADMOB_IOS_APP_ID: 'ca-app-pub-1~2',
   ADMOB_ANDROID_APP_ID: 'ca-app-pub-1~3',
 };
@@ -71,6 +72,7 @@ test('iOS has its entitlements and privacy manifest', () => {
     ...appGroups,
     'aps-environment': 'development',
     'com.apple.developer.applesignin': ['Default'],
+    'com.apple.developer.associated-domains': ['applinks:alerts.example.com'],
   });
   const manifest = readPlist('TrafficAlert/PrivacyInfo.xcprivacy');
   expect(manifest.NSPrivacyTracking).toBe(false);
@@ -95,7 +97,7 @@ test('the widget extension has the Live Activity, an icon for each kind and the 
   expect(resourcesPhase).toContain(fontFileName);
 });
 
-test('Android declares background location, its URL scheme and its AdMob id', () => {
+test('Android declares background location, its links and its AdMob id', () => {
   const manifest = readText('android/app/src/main/AndroidManifest.xml');
   for (const permission of [
     'ACCESS_FINE_LOCATION',
@@ -106,10 +108,15 @@ test('Android declares background location, its URL scheme and its AdMob id', ()
   ]) {
     expect(manifest).toContain(`"android.permission.${permission}"/>`);
   }
-  for (const permission of ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']) {
+  for (const permission of ['MODIFY_AUDIO_SETTINGS', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']) {
     expect(manifest).toContain(`"android.permission.${permission}" tools:node="remove"`);
   }
   expect(manifest).toContain('android:scheme="trafficalert"');
+  expect(
+    /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(manifest)[0],
+  ).toContain(
+    '<data android:scheme="https" android:host="alerts.example.com" android:path="/redeem"/>',
+  );
   expect(manifest).toContain(BUILD_VARIABLES.ADMOB_ANDROID_APP_ID);
   expect(readText('android/app/src/main/res/values-b+zh+Hant/strings.xml')).toContain('路況警示');
 });

@@ -1,4 +1,3 @@
-import { createURL } from 'expo-linking';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +12,13 @@ import { translations } from './translations';
 
 export function ReferralSection({ code }: { code: string }): ReactNode {
   const t = useTranslations(translations);
-  const { community, toasts } = useApplication();
+  const { community, configuration, toasts } = useApplication();
   const characters = [...code];
 
   async function shareCode(): Promise<void> {
     try {
-      const link = createURL('redeem', { queryParams: { code } });
+      // Without openExternalBrowser, LINE keeps the link in its own browser and no app opens.
+      const link = `${configuration.serverUrl}/redeem?code=${code}&openExternalBrowser=1`;
       const result = await community.shareSheet.shareText(t('shareMessage', { code, link }));
       if (result === 'copied') toasts.showToast(t('copied'), 'success');
     } catch {
