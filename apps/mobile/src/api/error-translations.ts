@@ -57,9 +57,9 @@ export const errorTranslations = defineTranslations({
   'zh-TW': {
     noConnection: '目前無法連線，請在恢復連線後再試。',
     retryLater: '請稍後再試。',
-    retryInSeconds: '請 {{count}} 秒後再試。',
-    retryInMinutes: '請 {{count}} 分鐘後再試。',
-    retryInHours: '請 {{count}} 小時後再試。',
+    retryInSeconds: '請於 {{count}} 秒後再試。',
+    retryInMinutes: '請於 {{count}} 分鐘後再試。',
+    retryInHours: '請於 {{count}} 小時後再試。',
 
     invalid_request: '無法送出，請確認內容後再試一次。',
     unauthenticated: '登入已失效，請重新登入。',
@@ -72,7 +72,7 @@ export const errorTranslations = defineTranslations({
     internal_error: '發生錯誤，{{retry}}',
     service_unavailable: '系統忙碌中，{{retry}}',
 
-    invalid_email: '請輸入正確的電子郵件，例如 name@example.com。',
+    invalid_email: '請輸入正確的電子郵件地址，例如 name@example.com。',
     invalid_email_code: '驗證碼錯誤或已過期。',
     email_send_limit_reached: '驗證碼寄送次數過多，{{retry}}',
     email_attempt_limit_reached: '驗證碼錯誤次數過多，{{retry}}',
@@ -93,10 +93,10 @@ export const errorTranslations = defineTranslations({
     report_limit_reached: '每小時最多回報 10 則，{{retry}}',
     report_under_review: '這則回報正在審核，暫時無法修改。',
 
-    own_report: '無法對自己的回報這麼做。',
-    incident_not_active: '這個事件已經結束。',
+    own_report: '這是你自己的回報，無法執行這項操作。',
+    incident_not_active: '這則路況已經結束。',
     vote_limit_reached: '回應次數已達上限，{{retry}}',
-    no_poster: '這個事件沒有可封鎖的回報者。',
+    no_poster: '這則路況沒有可封鎖的回報者。',
     block_limit_reached: '封鎖次數已達上限，{{retry}}',
 
     referral_code_not_found: '找不到這組推薦碼',

@@ -61,7 +61,7 @@ export const translations = defineTranslations({
     suspended: '已停權',
     log: '紀錄',
     hiddenEmpty: '沒有待審核的回報',
-    hiddenEmptyMessage: '回報被五位駕駛檢舉後，就會出現在這裡。',
+    hiddenEmptyMessage: '回報被 5 位駕駛檢舉後，就會出現在這裡。',
     suspendedEmpty: '沒有停權中的帳號',
     suspendedEmptyMessage: '審核回報時，可以將回報者或回應者停權。',
     logEmpty: '還沒有紀錄',

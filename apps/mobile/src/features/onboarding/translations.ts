@@ -1,11 +1,11 @@
 import { defineTranslations } from '../../i18n/translator';
+import { ALWAYS_OPTION_NAMES } from '../location/always-option-names';
 
 export const translations = defineTranslations({
   en: {
     disclaimerTitle: 'Know what’s ahead',
     locationTitle: 'Works behind your navigation app',
-    locationBody:
-      'Tap Start, then switch to any app. Allow location “Always” so that alerts continue in the background.',
+    locationBody: `Tap Start, then switch to any app. Set location to “${ALWAYS_OPTION_NAMES.en}” so that alerts continue in the background.`,
     browserLocationTitle: 'Keep this page open',
     browserLocationBody:
       'Allow location to see what is ahead. In a browser, alerts work only while this page is visible; the phone app also alerts in the background.',
@@ -25,7 +25,7 @@ export const translations = defineTranslations({
   'zh-TW': {
     disclaimerTitle: '提早掌握前方路況',
     locationTitle: '開著導航，照樣提醒',
-    locationBody: '按下開始後，就能切換到任何 App。請將定位設為「永遠」，在背景才能持續提醒。',
+    locationBody: `按下「開始行車」後，就能切換到其他 App。請將定位設為「${ALWAYS_OPTION_NAMES['zh-TW']}」，才能在背景持續提醒。`,
     browserLocationTitle: '請保持頁面開啟',
     browserLocationBody:
       '允許定位後，就能看到前方路況。瀏覽器版只在此頁面顯示時提醒；手機 App 則能在背景持續提醒。',

@@ -60,7 +60,7 @@ export const translations = defineTranslations({
     locationAccess: '定位權限',
     undetermined: '尚未設定',
     denied: '不允許',
-    foreground: '使用期間',
+    foreground: '使用 App 期間',
     always: '永遠',
     browserPermissionHint: '請在瀏覽器的網站設定中變更。',
     about: '關於',
