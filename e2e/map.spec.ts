@@ -42,13 +42,18 @@ test('a passenger browses beyond the radius, opens a cluster and an incident, an
   server,
   openPhone,
 }) => {
-  const getEastPosition = (distanceM: number) => movePosition(getPose(100), distanceM, 90);
+  const fix = { lat: 24.3, lon: 121.1 };
+  const getEastPosition = (distanceM: number) => movePosition(fix, distanceM, 90);
   const accident = await insertIncident(server, { ...getEastPosition(9000), text: '兩車追撞' });
   await insertIncident(server, { ...getEastPosition(9200), kind: 'roadworks' });
   await insertIncident(server, { source: 'official', lat: null, lon: null, text: '號誌故障' });
-  const { page } = await openPhone({ fix: getPose(100), contextOptions: { colorScheme: 'dark' } });
+  const { page } = await openPhone({ fix, contextOptions: { colorScheme: 'dark' } });
   await expect(page.getByText('Nothing reported within 5 km')).toBeVisible();
   await expect(page.getByTestId('cluster')).toHaveCount(0);
+  // The vehicle moves up to the middle of the clear area once the panels have been measured.
+  await expect
+    .poll(async () => (await page.getByTestId('vehicle').boundingBox()).y)
+    .toBeLessThan(250);
 
   await page.mouse.move(330, 250);
   await page.mouse.down();

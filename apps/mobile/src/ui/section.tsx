@@ -14,7 +14,7 @@ interface SectionProps {
 }
 
 /** Draws a hairline between its children. */
-export function RuledList({ children }: { children: ReactNode }): ReactNode {
+function RuledList({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return Children.toArray(children).map((child, index) => (
     <View

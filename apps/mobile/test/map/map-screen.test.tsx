@@ -95,7 +95,7 @@ test('applies the mode, radius and kinds of Filters at once', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Filters: Ahead 5 km' }));
   await fireEvent.press(screen.getByTestId('mode-around'));
   await fireEvent.press(screen.getByRole('radio', { name: '3 km' }));
-  await fireEvent(screen.getByRole('switch', { name: 'Roadworks' }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Roadworks'), 'valueChange', false);
   await fireEvent.press(screen.getByTestId('back'));
 
   expect(screen.getByTestId('mode-chip')).toHaveTextContent('Around 3 km');

@@ -51,5 +51,5 @@ test('offers a retry when the routes cannot be downloaded', async () => {
   fetch.mockImplementation(server.fetch);
   await fireEvent.press(retryButton);
 
-  expect(await screen.findByText('Alder Interchange – Elm Interchange')).toBeVisible();
+  expect(await screen.findByText('Alder – Elm')).toBeVisible();
 });

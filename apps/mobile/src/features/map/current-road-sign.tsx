@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     maxWidth: '100%',
     minHeight: 36,
+    pointerEvents: 'none',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },

@@ -52,6 +52,7 @@ export function usePinMarkers(
       lat,
       lon,
       anchor: 'bottom',
+      zIndex: incident.id === featuredId ? 1 : 0,
       offsetX: pin.column * PIN_WIDTH,
       label: labelParts.concat(isOfficial ? t('official') : []).join(', '),
       testID: `pin-${incident.id}`,

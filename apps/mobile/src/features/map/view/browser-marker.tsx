@@ -6,14 +6,15 @@ import { Touchable } from '../../../ui/touchable';
 import type { MapMarker } from './map-view-props';
 
 export function BrowserMarker(props: MapMarker & { map: MapLibreMap }): ReactNode {
-  const { map, lat, lon, anchor, offsetX = 0, label, testID, element, onPress } = props;
+  const { map, lat, lon, anchor, offsetX = 0, zIndex = 0, label, testID, element, onPress } = props;
   const [marker] = useState(
     () => new Marker({ element: document.createElement('div'), anchor, subpixelPositioning: true }),
   );
 
   useLayoutEffect(() => {
     marker.setLngLat([lon, lat]).setOffset([offsetX, 0]);
-  }, [marker, lat, lon, offsetX]);
+    marker.getElement().style.setProperty('z-index', String(zIndex));
+  }, [marker, lat, lon, offsetX, zIndex]);
 
   useLayoutEffect(() => {
     marker.addTo(map);

@@ -48,6 +48,7 @@ export interface MapMarker extends Position {
   anchor: 'center' | 'bottom';
   /** Moves the marker to the right, in points. */
   offsetX?: number;
+  zIndex?: number;
   label: string;
   testID: string;
   element: ReactElement;

@@ -33,7 +33,7 @@ const Overlay = memo(function Overlay({ id, features, layers }: MapOverlay) {
 });
 
 function NativeMarker(marker: MapMarker): ReactNode {
-  const { id, anchor, offsetX = 0, label, testID, element, onPress } = marker;
+  const { id, anchor, offsetX = 0, zIndex, label, testID, element, onPress } = marker;
   // The map recognizes taps itself, so a Pressable child would fire a second time.
   return (
     <Marker
@@ -41,6 +41,7 @@ function NativeMarker(marker: MapMarker): ReactNode {
       lngLat={toLonLat(marker)}
       anchor={anchor}
       offset={[offsetX, 0]}
+      style={{ zIndex }}
       onPress={onPress}
     >
       <View
