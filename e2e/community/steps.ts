@@ -19,7 +19,7 @@ export async function expectToast(page: Page, text: string | RegExp) {
   await expect(page.getByTestId('toast').filter({ hasText: text })).toBeVisible();
 }
 
-/** The two taps of a report, from the map. */
+/** The two taps of a report, from the map. On a slow machine, its countdown can outrun a third. */
 export async function startReport(page: Page, kindName: string) {
   await page.getByTestId('report-button').click();
   await page.getByRole('radio', { name: kindName }).click();
