@@ -15,9 +15,9 @@ export const communityEnvironmentSchema = z.object({
     .string()
     .min(1)
     .default('var/photos')
-    .describe('Holds the photos of this database alone, unless S3_BUCKET is set'),
+    .describe('Holds the photos, unless S3_BUCKET is set'),
   S3_BUCKET: optionalText.describe(
-    'Private S3-compatible bucket for the photos of this database alone',
+    'Private S3-compatible bucket for the photos, without versioning',
   ),
   S3_ACCESS_KEY_ID: optionalText.describe('Required with S3_BUCKET'),
   S3_SECRET_ACCESS_KEY: optionalText.describe('Required with S3_BUCKET'),

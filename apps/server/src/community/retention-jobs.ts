@@ -37,11 +37,6 @@ export function listRetentionJobs(
       run: () => photos.deleteDetachedPhotos(),
     },
     {
-      name: 'delete-orphan-photo-files',
-      cron: '37 3 * * *',
-      run: () => photos.deleteOrphanFiles(),
-    },
-    {
       name: 'revoke-apple-tokens',
       cron: '47 * * * *',
       run: () => appleSignIn.revokePendingTokens(),

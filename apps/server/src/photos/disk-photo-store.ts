@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { getPhotoFileName, parsePhotoFileName, type PhotoStore } from './photo-store.ts';
+import { getPhotoFileName, type PhotoStore } from './photo-store.ts';
 import { createThreadPoolLimit } from './thread-pool-limit.ts';
 
 /** Creates `directory` if needed, and rejects unless it is writable. */
@@ -35,12 +35,5 @@ export async function createDiskPhotoStore(directory: string): Promise<PhotoStor
       ),
     deletePhoto: (storageId, signal) =>
       accessFile(storageId, signal, (filePath) => fs.rm(filePath, { force: true })),
-    async *listStorageIds(signal) {
-      for await (const entry of await fs.opendir(directory)) {
-        signal?.throwIfAborted();
-        const storageId = parsePhotoFileName(entry.name);
-        if (storageId !== undefined) yield storageId;
-      }
-    },
   };
 }

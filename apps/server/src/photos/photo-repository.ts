@@ -60,18 +60,6 @@ export async function listDetachedPhotos(
   return rows.map((row) => row.storageId);
 }
 
-/** Returns those of `storageIds` that have no row. */
-export async function listUnknownStorageIds(
-  database: Database,
-  storageIds: readonly string[],
-): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    SELECT file.id FROM unnest(${storageIds}::uuid[]) AS file (id)
-    WHERE NOT EXISTS (SELECT FROM photos WHERE storage_id = file.id)
-  `.execute(database);
-  return rows.map((row) => row.id);
-}
-
 export async function deletePhotoRow(database: Database, storageId: string): Promise<void> {
   await database.deleteFrom('photos').where('storageId', '=', storageId).execute();
 }

@@ -1,9 +1,9 @@
 /**
- * A photo's row is written before its file and deleted after it. A file without a row is therefore
- * always an orphan, and a row without a report marks a file that is still to be deleted.
+ * A photo's row is written before its file and deleted after it, so every orphan file has a row
+ * that no report refers to. A file without a row belongs to another database and is never deleted.
  */
 import { ApiError } from '@traffic/core/api/errors';
-import { HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
+import { HOUR_MS } from '@traffic/core/time/clock';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import type { CallDependency } from '../community/dependency-guard.ts';
 import { canReadPhoto } from './photo-access.ts';
@@ -13,14 +13,12 @@ import {
   findAttachedPhoto,
   insertPhoto,
   listDetachedPhotos,
-  listUnknownStorageIds,
 } from './photo-repository.ts';
 import type { PhotoStore } from './photo-store.ts';
 import { createThreadPoolLimit } from './thread-pool-limit.ts';
 
 /** Far longer than the time from an upload to the commit of its report. */
 const ATTACHMENT_GRACE_PERIOD_MS = HOUR_MS;
-const LISTING_TIMEOUT_MS = 4 * MINUTE_MS;
 
 export interface PhotoService {
   /** Validates, re-encodes and stores an upload. Returns the photo's id. */
@@ -29,8 +27,6 @@ export interface PhotoService {
   /** Deletes those that no report refers to. What the store refuses is left to the next job. */
   discardPhotos(photoIds: readonly (string | null)[]): Promise<void>;
   deleteDetachedPhotos(): Promise<void>;
-  /** Lists the whole store, for files whose row was lost, as in a database restore. */
-  deleteOrphanFiles(): Promise<void>;
 }
 
 export function createPhotoService(
@@ -84,11 +80,6 @@ export function createPhotoService(
     async deleteDetachedPhotos() {
       const createdBefore = getDate(context, -ATTACHMENT_GRACE_PERIOD_MS);
       await deletePhotos(await listDetachedPhotos(database, { createdBefore }));
-    },
-
-    async deleteOrphanFiles() {
-      const listing = store.listStorageIds(AbortSignal.timeout(LISTING_TIMEOUT_MS));
-      await deletePhotos(await listUnknownStorageIds(database, await Array.fromAsync(listing)));
     },
   };
 }

@@ -6,18 +6,11 @@ export interface PhotoStore {
   getPhoto(storageId: string, signal?: AbortSignal): Promise<Buffer | null>;
   /** Succeeds for a missing file. */
   deletePhoto(storageId: string, signal?: AbortSignal): Promise<void>;
-  /** Skips files that the store did not name. */
-  listStorageIds(signal?: AbortSignal): AsyncIterable<string>;
 }
 
-const FILE_NAME_PATTERN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.jpg$/;
-
-export function parsePhotoFileName(fileName: string): string | undefined {
-  return FILE_NAME_PATTERN.exec(fileName)?.[1];
-}
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export function getPhotoFileName(storageId: string): string {
-  const fileName = `${storageId}.jpg`;
-  if (!FILE_NAME_PATTERN.test(fileName)) throw new Error(`storageId ${storageId} is not a UUID`);
-  return fileName;
+  if (!UUID_PATTERN.test(storageId)) throw new Error(`storageId ${storageId} is not a UUID`);
+  return `${storageId}.jpg`;
 }

@@ -1,5 +1,5 @@
-import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
-import { getPhotoFileName, parsePhotoFileName, type PhotoStore } from './photo-store.ts';
+import { NoSuchKey, S3 } from '@aws-sdk/client-s3';
+import { getPhotoFileName, type PhotoStore } from './photo-store.ts';
 
 const KEY_PREFIX = 'photos/';
 
@@ -40,15 +40,6 @@ export function createS3PhotoStore({ bucket, ...options }: S3Options): PhotoStor
     },
     async deletePhoto(storageId, abortSignal) {
       await client.deleteObject(locateObject(storageId), { abortSignal });
-    },
-    async *listStorageIds(abortSignal) {
-      const query = { Bucket: bucket, Prefix: KEY_PREFIX };
-      for await (const page of paginateListObjectsV2({ client }, query, { abortSignal })) {
-        for (const { Key = '' } of page.Contents ?? []) {
-          const storageId = parsePhotoFileName(Key.slice(KEY_PREFIX.length));
-          if (storageId !== undefined) yield storageId;
-        }
-      }
     },
   };
 }

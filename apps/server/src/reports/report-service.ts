@@ -74,8 +74,10 @@ export function createReportService(
       if (earlierSubmission) return loadResponse(earlierSubmission);
 
       contentFilter.assertAllowed('note', note);
-      const roadPosition = await locateReport(roadNamer, request, logger);
-      const photoId = photoBase64 === null ? null : await savePhoto(caller, photoBase64);
+      const [roadPosition, photoId] = await Promise.all([
+        locateReport(roadNamer, request, logger),
+        photoBase64 === null ? null : savePhoto(caller, photoBase64),
+      ]);
       const newReport = { ...roadPosition, kind, text: note, photoId, createdAt };
 
       async function postOnce(transaction: CommunityContext, user: UserRow): Promise<PostedReport> {
@@ -118,7 +120,8 @@ export function createReportService(
     async deleteIncident(caller, reportId) {
       const photoId = await runAsUser(context, caller, 'user', async (transaction, user) => {
         const report = await requireOwnReport(transaction.database, reportId, user);
-        if (report.status === 'removed') return null;
+        // A moderator's removal keeps the note and the photo.
+        if (report.status === 'removed' && !report.text && !report.photoId) return null;
         await removeIncident(transaction, report, { text: '', photoId: null });
         return report.photoId;
       });

@@ -12,9 +12,7 @@ const initialTables = await dumpTables(pool);
 /** Returns the tables that were empty after the migrations and still have rows after the jobs. */
 async function runRetentionAfter(delayMs: number) {
   clock.advanceTime(delayMs);
-  for (const name of ['delete-expired-rows', 'delete-past-incidents', 'delete-detached-photos']) {
-    await community.runJob(name);
-  }
+  await community.runAllJobs();
   const tables = await dumpTables(pool);
   return Object.keys(tables).filter((name) => tables[name] && !initialTables[name]);
 }

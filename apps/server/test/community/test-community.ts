@@ -100,8 +100,17 @@ export async function createTestCommunity(adapterOverrides = {}) {
     return { ...nodeContext, ...nodeAdapters, ...fixtures, viewerDirectory };
   }
 
+  const jobs = [];
+  function scheduleJob(job) {
+    jobs.push(job);
+    context.scheduleJob(job);
+  }
+
   return {
-    ...registerNode(context, adapters),
+    ...registerNode({ ...context, scheduleJob }, adapters),
+    async runAllJobs() {
+      for (const job of jobs) await job.run();
+    },
     /** Another API node on the same database. */
     async createNode(nodeOverrides = {}) {
       const http = await createHttpServer(context.logger);

@@ -7,7 +7,7 @@ import { testPhotoStoreContract } from './photo-store-contract.ts';
 
 const directory = await createTemporaryDirectory();
 
-testPhotoStoreContract(await createDiskPhotoStore(path.join(directory, 'new', 'photos')), 40);
+testPhotoStoreContract(await createDiskPhotoStore(path.join(directory, 'new', 'photos')));
 
 test('hanging file operations occupy two threads, and a full backlog is refused at once', async () => {
   const runLimited = createThreadPoolLimit('operations');

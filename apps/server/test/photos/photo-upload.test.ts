@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
-import path from 'node:path';
-import { HOUR_MS } from '@traffic/core/time/clock';
+import { DAY_MS, HOUR_MS } from '@traffic/core/time/clock';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { runInParallel } from '../community/api-client.ts';
@@ -111,21 +108,38 @@ test('the photo of a hidden report needs a signed path, which only its author an
   expect(await getStatus(photoPath)).toBe(404);
 });
 
-test('deleting a report deletes its photo file', async () => {
-  const filesBefore = await listPhotoFiles();
-  const { author, id, photoPath } = await postPhoto();
-  await author.deleteIncident(id);
-  expect(await getStatus(photoPath)).toBe(404);
-  expect(await listPhotoFiles()).toEqual(filesBefore);
+test.each([false, true])(
+  'deleting a report deletes its photo file (removed by a moderator: %s)',
+  async (isRemoved) => {
+    const filesBefore = await listPhotoFiles();
+    const { author, id, photoPath } = await postPhoto();
+    if (isRemoved) await (await community.createModerator()).removeIncident(id);
+    await author.deleteIncident(id);
+    expect(await getStatus(photoPath)).toBe(404);
+    expect(await listPhotoFiles()).toEqual(filesBefore);
+  },
+);
+
+test('a job deletes the file of an upload that failed after its write', async () => {
+  const { photoStore } = community;
+  async function putPhoto(storageId, bytes) {
+    await photoStore.putPhoto(storageId, bytes);
+    throw new Error('connection reset');
+  }
+  const node = await community.createNode({ photoStore: { ...photoStore, putPhoto } });
+  const stateBefore = await getStoredState();
+  await (await node.createUser()).submitReport({ photoBase64: await createPhotoBase64() });
+  expect(await listPhotoFiles()).toHaveLength(stateBefore.files.length + 1);
+  clock.advanceTime(2 * HOUR_MS);
+  await community.runAllJobs();
+  expect(await getStoredState()).toEqual(stateBefore);
 });
 
-test('orphan collection deletes a photo file that has no row, and no other file', async () => {
-  await postPhoto();
-  await fs.writeFile(path.join(community.photoDirectory, 'holiday.jpg'), jpeg);
-  const stateBefore = await getStoredState();
-  await community.photoStore.putPhoto(randomUUID(), jpeg);
-  clock.advanceTime(2 * HOUR_MS);
-  await community.runJob('delete-detached-photos');
-  await community.runJob('delete-orphan-photo-files');
-  expect(await getStoredState()).toEqual(stateBefore);
+const otherDatabaseCommunity = await createTestCommunity({ photoStore: community.photoStore });
+
+test('no job of another database that shares the photo store deletes a photo', async () => {
+  const { photoPath } = await postPhoto();
+  otherDatabaseCommunity.clock.advanceTime(365 * DAY_MS);
+  await otherDatabaseCommunity.runAllJobs();
+  expect(await getStatus(photoPath)).toBe(200);
 });

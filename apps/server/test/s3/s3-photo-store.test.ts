@@ -19,8 +19,7 @@ await vi.waitFor(() => client.listBuckets(), { timeout: 60_000, interval: 500 })
 await client.createBucket({ Bucket: bucket });
 afterAll(() => client.deleteBucket({ Bucket: bucket }));
 
-// One response of ListObjectsV2 holds 1000 keys.
-testPhotoStoreContract(createS3PhotoStore({ ...options, bucket }), 1005);
+testPhotoStoreContract(createS3PhotoStore({ ...options, bucket }));
 
 test('a refused read is an error, not a missing photo', async () => {
   const wrongCredentials = { ...credentials, secretAccessKey: 'wrong' };
