@@ -1,7 +1,7 @@
 import { EMAIL_CODE_LIFETIME_MS } from '@traffic/core/api/auth';
 import type { Language } from '@traffic/core/settings/settings';
 import { MINUTE_MS } from '@traffic/core/time/clock';
-import { createTransport } from 'nodemailer';
+import { createTransport, type SMTPTransportOptions } from 'nodemailer';
 import type { Mailer } from './mailer.ts';
 
 const SOCKET_TIMEOUT_MS = 10_000;
@@ -20,16 +20,23 @@ const TEMPLATES: Record<Language, (code: string) => { subject: string; text: str
   }),
 };
 
-export function createSmtpMailer(options: { url: string; from: string }): Mailer {
-  const transport = createTransport({
-    url: options.url,
+export function getTransportOptions(url: string): SMTPTransportOptions {
+  const isLoopback = LOOPBACK_HOSTS.includes(new URL(url).hostname);
+  return {
+    url,
     // Without this, a network attacker could strip STARTTLS and read the codes.
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(options.url).hostname),
+    requireTLS: !isLoopback,
+    // A local relay often offers STARTTLS with a self-signed certificate, which would be refused.
+    ignoreTLS: isLoopback,
     dnsTimeout: SOCKET_TIMEOUT_MS,
     connectionTimeout: SOCKET_TIMEOUT_MS,
     greetingTimeout: SOCKET_TIMEOUT_MS,
     socketTimeout: SOCKET_TIMEOUT_MS,
-  });
+  };
+}
+
+export function createSmtpMailer(options: { url: string; from: string }): Mailer {
+  const transport = createTransport(getTransportOptions(options.url));
   return {
     async sendSignInCode({ email, code, language }) {
       await transport

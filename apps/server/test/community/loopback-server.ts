@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { generate } from 'selfsigned';
 import { afterAll } from 'vitest';
 
 /** Adapts `respond({ url, headers, body })`, which returns a status and a JSON body. */
@@ -20,4 +21,13 @@ export async function startLoopbackServer(respond) {
   await once(server, 'listening');
   afterAll(() => void server.close());
   return `http://127.0.0.1:${server.address().port}`;
+}
+
+export async function createLoopbackCertificate() {
+  const { private: key, cert } = await generate([{ name: 'commonName', value: 'localhost' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+  });
+  return { key, cert };
 }

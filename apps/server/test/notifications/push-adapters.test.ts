@@ -2,12 +2,15 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createSecureServer } from 'node:http2';
 import { jwtVerify } from 'jose';
-import { generate } from 'selfsigned';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createApnsNotifier } from '../../src/notifications/apns-notifier.ts';
 import { createFcmNotifier } from '../../src/notifications/fcm-notifier.ts';
 import { createAppleCredentials } from '../auth/fake-apple-server.ts';
-import { createRequestListener, startLoopbackServer } from '../community/loopback-server.ts';
+import {
+  createLoopbackCertificate,
+  createRequestListener,
+  startLoopbackServer,
+} from '../community/loopback-server.ts';
 
 const ALERT = { title: '有駕駛感謝你的回報', body: '內文' };
 let requests;
@@ -31,13 +34,9 @@ const sendAlert = (notifier) =>
 
 describe('APNs', async () => {
   const credentials = createAppleCredentials();
-  const certificate = await generate([{ name: 'commonName', value: 'localhost' }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-  });
+  const certificate = await createLoopbackCertificate();
   const server = createSecureServer(
-    { key: certificate.private, cert: certificate.cert },
+    certificate,
     createRequestListener(async (request) => recordRequest(request)),
   ).listen(0, '127.0.0.1');
   await once(server, 'listening');
