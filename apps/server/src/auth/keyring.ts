@@ -18,7 +18,7 @@ export const authSecretSchema = z
     `expected at least ${MIN_SECRET_LENGTH} random characters, as from: openssl rand -base64 32`,
   );
 
-type HashPurpose = 'identity' | 'email' | 'email-code' | 'apple-nonce' | 'rate-limit';
+type HashPurpose = 'identity' | 'email' | 'email-code' | 'apple-nonce' | 'rate-limit' | 'vote';
 type TokenAudience = 'session' | 'photo';
 
 export interface Keyring {

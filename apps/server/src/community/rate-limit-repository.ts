@@ -1,4 +1,4 @@
-import type { GeneratedAlways } from 'kysely';
+import { sql, type GeneratedAlways } from 'kysely';
 import type { Database } from '../database/database.ts';
 
 interface RateLimitEvent {
@@ -13,35 +13,39 @@ declare module '../database/database.ts' {
   }
 }
 
-/** Returns when the key has fewer than `maxCount` events again; undefined if it has now. */
-export async function findReleaseTime(
+type ConsumptionResult = { keyHash: string } & (
+  { eventId: number; releaseTime: null } | { eventId: null; releaseTime: Date }
+);
+
+/** Inserts all of `events`, or none and returns the release time of each key at its `maxCount`. */
+export async function insertEventsWithinLimits(
   database: Database,
-  keyHash: string,
-  maxCount: number,
+  events: readonly (RateLimitEvent & { maxCount: number })[],
   now: Date,
-): Promise<Date | undefined> {
-  const event = await database
-    .selectFrom('rateLimitEvents')
-    .select('expiresAt')
-    .where('keyHash', '=', keyHash)
-    .where('expiresAt', '>', now)
-    .orderBy('expiresAt', 'desc')
-    .offset(maxCount - 1)
-    .limit(1)
-    .executeTakeFirst();
-  return event?.expiresAt;
+): Promise<ConsumptionResult[]> {
+  // An event that commits alone is not worth a wait for the disk: a crash loses under a second.
+  const commitMode = database.isTransaction
+    ? sql``
+    : sql`, set_config('synchronous_commit', 'off', true)`;
+  const { rows } = await sql<ConsumptionResult>`
+    SELECT * ${commitMode} FROM consume_rate_limits(
+      ${events.map((event) => event.keyHash)},
+      ${events.map((event) => event.maxCount)},
+      ${events.map((event) => event.expiresAt)},
+      ${now})
+  `.execute(database);
+  return rows;
 }
 
 export async function insertRateLimitEvents(
   database: Database,
-  events: readonly RateLimitEvent[],
-): Promise<number[]> {
-  const rows = await database
-    .insertInto('rateLimitEvents')
-    .values(events)
-    .returning('id')
-    .execute();
-  return rows.map((row) => row.id);
+  keyHashes: readonly string[],
+  expiresAt: Date,
+): Promise<void> {
+  await sql`
+    INSERT INTO rate_limit_events (key_hash, expires_at)
+    SELECT unnest(${keyHashes}::text[]), ${expiresAt}
+  `.execute(database);
 }
 
 export async function deleteRateLimitEvents(

@@ -34,8 +34,6 @@ export const RATE_LIMITS = {
   thanks: { maxCount: 60, windowMs: HOUR_MS, errorCode: 'vote_limit_reached' },
   /** Cleared votes and flags, which can take an incident off the map. */
   removalVotes: { maxCount: 30, windowMs: HOUR_MS, errorCode: 'vote_limit_reached' },
-  /** Deletion detaches votes, so without this a recreated account could repeat one. */
-  identicalVotes: { maxCount: 1, windowMs: DAY_MS, errorCode: 'vote_limit_reached' },
   /** A block reveals which reports share a poster. */
   blocks: { maxCount: 10, windowMs: DAY_MS, errorCode: 'block_limit_reached' },
   referralAttempts: { maxCount: 20, windowMs: HOUR_MS, errorCode: 'rate_limited' },

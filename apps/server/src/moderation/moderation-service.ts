@@ -3,11 +3,15 @@ import { runAsUser } from '../auth/access.ts';
 import { notifyViewerChange } from '../auth/session-repository.ts';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import type { Database } from '../database/database.ts';
-import { createNotFoundError, requireIncident } from '../reports/incident-visibility.ts';
+import {
+  createNotFoundError,
+  getStatusByExpiry,
+  requireIncident,
+} from '../reports/incident-visibility.ts';
 import { removeIncident } from '../reports/report-removal.ts';
-import { listCurrentReports } from '../reports/report-repository.ts';
+import { listCurrentReports, updateIncident } from '../reports/report-repository.ts';
 import { findUser, updateUser, type UserRow } from '../users/user-repository.ts';
-import { changeVoteCount, reverseVotes } from '../votes/vote-counting.ts';
+import { reverseVotes } from '../votes/vote-counting.ts';
 import { dismissFlags } from '../votes/vote-repository.ts';
 import { insertAuditEntry } from './audit-repository.ts';
 
@@ -37,12 +41,9 @@ const ACTIONS = {
     if (incident.status === 'removed') throw createNotFoundError(incidentId);
     if (incident.status !== 'hidden') return false;
     await dismissFlags(transaction.database, incidentId);
-    await changeVoteCount(
-      transaction,
-      { ...incident, status: 'active' },
-      'flag',
-      -incident.flagCount,
-    );
+    const updatedAt = getDate(transaction);
+    const status = getStatusByExpiry(incident.expiresAt, updatedAt);
+    await updateIncident(transaction.database, incidentId, { status, flagCount: 0, updatedAt });
     return true;
   },
 

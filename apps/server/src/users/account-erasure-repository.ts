@@ -20,11 +20,6 @@ export async function eraseAccount(
     .execute();
   await transaction.deleteFrom('reportSubmissions').where('userId', '=', userId).execute();
   await transaction
-    .updateTable('votes')
-    .set({ userId: null })
-    .where('userId', '=', userId)
-    .execute();
-  await transaction
     .deleteFrom('blocks')
     .where((builder) => builder.or({ blockerId: userId, blockedId: userId }))
     .execute();

@@ -8,6 +8,7 @@ import { lockIdentity } from '../auth/sign-in-service.ts';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import type { ContentFilter } from '../community/content-filter.ts';
 import type { PhotoService } from '../photos/photo-service.ts';
+import { detachVotes } from '../votes/vote-counting.ts';
 import { eraseAccount } from './account-erasure-repository.ts';
 import { insertDeletedIdentities } from './deleted-identity-repository.ts';
 import { toProfile } from './profile.ts';
@@ -46,6 +47,7 @@ export function createUserService(
         getDate(context, REVOCATION_RETRY_PERIOD_MS),
       );
     }
+    await detachVotes(transaction, user);
     const photoIds = await eraseAccount(database, user.id, getDate(context));
     await deleteSessions(database, { userId: user.id });
     return { photoIds, appleToken };

@@ -22,17 +22,41 @@ declare module '../database/database.ts' {
   }
 }
 
-/** Returns false when the user has already cast this vote. */
+export interface VotedIncident extends IncidentRow {
+  voteTypes: VoteType[];
+  /** The expiry that the feed gave an official incident, before any thank. */
+  feedExpiresAt: Date | null;
+}
+
+/** Returns false when the user has cast this vote, or a deleted account has left `voteHash`. */
 export async function insertVote(
   transaction: Database,
-  vote: Insertable<VoteTable>,
+  { incidentId, userId, type, reason = null, createdAt }: Insertable<VoteTable>,
+  voteHash: string,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await transaction
-    .insertInto('votes')
-    .values(vote)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return numInsertedOrUpdatedRows === 1n;
+  const { numAffectedRows } = await sql`
+    INSERT INTO votes (incident_id, user_id, type, reason, created_at)
+    SELECT ${incidentId}, ${userId}, ${type}, ${reason}, ${createdAt}
+    WHERE NOT EXISTS (SELECT FROM rate_limit_events WHERE key_hash = ${voteHash})
+    ON CONFLICT DO NOTHING
+  `.execute(transaction);
+  return numAffectedRows === 1n;
+}
+
+/** Returns those of the votes whose incident has not expired. */
+export async function detachVotesOfUser(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<{ incidentId: string; type: VoteType }[]> {
+  const { rows } = await sql<{ incidentId: string; type: VoteType }>`
+    WITH detached_votes AS (
+      UPDATE votes SET user_id = NULL WHERE user_id = ${userId} RETURNING incident_id, type
+    )
+    SELECT incident_id, type FROM detached_votes
+    JOIN incidents ON id = incident_id WHERE expires_at > ${now}
+  `.execute(transaction);
+  return rows;
 }
 
 export async function listVoteTypes(
@@ -73,15 +97,24 @@ export function listIncidentsAffectedByVoter(
   database: Database,
   userId: string,
   now: Date,
-): Promise<(IncidentRow & { voteTypes: VoteType[] })[]> {
+): Promise<VotedIncident[]> {
   return database
     .selectFrom('votes')
-    .innerJoin('incidents', 'incidents.id', 'incidentId')
+    .innerJoin('incidents', 'incidents.id', 'votes.incidentId')
+    .leftJoin('feedPublications as publication', 'publication.incidentId', 'incidents.id')
     .selectAll('incidents')
+    .select('publication.expiresAt as feedExpiresAt')
     .select(sql<VoteType[]>`array_agg(type)`.as('voteTypes'))
     .where((builder) => builder.and({ userId, isDismissed: false }))
-    .where((builder) => builder('expiresAt', '>', now).or('status', '=', 'hidden'))
-    .groupBy('incidents.id')
+    .where((builder) =>
+      builder.or([
+        builder('incidents.expiresAt', '>', now),
+        builder('incidents.status', '=', 'hidden'),
+        // Between two periods of its schedule, which a clearance by votes would suppress too.
+        builder('incidents.status', '=', 'cleared').and('publication.status', '<>', 'cleared'),
+      ]),
+    )
+    .groupBy(['incidents.id', 'publication.incidentId'])
     .execute();
 }
 

@@ -15,25 +15,21 @@ export const DEFAULT_OFFICIAL_LIFETIME_MS = 60 * MINUTE_MS;
 
 const THANK_EXTENSION_MS = 15 * MINUTE_MS;
 
-type ThankedIncident = Pick<Incident, 'source' | 'kind' | 'createdAt' | 'expiresAt' | 'thankCount'>;
-
-/** The default lifetime with each thank's extension, capped at twice the default. */
-function getDefaultExpiry(
-  { source, kind, createdAt }: ThankedIncident,
+/**
+ * Returns `expiresAt` extended by `thankCount` thanks, to at most twice the default lifetime. An
+ * expiry that the feed has set beyond that cap stays.
+ */
+export function extendExpiry(
+  {
+    source,
+    kind,
+    createdAt,
+    expiresAt,
+  }: Pick<Incident, 'source' | 'kind' | 'createdAt' | 'expiresAt'>,
   thankCount: number,
 ): number {
   const lifetimeMs =
     source === 'official' ? DEFAULT_OFFICIAL_LIFETIME_MS : DEFAULT_LIFETIME_MS[kind];
-  return createdAt + Math.min(lifetimeMs + thankCount * THANK_EXTENSION_MS, 2 * lifetimeMs);
-}
-
-/** Returns `expiresAt` after the incident's count of thanks changes to `thankCount`. */
-export function getExpiryAfterThanks(incident: ThankedIncident, thankCount: number): number {
-  const { expiresAt } = incident;
-  if (expiresAt === getDefaultExpiry(incident, incident.thankCount)) {
-    return getDefaultExpiry(incident, thankCount);
-  }
-  // The feed set this expiry, so thanks may extend it but never shorten it.
-  const extendedExpiry = expiresAt + (thankCount - incident.thankCount) * THANK_EXTENSION_MS;
-  return Math.max(expiresAt, Math.min(extendedExpiry, getDefaultExpiry(incident, Infinity)));
+  const extendedExpiry = expiresAt + thankCount * THANK_EXTENSION_MS;
+  return Math.max(expiresAt, Math.min(extendedExpiry, createdAt + 2 * lifetimeMs));
 }
