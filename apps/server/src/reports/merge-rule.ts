@@ -28,7 +28,7 @@ function isSameCarriageway(
     return false;
   }
   if (report.heading === null || placement.heading === null) {
-    return isSameWay || report.heading === placement.heading;
+    return isSameWay || (direction !== null && report.direction === direction);
   }
   return getHeadingDifference(report.heading, placement.heading) <= MAX_HEADING_DIFFERENCE;
 }

@@ -28,6 +28,13 @@ test.each([
   ['with a heading across north', true, { ...STREET, heading: 340 }, STREET],
   ['with no heading on the same way', true, { heading: null, direction: null }, {}],
   ['with no heading on another way', false, { heading: null, direction: null, osmWayId: 2 }, {}],
+  ['with no heading on the next way of the carriageway', true, { heading: null, osmWayId: 2 }, {}],
+  [
+    'on the other way of a divided street, when neither has a heading',
+    false,
+    { ...STREET, heading: null, osmWayId: 2 },
+    { ...STREET, heading: null },
+  ],
   ['on the same way under another name', true, { roadName: '中山高' }, {}],
   ['on another unnamed way', false, { ...UNNAMED, osmWayId: 2 }, UNNAMED],
   ['off the road network', true, { ...UNNAMED, osmWayId: null }, { ...UNNAMED, osmWayId: null }],
