@@ -42,7 +42,7 @@ export type UntimedAlertEvent =
   | { type: 'session_started'; startedAt: number }
   | { type: 'session_stopped' };
 
-/** `nowMs` is on the device's clock, like `LocationFix.timeMs`. */
+/** `nowMs` is on the device's clock. */
 export type AlertEvent = UntimedAlertEvent & { nowMs: number };
 
 export interface Utterance {
@@ -55,7 +55,7 @@ export interface Utterance {
 }
 
 export type AlertEffect =
-  /** Duck other audio. Answer with `audio_ready`, which a phone call may delay indefinitely. */
+  /** Duck other audio. Answer with `audio_ready`, which a phone call may delay. Repeats until then. */
   | { type: 'acquire_audio' }
   /** Never overlaps another utterance. Answer with `utterance_ended`. */
   | { type: 'speak'; utterance: Utterance }

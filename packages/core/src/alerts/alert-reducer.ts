@@ -11,9 +11,11 @@ import { getRoadNetwork, type AlertState, type AlertTransition } from './alert-s
 import { purgeAnnouncedLog } from './announced-log.ts';
 import { createDrivingSession, updateDrivingSession } from './driving-session.ts';
 import { updateLiveActivity } from './live-activity.ts';
+import { resetNewApproaches } from './new-approaches.ts';
 import { recordPassedIncidents } from './passed-incidents.ts';
 import { updateSpeech } from './speech.ts';
 import { updateSurroundings } from './surroundings.ts';
+import { recordKnownTrafficQueues } from './traffic-queues.ts';
 
 function applyEvent(state: AlertState, event: AlertEvent): AlertState {
   const { speech } = state;
@@ -23,7 +25,7 @@ function applyEvent(state: AlertState, event: AlertEvent): AlertState {
     case 'fixes_received':
       return {
         ...state,
-        track: applyFixes(getRoadNetwork(state), state.track, event.fixes, event.nowMs),
+        ...applyFixes(getRoadNetwork(state), state, event.fixes, event.nowMs),
       };
     case 'inputs_changed':
       return { ...state, inputs: { ...state.inputs, ...event.inputs } };
@@ -75,7 +77,8 @@ export function reduceAlertState(previous: AlertState, event: AlertEvent): Alert
   };
   commit(updateSurroundings(state, nowMs));
   commit(recordPassedIncidents(state, previous.surroundings, nowMs));
-  commit(updateDrivingSession(state, wasInTunnel, nowMs));
+  state = recordKnownTrafficQueues(resetNewApproaches(state, previous), nowMs);
+  commit(updateDrivingSession(state, previous.surroundings, wasInTunnel, nowMs));
   commit(updateSpeech(state, nowMs));
   commit(updateLiveActivity(state, nowMs));
   if (state.announcedLog !== previous.announcedLog) {

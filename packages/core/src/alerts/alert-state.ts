@@ -1,7 +1,8 @@
 import { NO_SECTION_SPEEDS } from '../api/conditions.ts';
+import { SYNCHRONIZED_CLOCK } from '../roads/receiver-clock.ts';
 import { createTileCache, type TileCache } from '../roads/tile-cache.ts';
 import type { RoadNetwork } from '../roads/turn-model.ts';
-import type { VehicleTrack } from '../roads/vehicle-track.ts';
+import type { Tracking } from '../roads/vehicle-track.ts';
 import type { Settings } from '../settings/settings.ts';
 import type { AlertEffect, AlertInputs } from './alert-events.ts';
 import type { AlertView } from './alert-view.ts';
@@ -13,11 +14,10 @@ import type { Surroundings } from './surroundings.ts';
 import { updateWatchedItems, type WatchedItems } from './watched-items.ts';
 
 /** The app reads `view`. The other fields are the engine's own. */
-export interface AlertState {
+export interface AlertState extends Tracking {
   view: AlertView;
   inputs: AlertInputs;
   tiles: TileCache;
-  track: VehicleTrack | null;
   watched: WatchedItems;
   surroundings: Surroundings | null;
   announcedLog: AnnouncedLog;
@@ -59,6 +59,7 @@ export function createAlertState(settings: Settings, announcedLog: AnnouncedLog 
     inputs,
     tiles: createTileCache(),
     track: null,
+    receiverClock: SYNCHRONIZED_CLOCK,
     watched: updateWatchedItems(null, inputs, null, 0),
     surroundings: null,
     announcedLog,

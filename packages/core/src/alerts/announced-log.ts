@@ -18,7 +18,7 @@ const RETENTION_MS = 2 * HOUR_MS;
 /** Returns `log` itself when its first entry, the oldest, is retained. */
 export function purgeAnnouncedLog(log: AnnouncedLog, nowMs: number): AnnouncedLog {
   const isRetained = (entry: AnnouncedLog[number]): boolean =>
-    nowMs - entry.announcedAt < RETENTION_MS;
+    Math.abs(nowMs - entry.announcedAt) < RETENTION_MS;
   return log[0] === undefined || isRetained(log[0]) ? log : log.filter(isRetained);
 }
 

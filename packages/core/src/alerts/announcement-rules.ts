@@ -3,6 +3,7 @@
  * so it holds nothing obsolete and every distance is the current one.
  */
 import type { LocatedIncident } from '../api/incident.ts';
+import { isCriticalIncident } from '../incidents/severity.ts';
 import { findNextTunnel } from '../roads/road-ahead.ts';
 import { MINUTE_MS, SECOND_MS } from '../time/clock.ts';
 import type { Alert, CameraAlert, IncidentAlert } from './alert.ts';
@@ -10,6 +11,7 @@ import type { AlertState } from './alert-state.ts';
 import { isAnnounced } from './announced-log.ts';
 import {
   findDueStepM,
+  findReachedStepM,
   getLastStepM,
   UTTERANCE_DURATION_S,
   type Announcement,
@@ -18,6 +20,8 @@ import {
 import { listLastExitAnnouncements } from './last-exit.ts';
 import {
   findTrafficQueueAnnouncement,
+  isTrafficQueueAnnounced,
+  isVehicleQueueing,
   listTrafficQueues,
   type TrafficQueue,
 } from './traffic-queues.ts';
@@ -26,6 +30,10 @@ const LONG_ROADWORKS_LOG_ID = 'long-roadworks';
 const MIN_LONG_ROADWORKS_M = 3000;
 const LONG_ROADWORKS_INTERVAL_MS = 15 * MINUTE_MS;
 const SHARED_CAMERA_DISTANCE_M = 2000;
+/** Nearer cameras share the reminder too. The list has a row for each lane or offence of a site. */
+const CAMERA_SITE_LENGTH_M = 200;
+/** A vehicle in a traffic queue cannot reach this limit. */
+const MIN_EXPRESSWAY_LIMIT_KMH = 80;
 /** The next event may come one fix interval later. */
 const FIX_INTERVAL_S = 1;
 /** With this lead, the distance still rounds to the distance step. */
@@ -43,6 +51,18 @@ function isLongRoadworks({ kind, extent, summary }: LocatedIncident): boolean {
   );
 }
 
+/** An incident that becomes critical is announced again, even at the same distance step. */
+function findCriticalAnnouncement(
+  alert: IncidentAlert,
+  context: AnnouncementContext,
+): Announcement | null {
+  const criticalLogId = `critical:${alert.id}`;
+  const isNews = alert.relation !== 'nearby' && !isAnnounced(context.log, criticalLogId);
+  const distanceStepM = (isNews ? findReachedStepM : findDueStepM)(alert, context);
+  if (distanceStepM === null) return null;
+  return { alert, distanceStepM, logIds: [alert.id], sharedLogIds: [criticalLogId] };
+}
+
 function findIncidentAnnouncement(
   alert: IncidentAlert,
   trafficQueues: readonly TrafficQueue[],
@@ -52,17 +72,36 @@ function findIncidentAnnouncement(
   if (distanceStepM === null) return null;
   const { incident } = alert;
   const { log, nowMs } = context;
-  const hasTrafficQueue = trafficQueues.some(({ causes }) => causes.includes(incident));
-  if (hasTrafficQueue && distanceStepM > getLastStepM(context)) return null;
+  const isNamedWithTrafficQueue = trafficQueues.some(
+    (trafficQueue) =>
+      trafficQueue.causes[0] === incident && !isTrafficQueueAnnounced(trafficQueue, log),
+  );
+  if (isNamedWithTrafficQueue && distanceStepM > getLastStepM(context)) return null;
   if (!isLongRoadworks(incident))
-    return { alert, distanceStepM, logId: alert.id, sharedLogIds: [] };
+    return { alert, distanceStepM, logIds: [alert.id], sharedLogIds: [] };
 
   const isRecentlyAnnounced = log.some(
     ({ incidentId, announcedAt }) =>
-      incidentId === LONG_ROADWORKS_LOG_ID && nowMs - announcedAt < LONG_ROADWORKS_INTERVAL_MS,
+      incidentId === LONG_ROADWORKS_LOG_ID &&
+      Math.abs(nowMs - announcedAt) < LONG_ROADWORKS_INTERVAL_MS,
   );
   if (isRecentlyAnnounced || isAnnounced(log, alert.id)) return null;
-  return { alert, distanceStepM, logId: alert.id, sharedLogIds: [LONG_ROADWORKS_LOG_ID] };
+  return { alert, distanceStepM, logIds: [alert.id], sharedLogIds: [LONG_ROADWORKS_LOG_ID] };
+}
+
+/** Its limit would be no use in a jam, and would mislead before a camera with a lower one. */
+function isCameraPremature(
+  { camera, distanceM }: CameraAlert,
+  context: AnnouncementContext,
+): boolean {
+  const limitKmh = camera.speedLimitKmh ?? 0;
+  if (limitKmh >= MIN_EXPRESSWAY_LIMIT_KMH && isVehicleQueueing(context)) return true;
+  return context.alerts.some(
+    (other) =>
+      other.type === 'camera' &&
+      (other.camera.speedLimitKmh ?? Infinity) < limitKmh &&
+      other.endDistanceM < distanceM - CAMERA_SITE_LENGTH_M,
+  );
 }
 
 /** A camera is announced once, and again at the last distance step to a driver above its limit. */
@@ -71,21 +110,27 @@ function findCameraAnnouncement(
   context: AnnouncementContext,
 ): Announcement | null {
   const distanceStepM = findDueStepM(alert, context);
-  if (distanceStepM === null) return null;
+  if (distanceStepM === null || isCameraPremature(alert, context)) return null;
   const { speedLimitKmh, isAverageSpeedZone } = alert.camera;
   const isSpeeding = speedLimitKmh !== null && Math.round(context.speedMps * 3.6) > speedLimitKmh;
   const isReminderDue = isSpeeding && distanceStepM <= getLastStepM(context);
   if (isAnnounced(context.log, alert.id) && !isReminderDue) return null;
-  const sharedLogIds = context.alerts
-    .filter(
-      (other) =>
-        other.type === 'camera' &&
-        other.camera.speedLimitKmh === speedLimitKmh &&
-        (isAverageSpeedZone || !other.camera.isAverageSpeedZone) &&
-        other.distanceM - alert.distanceM <= SHARED_CAMERA_DISTANCE_M,
-    )
-    .map(({ id }) => id);
-  return { alert, distanceStepM, logId: alert.id, sharedLogIds };
+  const listSimilarIds = (rangeM: number): string[] =>
+    context.alerts
+      .filter(
+        (other) =>
+          other.type === 'camera' &&
+          other.camera.speedLimitKmh === speedLimitKmh &&
+          (isAverageSpeedZone || !other.camera.isAverageSpeedZone) &&
+          other.distanceM - alert.distanceM <= rangeM,
+      )
+      .map(({ id }) => id);
+  return {
+    alert,
+    distanceStepM,
+    logIds: listSimilarIds(CAMERA_SITE_LENGTH_M),
+    sharedLogIds: listSimilarIds(SHARED_CAMERA_DISTANCE_M),
+  };
 }
 
 function findAnnouncement(
@@ -96,7 +141,10 @@ function findAnnouncement(
   if (alert.type === 'camera') return findCameraAnnouncement(alert, context);
   const sharedQueue = trafficQueues.find((item) => item.isShared && item.members.includes(alert));
   if (sharedQueue !== undefined) return findTrafficQueueAnnouncement(sharedQueue, context);
-  return alert.type === 'incident' ? findIncidentAnnouncement(alert, trafficQueues, context) : null;
+  if (alert.type !== 'incident') return null;
+  return isCriticalIncident(alert.incident)
+    ? findCriticalAnnouncement(alert, context)
+    : findIncidentAnnouncement(alert, trafficQueues, context);
 }
 
 /** Returns the head of the utterance queue. */

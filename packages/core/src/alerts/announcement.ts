@@ -7,7 +7,7 @@ export interface Announcement {
   alert: Alert;
   distanceStepM: number;
   /** Logged at `distanceStepM`. */
-  logId: string;
+  logIds: string[];
   /** What shares this announcement. Logged at the first distance step. */
   sharedLogIds: string[];
   /** For a traffic queue. */
@@ -34,6 +34,8 @@ export const UTTERANCE_DURATION_S = 5;
 /** The vehicle would pass a nearer position before the kind is spoken. */
 const MIN_WARNING_S = 1;
 const MIN_WARNING_DISTANCE_M = 10;
+/** Within this of a distance step, the spoken distance is the step's. */
+const SPOKEN_ROUNDING_M = 50;
 
 export function getLastStepM({ distanceStepsM }: AnnouncementContext): number {
   return distanceStepsM.at(-1)!;
@@ -45,6 +47,7 @@ export function findReachedStepM(alert: Alert, context: AnnouncementContext): nu
   const { distanceStepsM, speedMps, leadM } = context;
   if (alert.endDistanceM < Math.max(MIN_WARNING_DISTANCE_M, speedMps * MIN_WARNING_S)) return null;
   if (alert.isEntered) return 0;
+  if (alert.isAwaitingTurn) return null;
   if (alert.isLastStepOnly && distanceM > getLastStepM(context) + leadM) return null;
   if (!alert.isInRadius || distanceM > distanceStepsM[0]! + leadM) {
     return alert.relation === 'path' && distanceM <= context.tunnelRangeM
@@ -54,7 +57,7 @@ export function findReachedStepM(alert: Alert, context: AnnouncementContext): nu
   // A first announcement that would run into the next step counts as that step.
   const marginM = isAnnounced(context.log, alert.id)
     ? leadM
-    : Math.max(leadM, speedMps * UTTERANCE_DURATION_S);
+    : Math.max(leadM, SPOKEN_ROUNDING_M, speedMps * UTTERANCE_DURATION_S);
   return distanceStepsM.filter((stepM) => distanceM <= stepM + marginM).at(-1)!;
 }
 

@@ -13,7 +13,7 @@ export interface Viewpoint {
   sector: Sector;
   radiusM: number;
   roadAhead: RoadAhead;
-  /** Where the path stops at a tile that did not load in time. */
+  /** Where the path stops at a tile that did not load in time, or at an unmapped road. */
   gaps: PathGap[];
   /** The tiles around the vehicle are still expected, so the sector rule would be premature. */
   isAwaitingTiles: boolean;
@@ -29,9 +29,15 @@ export interface Approach {
   isInRadius: boolean;
   /** The road is in doubt, or the vehicle joins an extent midway. */
   isLastStepOnly: boolean;
+  /** It lies so far beyond a split of the road that a warning after the split is in time. */
+  isAwaitingTurn: boolean;
+  isJoinedMidway: boolean;
   /** Null unless `relation` is `path`. */
   edge: Edge | null;
 }
+
+const MIN_WARNING_AFTER_SPLIT_S = 8;
+const MIN_WARNING_AFTER_SPLIT_M = 100;
 
 /** A cheap test that rules out most of a city's incidents before anything is measured. */
 export function canBeAhead(
@@ -47,7 +53,7 @@ export function canBeAhead(
 }
 
 export function getApproach(
-  { sector, radiusM, roadAhead }: Viewpoint,
+  { vehicle, sector, radiusM, roadAhead }: Viewpoint,
   placement: RoadPlacement,
   accuracyM: number,
 ): Approach {
@@ -64,6 +70,8 @@ export function getApproach(
       isEntered,
       isInRadius,
       isLastStepOnly: false,
+      isAwaitingTurn: false,
+      isJoinedMidway: false,
       edge: null,
     };
   }
@@ -74,6 +82,10 @@ export function getApproach(
     isEntered: location.startM < 0,
     isInRadius,
     isLastStepOnly: location.isUncertain || location.isJoinedMidway,
+    isAwaitingTurn:
+      location.beyondSplitM >=
+      Math.max(MIN_WARNING_AFTER_SPLIT_M, vehicle.speedMps * MIN_WARNING_AFTER_SPLIT_S),
+    isJoinedMidway: location.isJoinedMidway,
     edge: location.edge,
   };
 }

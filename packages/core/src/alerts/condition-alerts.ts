@@ -1,12 +1,14 @@
 /** Speed cameras and slow sections. Both concern only the driver's own carriageway. */
 import type { RoadSection, SpeedCamera } from '../api/conditions.ts';
 import type { RoadPlacement } from '../api/incident.ts';
+import { isControlledAccess } from '../roads/road-attributes.ts';
 import type { CameraAlert, SectionAlert } from './alert.ts';
 import { getApproach, isOnOwnRoad, type Approach, type Viewpoint } from './approach.ts';
 import type { SlowSection } from './watched-items.ts';
 
 /** Slow stretches with a shorter gap between them are one traffic queue. */
 const MAX_TRAFFIC_QUEUE_GAP_M = 800;
+const MAX_STREET_LIMIT_KMH = 60;
 const SPEED_INCREMENT_KMH = 5;
 
 export function getSectionLogId({ id }: RoadSection): string {
@@ -22,7 +24,16 @@ export function listCameraAlerts(
   viewpoint: Viewpoint,
   cameras: readonly SpeedCamera[],
 ): CameraAlert[] {
+  const way = viewpoint.roadAhead.hypotheses[0]?.edge.way;
+  const isOnMainLine = way !== undefined && isControlledAccess(way);
   return cameras.flatMap((camera) => {
+    // The limit shows that a camera on no known road is on a street beside the freeway.
+    if (
+      isOnMainLine &&
+      camera.osmWayId === null &&
+      (camera.speedLimitKmh ?? Infinity) <= MAX_STREET_LIMIT_KMH
+    )
+      return [];
     const approach = findOwnRoadApproach(viewpoint, camera);
     return approach ? { type: 'camera', id: `camera:${camera.id}`, camera, ...approach } : [];
   });

@@ -1,5 +1,6 @@
 /** Which incidents the map shows, and which of them may be announced. */
 import type { LocatedIncident, RoadPlacement } from '../api/incident.ts';
+import { isCriticalIncident } from '../incidents/severity.ts';
 import type { IncidentAlert } from './alert.ts';
 import type { NearbyIncident } from './alert-view.ts';
 import { canBeAhead, getApproach, isOnOwnRoad, type Approach, type Viewpoint } from './approach.ts';
@@ -59,14 +60,18 @@ export function filterIncidents(
       ? isOnOwnRoad(viewpoint, placement, accuracyM, approach)
       : isVisible || approach.relation === 'path';
     if (isAlert) {
-      const isLastStepOnly =
-        myRoadOnly && (approach.isLastStepOnly || incident.candidateOsmWayIds !== undefined);
+      // A critical incident is worth a warning that may prove needless.
+      const canWait = myRoadOnly && !isCriticalIncident(incident);
+      const isLastStepOnly = canWait
+        ? approach.isLastStepOnly || incident.candidateOsmWayIds !== undefined
+        : myRoadOnly && approach.isJoinedMidway;
       result.alerts.push({
         type: 'incident',
         id: incident.id,
         incident,
         ...approach,
         isLastStepOnly,
+        isAwaitingTurn: canWait && approach.isAwaitingTurn,
       });
     }
   }

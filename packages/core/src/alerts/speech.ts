@@ -15,11 +15,14 @@ export interface Speech {
   status: 'idle' | 'acquiring' | 'ready' | 'speaking';
   /** Of the current or last utterance. */
   utteranceId: number;
+  /** When the utterance or the request for audio started. */
   startedAt: number;
 }
 
 /** A synthesizer may never report an utterance's end, which would leave other audio ducked. */
 const UTTERANCE_TIMEOUT_MS = 15 * SECOND_MS;
+/** A lost `audio_ready` would silence every announcement until none is due. */
+const AUDIO_RETRY_MS = 5 * SECOND_MS;
 
 const OUTAGE_WARNINGS: Record<OutageReason, BilingualName> = {
   location: { zh: '收不到定位訊號，路況提醒暫停', en: 'No location signal. Alerts are paused' },
@@ -52,9 +55,9 @@ function speakAnnouncement(
   announcement: Announcement,
   nowMs: number,
 ): AlertTransition {
-  const { alert, distanceStepM, logId, sharedLogIds } = announcement;
+  const { alert, distanceStepM, logIds, sharedLogIds } = announcement;
   const { settings } = state.inputs;
-  const log = appendToAnnouncedLog(state.announcedLog, [logId], distanceStepM, nowMs);
+  const log = appendToAnnouncedLog(state.announcedLog, logIds, distanceStepM, nowMs);
   const newIds = sharedLogIds.filter((id) => !isAnnounced(log, id));
   const announcedLog = appendToAnnouncedLog(
     log,
@@ -80,8 +83,14 @@ function startNextUtterance(state: AlertState, nowMs: number): AlertTransition {
     if (speech.status === 'idle') return { state, effects: [] };
     return { state: withStatus(state, 'idle'), effects: [{ type: 'release_audio' }] };
   }
-  if (speech.status === 'idle') {
-    return { state: withStatus(state, 'acquiring'), effects: [{ type: 'acquire_audio' }] };
+  const isRetryDue =
+    speech.status === 'acquiring' &&
+    Math.abs(nowMs - speech.startedAt) >= state.inputs.audioLeadMs + AUDIO_RETRY_MS;
+  if (speech.status === 'idle' || isRetryDue) {
+    return {
+      state: { ...state, speech: { ...speech, status: 'acquiring', startedAt: nowMs } },
+      effects: [{ type: 'acquire_audio' }],
+    };
   }
   if (speech.status === 'acquiring') return { state, effects: [] };
   if (announcement !== null) return speakAnnouncement(state, announcement, nowMs);

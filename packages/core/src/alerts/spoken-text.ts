@@ -66,12 +66,13 @@ function formatAlertDistance(alert: Exclude<Alert, SectionAlert>, locale: Locale
 function formatSections({ sections, speedKmh }: SectionAlert, { language, units }: Locale): string {
   const start = pronounceName(sections[0].startName, language);
   const end = pronounceName(sections.at(-1)!.endName, language);
+  const stretch = start === end ? start : `${start}${language === 'en' ? ' to ' : '到'}${end}`;
   const speed = convertSpeed(speedKmh, units);
   const isMetric = units === 'metric';
   return localizeName(
     {
-      zh: `${start}到${end}，時速${speed}${isMetric ? '' : '英里'}`,
-      en: `${start} to ${end}, ${speed} ${isMetric ? 'kilometres' : 'miles'} an hour`,
+      zh: `${stretch}，時速${speed}${isMetric ? '' : '英里'}`,
+      en: `${stretch}, ${speed} ${isMetric ? 'kilometres' : 'miles'} an hour`,
     },
     language,
   );

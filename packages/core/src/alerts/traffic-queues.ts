@@ -2,7 +2,8 @@
 import type { LocatedIncident } from '../api/incident.ts';
 import { isCriticalIncident } from '../incidents/severity.ts';
 import type { Alert, IncidentAlert, SectionAlert } from './alert.ts';
-import { isAnnounced } from './announced-log.ts';
+import type { AlertState } from './alert-state.ts';
+import { appendToAnnouncedLog, isAnnounced, type AnnouncedLog } from './announced-log.ts';
 import { findReachedStepM, type Announcement, type AnnouncementContext } from './announcement.ts';
 import { getSectionLogId, groupAdjacent } from './condition-alerts.ts';
 import { TRAFFIC_QUEUE_SPEED_KMH } from './watched-items.ts';
@@ -32,9 +33,13 @@ export function listTrafficQueues(alerts: readonly Alert[]): TrafficQueue[] {
     const causes = incidents.flatMap(({ causeIncidentId }) => {
       const cause =
         causeIncidentId === null ? undefined : alerts.find(({ id }) => id === causeIncidentId);
-      return cause?.type === 'incident' ? cause.incident : [];
+      // A critical incident keeps announcements of its own.
+      return cause?.type === 'incident' && !isCriticalIncident(cause.incident)
+        ? cause.incident
+        : [];
     });
     const hasSections = incidents.length < members.length;
+    const hasCause = incidents.some(({ causeIncidentId }) => causeIncidentId !== null);
     const hasExtent = incidents.some(({ extent }) => extent !== null);
     return {
       members,
@@ -42,24 +47,53 @@ export function listTrafficQueues(alerts: readonly Alert[]): TrafficQueue[] {
         member.type === 'sections' ? member.sections.map(getSectionLogId) : member.id,
       ),
       causes,
-      isShared: hasSections || causes.length > 0 || (hasExtent && members.length > 1),
+      isShared: hasSections || hasCause || (hasExtent && members.length > 1),
     };
   });
 }
 
 /** A driver who is already this slow needs no warning of slow traffic. */
-export function isVehicleQueueing({ speedMps }: AnnouncementContext): boolean {
+export function isVehicleQueueing({ speedMps }: { speedMps: number }): boolean {
   return speedMps * 3.6 < TRAFFIC_QUEUE_SPEED_KMH;
+}
+
+export function isTrafficQueueAnnounced({ logIds }: TrafficQueue, log: AnnouncedLog): boolean {
+  return logIds.some((id) => isAnnounced(log, id));
+}
+
+/**
+ * Logs every part of a traffic queue that the driver has heard of or is caught in, so that it stays
+ * silent when it grows, and when traffic briefly speeds up.
+ */
+export function recordKnownTrafficQueues(state: AlertState, nowMs: number): AlertState {
+  const { surroundings, announcedLog: log } = state;
+  if (surroundings === null) return state;
+  const isKnown = (trafficQueue: TrafficQueue): boolean =>
+    isTrafficQueueAnnounced(trafficQueue, log) ||
+    (trafficQueue.members[0].isEntered &&
+      trafficQueue.causes.length === 0 &&
+      isVehicleQueueing(surroundings.estimate));
+  const ids = listTrafficQueues(surroundings.alerts)
+    .filter((trafficQueue) => trafficQueue.isShared && isKnown(trafficQueue))
+    .flatMap(({ logIds }) => logIds.filter((id) => !isAnnounced(log, id)));
+  if (ids.length === 0) return state;
+  const firstStepM = Math.max(...state.inputs.settings.alertDistancesM);
+  return { ...state, announcedLog: appendToAnnouncedLog(log, ids, firstStepM, nowMs) };
 }
 
 /** Warns once, before the tail. This is also the first announcement of the traffic queue's cause. */
 export function findTrafficQueueAnnouncement(
-  { members: [tail], logIds, causes: [cause] }: TrafficQueue,
+  trafficQueue: TrafficQueue,
   context: AnnouncementContext,
 ): Announcement | null {
+  const {
+    members: [tail],
+    logIds,
+    causes: [cause],
+  } = trafficQueue;
   const distanceStepM = findReachedStepM(tail, context);
   if (distanceStepM === null || (cause === undefined && isVehicleQueueing(context))) return null;
-  if (logIds.some((id) => isAnnounced(context.log, id))) return null;
+  if (isTrafficQueueAnnounced(trafficQueue, context.log)) return null;
   const sharedLogIds = cause === undefined ? logIds : [...logIds, cause.id];
-  return { alert: tail, distanceStepM, logId: tail.id, sharedLogIds, cause };
+  return { alert: tail, distanceStepM, logIds: [tail.id], sharedLogIds, cause };
 }

@@ -3,7 +3,13 @@ import { getDistanceM, getHeadingDifference } from '../geo/geometry.ts';
 import { SECOND_MS } from '../time/clock.ts';
 import { scoreHeading, scorePosition, scoreSpeedChange } from './emission-model.ts';
 import type { LocationFix } from './location-fix.ts';
-import { getAccuracyM, isPreciseFix, MIN_MOVING_SPEED_MPS, type Motion } from './motion-filter.ts';
+import {
+  getAccuracyM,
+  isPreciseFix,
+  MIN_COURSE_SPEED_MPS,
+  MIN_MOVING_SPEED_MPS,
+  type Motion,
+} from './motion-filter.ts';
 import type { Projection, RoadPosition } from './road-edge.ts';
 import { listProjections, listTileKeysAround } from './road-graph.ts';
 import { createTransitionScorer, JUMP_SCORE } from './transition-model.ts';
@@ -44,7 +50,10 @@ const MAX_MISFIT_RATE = 0.5;
 function isMisfit({ distanceM, heading }: Projection, motion: Motion): boolean {
   return (
     distanceM > Math.max(MAX_FIT_DISTANCE_M, 3 * getAccuracyM(motion.fix)) ||
-    (motion.heading !== null && getHeadingDifference(heading, motion.heading) > MAX_FIT_DEGREES)
+    // In a crawl round a bend, the heading lags far behind the road's.
+    (motion.heading !== null &&
+      motion.speedMps >= MIN_COURSE_SPEED_MPS &&
+      getHeadingDifference(heading, motion.heading) > MAX_FIT_DEGREES)
   );
 }
 

@@ -29,6 +29,7 @@ const DEFAULT_ACCURACY_M = 10;
 const MIN_ACCURACY_M = 5;
 const MAX_SPEED_MPS = 70;
 const MIN_DISPLACEMENT_M = 25;
+const MAX_ORIGIN_AGE_MS = 2 * MINUTE_MS;
 const BASE_TOLERANCE_M = 25;
 const MAX_ACCELERATION_MPS2 = 6;
 const MIN_CONSISTENT_FIX_COUNT = 2;
@@ -79,10 +80,23 @@ function getCourse({ heading }: LocationFix, speedMps: number): number | null {
   return speedMps >= MIN_COURSE_SPEED_MPS ? heading : null;
 }
 
+/** Moves the origin by a standing vehicle's drift, so that stop-and-go traffic still gives a heading. */
+function shiftOrigin({ origin, fix: lastFix }: Motion, fix: LocationFix): LocationFix {
+  if (fix.timeMs - origin.timeMs > MAX_ORIGIN_AGE_MS) return fix;
+  return {
+    ...origin,
+    lat: origin.lat + fix.lat - lastFix.lat,
+    lon: origin.lon + fix.lon - lastFix.lon,
+  };
+}
+
 function measureVelocity(
   motion: Motion,
   fix: LocationFix,
 ): Pick<Motion, 'speedMps' | 'heading' | 'origin'> {
+  if (fix.speedMps !== null && fix.speedMps < MIN_MOVING_SPEED_MPS) {
+    return { speedMps: fix.speedMps, heading: motion.heading, origin: shiftOrigin(motion, fix) };
+  }
   const displacementM = getDistanceM(motion.origin, fix);
   const elapsedS = (fix.timeMs - motion.origin.timeMs) / SECOND_MS;
   const accuracyM = Math.max(getAccuracyM(fix), getAccuracyM(motion.origin));
@@ -94,13 +108,10 @@ function measureVelocity(
     (isMeasurable ? displacementM / elapsedS : Math.min(motion.speedMps, thresholdM / elapsedS));
   const isMoving = speedMps >= MIN_MOVING_SPEED_MPS;
   const course = getCourse(fix, speedMps);
-  // While the receiver reports a standstill, the origin follows the drift of the position.
-  const isStandstill = fix.speedMps !== null && !isMoving;
   return {
     speedMps,
     heading: course ?? (isMeasurable && isMoving ? getBearing(motion.origin, fix) : motion.heading),
-    origin:
-      hasMoved || isStandstill || (course !== null && fix.speedMps !== null) ? fix : motion.origin,
+    origin: hasMoved || (course !== null && fix.speedMps !== null) ? fix : motion.origin,
   };
 }
 

@@ -1,7 +1,7 @@
 /** Whether a placement lies on the road ahead, and how far along it. */
 import type { Extent, RoadPlacement } from '../api/incident.ts';
 import { getHeadingDifference, type LonLat } from '../geo/geometry.ts';
-import type { PathStep, ProbablePath } from './probable-path.ts';
+import { findPathStep, type PathStep, type ProbablePath } from './probable-path.ts';
 import type { RoadAhead, Span } from './road-ahead.ts';
 import { isControlledAccess } from './road-attributes.ts';
 import { getEndPoint, projectOntoEdge, type Edge, type Projection } from './road-edge.ts';
@@ -13,6 +13,8 @@ interface PathLocation extends Span {
   edge: Edge;
   /** The vehicle may well be on another road, or its road splits on the way there. */
   isUncertain: boolean;
+  /** From the last split of the road to `startM`; 0 without one. */
+  beyondSplitM: number;
   /** The path enters an extent between its ends, at `startM`. */
   isJoinedMidway: boolean;
 }
@@ -122,14 +124,14 @@ function findExtentOnPath(
 
 function findPointOnPath(
   roadAhead: RoadAhead,
-  { stepsByWayId }: ProbablePath,
+  path: ProbablePath,
   placement: RoadPlacement,
   accuracyM: number,
 ): PathHit | null {
-  if (placement.osmWayId !== null && !stepsByWayId.has(placement.osmWayId)) return null;
+  if (placement.osmWayId !== null && !path.stepsByWayId.has(placement.osmWayId)) return null;
   for (const { edge, offsetM } of snapPlacement(roadAhead, placement, accuracyM) ?? []) {
-    const step = stepsByWayId.get(edge.way.osmWayId)?.find((item) => item.edge.id === edge.id);
-    if (step !== undefined) return { step, span: { startM: offsetM, endM: offsetM } };
+    const step = findPathStep(path, edge);
+    if (step !== null) return { step, span: { startM: offsetM, endM: offsetM } };
   }
   return null;
 }
@@ -154,11 +156,13 @@ export function locateOnPath(
     const edgeStartM = hit.step.startM - offsetM;
     const endM = edgeStartM + hit.span.endM;
     if (endM < 0) continue;
-    if (!hit.step.isBeyondSplit) directProbability += probability;
+    const { splitM } = hit.step;
+    if (splitM === null) directProbability += probability;
     pathProbability += probability * hit.step.likelihood;
     const isJoinedMidway = edgeStartM > 0 && hit.span.startM < -EXTENT_TOLERANCE_M;
     const startM = edgeStartM + (isJoinedMidway ? 0 : hit.span.startM);
-    location ??= { edge: hit.step.edge, startM, endM, isJoinedMidway };
+    const beyondSplitM = splitM === null ? 0 : startM + offsetM - splitM;
+    location ??= { edge: hit.step.edge, startM, endM, beyondSplitM, isJoinedMidway };
   }
   if (location === null || pathProbability < MIN_PATH_PROBABILITY) return null;
   return { ...location, isUncertain: directProbability < MIN_CERTAIN_PROBABILITY };

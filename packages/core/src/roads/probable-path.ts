@@ -9,10 +9,12 @@ export interface PathStep {
   /** From the start of the path's first edge. */
   startM: number;
   likelihood: number;
-  isBeyondSplit: boolean;
+  /** Like `startM`, to the last split of the road before this edge. */
+  splitM: number | null;
+  previous: PathStep | null;
 }
 
-/** Where a path stops because the next tile is not loaded. */
+/** Where a path stops because the next tile is not loaded, or the road is not mapped. */
 export interface PathGap {
   tileKey: number;
   position: Position;
@@ -35,9 +37,8 @@ const STREET_PATH_LENGTH_M = 3000;
 
 /** The path reaches as far as a vehicle is likely to stay on that type of road. */
 function getPathLengthM(way: RoadAttributes, isBranch: boolean): number {
-  if (isBranch) return STREET_PATH_LENGTH_M;
   if (isControlledAccess(way) || way.isTunnel) return MAX_PATH_LENGTH_M;
-  return way.routeName === null ? STREET_PATH_LENGTH_M : ROUTE_PATH_LENGTH_M;
+  return isBranch || way.routeName === null ? STREET_PATH_LENGTH_M : ROUTE_PATH_LENGTH_M;
 }
 
 /** The path extends at least `minLengthM` beyond `firstEdge`, where the road does. */
@@ -52,7 +53,7 @@ export function findProbablePath(
   const gaps: PathGap[] = [];
   const visitedEdgeIds = new Set<string>();
   const branchStarts: PathStep[] = [
-    { edge: firstEdge, startM: 0, likelihood: 1, isBeyondSplit: false },
+    { edge: firstEdge, startM: 0, likelihood: 1, splitM: null, previous: null },
   ];
 
   // The loop also visits the branches that it appends.
@@ -61,7 +62,7 @@ export function findProbablePath(
     let entry = branchStart.edge;
     let step: PathStep | undefined = branchStart;
     while (step !== undefined && !visitedEdgeIds.has(step.edge.id)) {
-      const { edge, startM, likelihood }: PathStep = step;
+      const { edge, startM, likelihood, splitM }: PathStep = step;
       visitedEdgeIds.add(edge.id);
       if (!isBranch) mainSteps.push(step);
       const waySteps = stepsByWayId.get(edge.way.osmWayId);
@@ -75,19 +76,22 @@ export function findProbablePath(
       if (endM - firstEdge.lengthM > Math.max(minLengthM, getPathLengthM(entry.way, isBranch)))
         break;
       const turns = listPlausibleTurns(network, edge, entry);
-      if (turns === null) {
+      // A one-way freeway has no dead end, so the map lacks a part of it.
+      const isUnmapped = turns?.length === 0 && edge.way.isOneWay && isControlledAccess(edge.way);
+      if (turns === null || isUnmapped) {
         const position = toPosition(getEndPoint(edge));
         gaps.push({ tileKey: edge.endTileKey, position, distanceM: endM });
         break;
       }
-      const isBeyondSplit: boolean = step.isBeyondSplit || turns[0]?.isSplit === true;
+      const previous: PathStep = step;
       step = undefined;
       for (const turn of turns) {
         const next: PathStep = {
           edge: turn.edge,
           startM: endM,
           likelihood: likelihood * turn.likelihood,
-          isBeyondSplit,
+          splitM: turn.isSplit ? endM : splitM,
+          previous,
         };
         if (next.likelihood < BRANCH_LIKELIHOOD) continue;
         if (step === undefined) step = next;
@@ -96,4 +100,8 @@ export function findProbablePath(
     }
   }
   return { mainSteps, stepsByWayId, tileKeys, gaps };
+}
+
+export function findPathStep({ stepsByWayId }: ProbablePath, edge: Edge): PathStep | null {
+  return stepsByWayId.get(edge.way.osmWayId)?.find((step) => step.edge.id === edge.id) ?? null;
 }

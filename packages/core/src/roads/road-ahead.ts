@@ -2,7 +2,13 @@
 import type { RoadPlacement } from '../api/incident.ts';
 import type { Position } from '../geo/geometry.ts';
 import type { Hypothesis } from './map-matcher.ts';
-import { findProbablePath, type PathGap, type ProbablePath } from './probable-path.ts';
+import {
+  findPathStep,
+  findProbablePath,
+  type PathGap,
+  type ProbablePath,
+} from './probable-path.ts';
+import type { Edge } from './road-edge.ts';
 import { listTileKeysAround } from './road-graph.ts';
 import type { RoadNetwork } from './turn-model.ts';
 
@@ -67,6 +73,15 @@ export function listRequiredTileKeys({ hypotheses }: RoadAhead, position: Positi
 /** Returns the best path's gaps, with distances from the vehicle. */
 export function listPathGaps({ hypotheses: [best] }: RoadAhead): PathGap[] {
   return best?.path.gaps.map((gap) => ({ ...gap, distanceM: gap.distanceM - best.offsetM })) ?? [];
+}
+
+/** Whether a path reaches `to` by way of `from`, which it does not when they are on two branches. */
+export function doesEdgeLeadTo({ hypotheses }: RoadAhead, from: Edge, to: Edge): boolean {
+  return hypotheses.some(({ path }) => {
+    let step = findPathStep(path, to);
+    while (step !== null && step.edge.id !== from.id) step = step.previous;
+    return step !== null;
+  });
 }
 
 /** Returns the distances to the entrance and the exit of the next tunnel on the best path. */

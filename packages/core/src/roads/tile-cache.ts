@@ -46,7 +46,7 @@ export function isTileLoading(cache: TileCache, key: number, nowMs: number): boo
   return (
     request !== undefined &&
     !cache.graph.has(key) &&
-    nowMs - request.firstRequestedAt < LOAD_TIMEOUT_MS
+    Math.abs(nowMs - request.firstRequestedAt) < LOAD_TIMEOUT_MS
   );
 }
 

@@ -2,7 +2,7 @@
 import type { BilingualName } from '../api/incident.ts';
 import { getHeadingDifference } from '../geo/geometry.ts';
 import type { Settings } from '../settings/settings.ts';
-import { ROAD_CLASSES, type RoadAttributes } from './road-attributes.ts';
+import { isControlledAccess, ROAD_CLASSES, type RoadAttributes } from './road-attributes.ts';
 import type { Edge } from './road-edge.ts';
 import { listOutgoingEdges, type RoadGraph } from './road-graph.ts';
 
@@ -16,8 +16,8 @@ interface Turn {
   edge: Edge;
   /** 1 when the edge needs no manoeuvre, else `BRANCH_LIKELIHOOD`. */
   likelihood: number;
-  /** The road splits here, as into an underpass and a side lane, and the driver may take either. */
-  isSplit?: boolean;
+  /** The driver may well go another way: at a turn, or where a road divides into an underpass and a side lane. */
+  isSplit: boolean;
 }
 
 export const BRANCH_LIKELIHOOD = 0.5;
@@ -34,6 +34,9 @@ const SCORE_PER_DEGREE = -1 / 30;
 const BRANCH_SCORE_MARGIN = 1;
 const SPLIT_SCORE_MARGIN = 2;
 const MAX_STRAIGHT_ON_DEGREES = 50;
+const SIMILAR_TURN_DEGREES = 15;
+/** A road straight on that is more classes lower, such as a lane at a hairpin, draws no traffic. */
+const MAX_ALTERNATIVE_CLASS_DROP = 2;
 
 export function getTurnDegrees(from: Edge, to: Edge): number {
   return getHeadingDifference(from.headings[from.headings.length - 1]!, to.headings[0]!);
@@ -54,23 +57,54 @@ export function isSameRoad(first: RoadAttributes, second: RoadAttributes): boole
   );
 }
 
+function getClassDrop(from: RoadAttributes, to: RoadAttributes): number {
+  return Math.max(0, ROAD_CLASSES.indexOf(to.roadClass) - ROAD_CLASSES.indexOf(from.roadClass));
+}
+
+function isContinuation(from: Edge, to: Edge, entry: Edge): boolean {
+  return (
+    getTurnDegrees(from, to) <= MAX_STRAIGHT_ON_DEGREES ||
+    to.way.isRoundabout ||
+    isSameRoad(entry.way, to.way)
+  );
+}
+
 function scoreDirection(from: Edge, to: Edge, entry: Edge): number {
   if (!from.way.isRoundabout) return SCORE_PER_DEGREE * getTurnDegrees(from, to);
   if (to.way.isRoundabout) return CIRCLING_SCORE;
   return SCORE_PER_DEGREE * getHeadingDifference(entry.headings[0]!, to.headings.at(-1)!);
 }
 
-function scoreTurn(from: Edge, to: Edge, entry: Edge): number {
+function scoreTurn(from: Edge, to: Edge, entry: Edge, doesRoadContinue: boolean): number {
   const { way } = to;
   const road = entry.way;
-  const classDrop = ROAD_CLASSES.indexOf(way.roadClass) - ROAD_CLASSES.indexOf(road.roadClass);
-  let score = scoreDirection(from, to, entry) + SCORE_PER_LOWER_CLASS * Math.max(0, classDrop);
+  let score = scoreDirection(from, to, entry) + SCORE_PER_LOWER_CLASS * getClassDrop(road, way);
   // A ramp often carries the name and number of the road that it leaves.
-  if (way.isLink && !from.way.isLink) return score + LINK_SCORE;
-  if (isSameName(road.routeName, way.routeName)) score += SAME_ROUTE_SCORE;
-  if (isSameName(road.name, way.name)) score += SAME_NAME_SCORE;
+  if (way.isLink && !from.way.isLink) return score + (doesRoadContinue ? LINK_SCORE : 0);
+  const isSameRoute = isSameName(road.routeName, way.routeName);
+  if (isSameRoute) score += SAME_ROUTE_SCORE;
+  // A freeway's name changes with each viaduct and tunnel.
+  if (
+    isSameName(road.name, way.name) ||
+    (isSameRoute && isControlledAccess(road) && isControlledAccess(way))
+  )
+    score += SAME_NAME_SCORE;
   if (road.osmWayId === way.osmWayId) score += SAME_WAY_SCORE;
   return score;
+}
+
+/** The road ends at a junction, or it turns off while a similar road goes on as straight. */
+function isManoeuvre(from: Edge, to: Edge, entry: Edge, edges: readonly Edge[]): boolean {
+  if (!isContinuation(from, to, entry)) return true;
+  const degrees = getTurnDegrees(from, to);
+  if (degrees <= MAX_STRAIGHT_ON_DEGREES || from.way.isRoundabout || to.way.isRoundabout)
+    return false;
+  return edges.some(
+    (other) =>
+      other !== to &&
+      getTurnDegrees(from, other) < degrees + SIMILAR_TURN_DEGREES &&
+      getClassDrop(entry.way, other.way) <= MAX_ALTERNATIVE_CLASS_DROP,
+  );
 }
 
 /**
@@ -87,29 +121,23 @@ export function listPlausibleTurns(
   if (vehicleType === 'scooter' && edge.way.isScooterAllowed) {
     edges = edges.filter(({ way }) => way.isScooterAllowed);
   }
-  if (edges.length <= 1) return edges.map((onlyEdge) => ({ edge: onlyEdge, likelihood: 1 }));
+  if (edges.length <= 1)
+    return edges.map((onlyEdge) => ({ edge: onlyEdge, likelihood: 1, isSplit: false }));
 
-  const scores = edges.map((next) => scoreTurn(edge, next, entry));
+  const doesRoadContinue = edges.some(
+    (next) => !next.way.isLink && isContinuation(edge, next, entry),
+  );
+  const scores = edges.map((next) => scoreTurn(edge, next, entry, doesRoadContinue));
   const bestScore = Math.max(...scores);
   const best = edges[scores.indexOf(bestScore)]!;
-  const isContinuation =
-    getTurnDegrees(edge, best) <= MAX_STRAIGHT_ON_DEGREES ||
-    best.way.isRoundabout ||
-    isSameRoad(entry.way, best.way);
-  const isSplit = edges.some(
-    (next, index) =>
-      next !== best &&
-      scores[index]! >= bestScore - SPLIT_SCORE_MARGIN &&
-      !next.way.isLink &&
-      isSameRoad(entry.way, next.way),
+  const listRivals = (margin: number): Edge[] =>
+    edges.filter((next, index) => next !== best && scores[index]! >= bestScore - margin);
+  const doesRoadSplit = listRivals(SPLIT_SCORE_MARGIN).some(
+    ({ way }) => !way.isLink && isSameRoad(entry.way, way),
   );
-  const turns: Turn[] = [
-    { edge: best, likelihood: isContinuation ? 1 : BRANCH_LIKELIHOOD, isSplit },
-  ];
-  edges.forEach((next, index) => {
-    if (next !== best && scores[index]! >= bestScore - BRANCH_SCORE_MARGIN) {
-      turns.push({ edge: next, likelihood: BRANCH_LIKELIHOOD });
-    }
-  });
-  return turns;
+  return [best, ...listRivals(BRANCH_SCORE_MARGIN)].map((next) => ({
+    edge: next,
+    likelihood: next === best && isContinuation(edge, next, entry) ? 1 : BRANCH_LIKELIHOOD,
+    isSplit: doesRoadSplit || isManoeuvre(edge, next, entry, edges),
+  }));
 }

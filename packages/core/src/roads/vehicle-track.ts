@@ -15,6 +15,7 @@ import {
   updateMotion,
   type Motion,
 } from './motion-filter.ts';
+import { updateReceiverClock, type ReceiverClock } from './receiver-clock.ts';
 import { getPose } from './road-edge.ts';
 import type { RoadNetwork } from './turn-model.ts';
 
@@ -22,6 +23,12 @@ export interface VehicleTrack {
   motion: Motion;
   match: MapMatch | null;
   estimate: PositionEstimate;
+}
+
+export interface Tracking {
+  /** Its times are on the device's clock. */
+  track: VehicleTrack | null;
+  receiverClock: ReceiverClock;
 }
 
 /** In a tunnel a phone reports positions from cell towers, which are worse than dead reckoning. */
@@ -69,14 +76,20 @@ function applyFix(
 /** `fixes` may be in any order, and may repeat or precede earlier ones. */
 export function applyFixes(
   network: RoadNetwork,
-  track: VehicleTrack | null,
+  tracking: Tracking,
   fixes: readonly LocationFix[],
   nowMs: number,
-): VehicleTrack | null {
-  return fixes
+): Tracking {
+  const sortedFixes = fixes
     .flatMap((fix) => sanitizeFix(fix) ?? [])
-    .sort((first, second) => first.timeMs - second.timeMs)
-    .reduce((current, fix) => applyFix(network, current, fix, nowMs), track);
+    .sort((first, second) => first.timeMs - second.timeMs);
+  const newestFix = sortedFixes.at(-1);
+  if (newestFix === undefined) return tracking;
+  const receiverClock = updateReceiverClock(tracking.receiverClock, newestFix.timeMs, nowMs);
+  const track = sortedFixes
+    .map((fix) => ({ ...fix, timeMs: fix.timeMs + receiverClock.offsetMs }))
+    .reduce((current, fix) => applyFix(network, current, fix, nowMs), tracking.track);
+  return { track, receiverClock };
 }
 
 /** Matches the last fix again if it came before its tiles. */

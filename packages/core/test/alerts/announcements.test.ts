@@ -76,6 +76,21 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
     expect(2000 - northM).toBeGreaterThanOrEqual(1000);
   });
 
+  test.each([[[2000, 300]], [[2000, 1000, 300]]])(
+    'a 1 km radius delays the first of the distance steps %j',
+    async (alertDistancesM) => {
+      const drive = await start({ settings: { radiusKm: 1, alertDistancesM } });
+      await drive.followLine('0,0 0,2000', 90);
+      expect(drive.listTexts()).toEqual(['前方事故，1公里，中山路', '前方事故，300公尺，中山路']);
+    },
+  );
+
+  test('a slow driver does not hear the same distance twice', async () => {
+    const drive = await start();
+    await drive.followLine('0,1655 0,1900', 18);
+    expect(drive.listTexts()).toEqual(['前方事故，300公尺，中山路']);
+  });
+
   test('an incident first seen inside the last distance step is announced once', async () => {
     const drive = await start({ incidents: [] });
     await drive.followLine('0,0 0,1800', 72);
@@ -134,6 +149,15 @@ describe('the audio session', () => {
       'acquire_audio',
       'speak',
     ]);
+  });
+
+  test('is requested again when audio_ready is lost', async () => {
+    const drive = await startDrive([road], { incidents: [accident] });
+    drive.runner.isAudioAvailable = false;
+    await drive.followLine('0,0 0,1025', 90);
+    drive.runner.isAudioAvailable = true;
+    await drive.followLine('0,1025 0,2000', 90);
+    expect(drive.listTexts()).toEqual(['前方事故，900公尺，中山路', '前方事故，300公尺，中山路']);
   });
 
   test('is released at once when the voice is turned off', async () => {

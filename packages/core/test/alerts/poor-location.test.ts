@@ -42,6 +42,21 @@ describe('poor GPS', () => {
     expect(drive.listTexts()).toEqual(['前方事故，1公里，中山路', '前方事故，300公尺，中山路']);
   });
 
+  test('stop-and-go traffic round a bend keeps the road and follows its heading', async () => {
+    const drive = await startDrive([buildWay(1, '0,0 0,300 2000,300')], {
+      incidents: [buildIncidentOnWay('old-heading', road, 1400, { osmWayId: null })],
+    });
+    await drive.followLine('0,0 0,290', 36);
+    await drive.followLine('0,290 0,300 150,300', 4, (fix, second) => [
+      second % 10 === 0 ? { ...fix, speedMps: 0 } : fix,
+    ]);
+    expect(drive.getView()).toMatchObject({
+      vehicle: { heading: expect.closeTo(90, 0) },
+      currentRoad: { osmWayId: 1 },
+      nextAlert: null,
+    });
+  });
+
   test('a lasting jump is accepted', async () => {
     const drive = await startDrive([road, neighbour]);
     await drive.followLine('0,0 0,300', 54);

@@ -1,5 +1,6 @@
 /** Drives the alert engine over a small road map, and records its effects. */
 import type { AlertEffect, AlertInputs } from '../../src/alerts/alert-events.ts';
+import { reduceAlertState } from '../../src/alerts/alert-reducer.ts';
 import { createAlertState } from '../../src/alerts/alert-state.ts';
 import type { AnnouncedLog } from '../../src/alerts/announced-log.ts';
 import { movePosition } from '../../src/geo/geometry.ts';
@@ -15,6 +16,7 @@ export const START_MS = Date.UTC(2026, 0, 26);
 interface TestDriveOptions extends Partial<Omit<AlertInputs, 'settings'>> {
   settings?: Partial<Settings>;
   announcedLog?: AnnouncedLog;
+  reduce?: typeof reduceAlertState;
   isTileAvailable?: (tileId: TileId) => boolean;
 }
 
@@ -28,11 +30,18 @@ export function createDriftingReceiver(errorM: number): Receiver {
 
 /** Later changes to `ways` appear in the tiles that load afterwards. */
 export async function startDrive(ways: RoadTileWay[], options: TestDriveOptions = {}) {
-  const { settings, announcedLog, isTileAvailable = () => true, ...inputs } = options;
+  const {
+    settings,
+    announcedLog,
+    reduce = reduceAlertState,
+    isTileAvailable = () => true,
+    ...inputs
+  } = options;
   const effects: AlertEffect[] = [];
   const runner = createEngineRunner({
     initialState: createAlertState({ ...DEFAULT_SETTINGS, ...settings }, announcedLog),
     startMs: START_MS,
+    reduce,
     loadTile: (tileId) => (isTileAvailable(tileId) ? buildTile(tileId, ways) : null),
     onEffect: (effect) => effects.push(effect),
   });

@@ -1,0 +1,83 @@
+import { describe, expect, test } from 'vitest';
+import { buildIncidentOnWay, buildWay, FREEWAY } from '../support/road-map.ts';
+import { startDrive } from '../support/test-drive.ts';
+
+const name = { zh: '光明路', en: 'Guangming Road' };
+const approach = buildWay(1, '0,0 0,1500', { name });
+
+describe('a T-junction', () => {
+  const [left, right] = [buildWay(2, '0,1500 -2000,1500'), buildWay(3, '0,1500 2000,1500')];
+  const ways = [approach, left, right];
+
+  test('only the side that the driver takes is announced', async () => {
+    const incidents = [
+      buildIncidentOnWay('left', left, 150),
+      buildIncidentOnWay('right', right, 600),
+    ];
+    const drive = await startDrive(ways, { incidents });
+    await drive.followLine('0,0 0,1500 700,1500', 36);
+    expect(drive.listAnnouncements()).toEqual(['right@1000', 'right@300']);
+  });
+
+  test.each([
+    ['an incident just round the corner', 40, {}, ['a@300']],
+    ['a closure', 150, { isClosure: true }, ['a@1000', 'a@300']],
+  ])('%s is announced before the turn', async (_, offsetM, summary, expected) => {
+    const drive = await startDrive(ways, {
+      incidents: [buildIncidentOnWay('a', left, offsetM, { summary })],
+    });
+    await drive.followLine('0,0 0,1450', 36);
+    expect(drive.listAnnouncements()).toEqual(expected);
+  });
+});
+
+test.each([
+  ['secondary', []],
+  ['service', ['a@1000']],
+] as const)('a road turns off while a %s road goes straight on', async (roadClass, expected) => {
+  const routeName = { zh: '縣道106', en: 'County Highway 106' };
+  const turn = buildWay(2, '0,1500 2000,1500', { name, routeName });
+  const ways = [{ ...approach, routeName }, turn, buildWay(3, '0,1500 0,3000', { roadClass })];
+  const drive = await startDrive(ways, { incidents: [buildIncidentOnWay('a', turn, 400)] });
+  await drive.followLine('0,0 0,1450', 45);
+  expect(drive.listAnnouncements()).toEqual(expected);
+});
+
+test('a street that crosses a junction as a link is followed straight on', async () => {
+  const beyond = buildWay(3, '0,1530 0,3000', { name });
+  const crossStreet = buildWay(4, '0,1500 1000,2200');
+  const link = buildWay(2, '0,1500 0,1530', { isLink: true });
+  const incidents = [
+    buildIncidentOnWay('beyond', beyond, 100),
+    buildIncidentOnWay('cross', crossStreet, 60),
+  ];
+  const drive = await startDrive([approach, link, beyond, crossStreet], { incidents });
+  await drive.followLine('0,0 0,1450', 45);
+  expect(drive.listAnnouncements()).toEqual(['beyond@1000', 'beyond@300']);
+});
+
+test('a freeway is followed onto a viaduct of another name', async () => {
+  const viaduct = buildWay(3, '0,1500 200,4000', {
+    ...FREEWAY,
+    name: { zh: '高架道路', en: 'Viaduct' },
+  });
+  const drive = await startDrive(
+    [
+      buildWay(1, '0,0 0,1500', { ...FREEWAY, name }),
+      buildWay(2, '0,1500 0,4000', { ...FREEWAY, name }),
+      viaduct,
+    ],
+    { incidents: [buildIncidentOnWay('a', viaduct, 500, { summary: { isClosure: true } })] },
+  );
+  await drive.followLine('0,0 0,1400', 100);
+  expect(drive.listAnnouncements()).toEqual(['a@1000']);
+});
+
+test('the sector rule applies beyond an unmapped part of a freeway', async () => {
+  const beyond = buildWay(2, '0,1700 0,4000', FREEWAY);
+  const drive = await startDrive([buildWay(1, '0,0 0,1500', FREEWAY), beyond], {
+    incidents: [buildIncidentOnWay('a', beyond, 100)],
+  });
+  await drive.followLine('0,0 0,2000', 100);
+  expect(drive.listAnnouncements()).toEqual(['a@1000', 'a@300']);
+});
