@@ -25,7 +25,7 @@ export const translations = defineTranslations({
   'zh-TW': {
     disclaimerTitle: '提早掌握前方路況',
     locationTitle: '開著導航，照樣提醒',
-    locationBody: `按下「開始行車」後，就能切換到其他 App。請將定位設為「${ALWAYS_OPTION_NAMES['zh-TW']}」，才能在背景持續提醒。`,
+    locationBody: `按下「開始行車」後，就能切換到其他 App。請將定位設為「${ALWAYS_OPTION_NAMES['zh-TW']}」，才能在背景提醒。`,
     browserLocationTitle: '請保持頁面開啟',
     browserLocationBody:
       '允許定位後，就能看到前方路況。瀏覽器版只在此頁面顯示時提醒；手機 App 則能在背景持續提醒。',
