@@ -1,7 +1,8 @@
 import { moderationEndpoints, type IncidentReview } from '@traffic/core/api/moderation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTranslations } from '../../i18n/language-context';
+import { localizeCounty } from '../../i18n/county-names';
+import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialog';
@@ -17,6 +18,7 @@ import { translations } from './translations';
 
 function Verdicts({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
   const t = useTranslations(translations);
+  const language = useLanguage();
   const { confirmAction } = useDialogs();
   const restoration = useEndpointAction(moderationEndpoints.restoreIncident, t('restored'));
   const removal = useEndpointAction(moderationEndpoints.removeIncident, t('removed'));
@@ -66,7 +68,10 @@ export function ReviewCard({ review }: { review: IncidentReview }): ReactNode {
   return (
     <Section testID={`review-${incident.id}`}>
       <View style={styles.report}>
-        <ReportHeading incident={incident} detail={incident.county} />
+        <ReportHeading
+          incident={incident}
+          detail={incident.county && localizeCounty(incident.county, language)}
+        />
         <ReviewEvidence {...review} />
         <Verdicts incident={incident} />
       </View>

@@ -10,6 +10,7 @@ import { localizeName, REPORTED_CLEARED_LABEL } from '@traffic/core/incidents/vo
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { localizeCounty } from '../../../i18n/county-names';
 import { useTranslations } from '../../../i18n/language-context';
 import { Icon } from '../../../ui/icon';
 import { KindIcon } from '../../../ui/kind-icon';
@@ -53,7 +54,7 @@ export const IncidentRow = memo(function IncidentRow({
     : incident;
   const description = [
     isReportedCleared(incident) && localizeName(REPORTED_CLEARED_LABEL, language),
-    isTextOnly && incident.county,
+    isTextOnly && incident.county && localizeCounty(incident.county, language),
     (!isTextOnly || incident.roadName !== UNKNOWN_ROAD_NAME) && formatRoadLine(road, language),
     isTextOnly ? incident.text : formatSummaryLine(incident, settings),
   ]
