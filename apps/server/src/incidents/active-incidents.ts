@@ -1,9 +1,12 @@
 /** A node's in-memory copy of the active incidents, which follows the database by version. */
+import { hash } from 'node:crypto';
+import type { IncidentRevision } from '@traffic/core/api/realtime';
 import { encodeIncident } from '@traffic/core/realtime/incident-encoding';
 import {
   getIncidentFootprint,
   type IncidentFootprint,
 } from '@traffic/core/realtime/incident-footprint';
+import type { Clock } from '@traffic/core/time/clock';
 import type { Database } from '../database/database.ts';
 import { createGridIndex, type Area } from './grid-index.ts';
 import {
@@ -23,12 +26,17 @@ export interface ActiveIncident {
   footprint: IncidentFootprint | null;
   /** The public incident, serialized once for all recipients. */
   json: Uint8Array;
+  revision: IncidentRevision;
+  /** Of the public fields that `revision` lacks. */
+  contentHash: string;
 }
 
 /** `previous` is undefined for a new incident, and `current` for one that has ended. */
 export interface IncidentChange {
   previous: ActiveIncident | undefined;
   current: ActiveIncident | undefined;
+  /** `current.revision` is all that a client who sees `previous` needs. */
+  isRevision: boolean;
 }
 
 export interface ActiveIncidents {
@@ -44,14 +52,17 @@ export interface ActiveIncidents {
 
 function toActiveIncident(row: IncidentRow): ActiveIncident {
   const incident = toPublicIncident(row);
+  const { id, thankCount, clearedVoteCount, updatedAt, expiresAt, ...content } = incident;
   return {
-    id: row.id,
+    id,
     version: row.version,
     authorId: row.authorId,
-    expiresAt: incident.expiresAt,
+    expiresAt,
     footprint: incident.lat === null ? null : getIncidentFootprint(incident),
     // A small `Buffer` is a slice of a shared pool, all of which it would keep alive.
     json: new TextEncoder().encode(JSON.stringify(encodeIncident(incident))),
+    revision: [id, thankCount, clearedVoteCount, updatedAt, expiresAt],
+    contentHash: hash('sha256', JSON.stringify(content), 'base64'),
   };
 }
 
@@ -62,7 +73,7 @@ function isPublicChange({ previous, current }: IncidentChange): boolean {
   );
 }
 
-export function createActiveIncidents(database: Database): ActiveIncidents {
+export function createActiveIncidents(database: Database, clock: Clock): ActiveIncidents {
   const incidentById = new Map<string, ActiveIncident>();
   const index = createGridIndex<ActiveIncident>();
   let version: number | null = null;
@@ -74,7 +85,12 @@ export function createActiveIncidents(database: Database): ActiveIncidents {
     if (current) index.addItem(current, [current.footprint]);
     if (current) incidentById.set(id, current);
     else incidentById.delete(id);
-    return { previous, current };
+    // A snapshot omits an incident past its `expiresAt`, so a client may not hold that one.
+    const isRevision =
+      previous !== undefined &&
+      previous.contentHash === current?.contentHash &&
+      previous.expiresAt > clock.now();
+    return { previous, current, isRevision };
   }
 
   async function readUpdate() {

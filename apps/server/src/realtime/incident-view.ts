@@ -1,5 +1,5 @@
 /** Which incidents a client sees. The server keeps no list of ids per client: it compares views. */
-import type { Topic } from '@traffic/core/api/realtime';
+import type { IncidentRevision, Topic } from '@traffic/core/api/realtime';
 import type { BoundingBox } from '@traffic/core/geo/geometry';
 import { isFootprintInBox } from '@traffic/core/realtime/incident-footprint';
 import type { ActiveIncident, IncidentChange } from '../incidents/active-incidents.ts';
@@ -13,6 +13,7 @@ export interface IncidentView {
 
 export interface ViewDifference {
   incidents: ActiveIncident[];
+  revisions?: IncidentRevision[];
   removedIds: string[];
 }
 
@@ -39,9 +40,12 @@ export function filterChanges(
   view: IncidentView,
 ): ViewDifference {
   const difference: ViewDifference = { incidents: [], removedIds: [] };
-  for (const { previous, current } of changes) {
-    if (current && isIncidentInView(current, view)) difference.incidents.push(current);
-    else if (previous && isIncidentInView(previous, view)) difference.removedIds.push(previous.id);
+  for (const { previous, current, isRevision } of changes) {
+    const wasVisible = previous !== undefined && isIncidentInView(previous, view);
+    const isVisible = current !== undefined && isIncidentInView(current, view);
+    if (isVisible && wasVisible && isRevision) (difference.revisions ??= []).push(current.revision);
+    else if (isVisible) difference.incidents.push(current);
+    else if (wasVisible) difference.removedIds.push(previous.id);
   }
   return difference;
 }
@@ -62,6 +66,6 @@ export function compareViews(
   return difference;
 }
 
-export function countChanges({ incidents, removedIds }: ViewDifference): number {
-  return incidents.length + removedIds.length;
+export function countChanges({ incidents, revisions, removedIds }: ViewDifference): number {
+  return incidents.length + (revisions?.length ?? 0) + removedIds.length;
 }

@@ -28,7 +28,7 @@ export interface LiveData {
 }
 
 export function createLiveData({ database, clock }: ServerContext, hub: SubscriptionHub): LiveData {
-  const activeIncidents = createActiveIncidents(database);
+  const activeIncidents = createActiveIncidents(database, clock);
   let sectionSpeeds = NO_SECTION_SPEEDS;
   let status: Omit<ServerStatus, 'sentAt'> = { feedUpdatedAt: null, isStale: false };
   const getStatus = (): ServerStatus => ({ sentAt: Math.round(clock.now()), ...status });

@@ -1,4 +1,5 @@
 import { snapshotSchema } from '@traffic/core/api/realtime';
+import { applyIncidentChanges, applySnapshot } from '@traffic/core/realtime/incident-cache';
 import { decodeIncident } from '@traffic/core/realtime/incident-encoding';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { writeSectionSpeeds } from '../../src/conditions/section-speed-repository.ts';
@@ -35,6 +36,35 @@ test('sends a snapshot of the box, then each change with its version', async () 
   await updateAllIncidents({ status: 'hidden' });
   const { incidents, removedIds } = await client.takeMessage('changes');
   expect([incidents, removedIds.sort()]).toEqual([[], [first.id, second.id].sort()]);
+});
+
+test('sends a vote as a revision, from which the client gets the whole incident', async () => {
+  const row = await insertIncident(context);
+  const client = await (await startRealtimeNode(context)).subscribeClient();
+  const [updatedAt, expiresAt] = [row.updatedAt.getTime() + 1, row.expiresAt.getTime() + 900_000];
+  const values = {
+    thankCount: 2,
+    clearedVoteCount: 1,
+    updatedAt: new Date(updatedAt),
+    expiresAt: new Date(expiresAt),
+  };
+  await updateAllIncidents(values);
+
+  const changes = await client.takeMessage('changes');
+  expect(changes).toMatchObject({
+    incidents: [],
+    revisions: [[row.id, 2, 1, updatedAt, expiresAt]],
+  });
+  const cache = applyIncidentChanges(applySnapshot(null, client.snapshot, [TAIPEI_BOX]), changes);
+  expect([...cache.incidentById.values()]).toEqual([toPublicIncident({ ...row, ...values })]);
+});
+
+test('sends the whole incident when it is extended after a snapshot omitted it as expired', async () => {
+  const { id } = await insertIncident(context, { expiresAt: new Date(context.clock.now()) });
+  const client = await (await startRealtimeNode(context)).subscribeClient();
+  expect(listIds(client.snapshot)).toEqual([]);
+  await updateAllIncidents({ expiresAt: new Date(context.clock.now() + 900_000) });
+  expect(listIds(await client.takeMessage('changes'))).toEqual([id]);
 });
 
 test('sends nothing for another box, an unrequested topic or a private column', async () => {

@@ -95,10 +95,18 @@ export const snapshotSchema = z.object({
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
+/** What a vote or a longer lifetime changes. Such changes outnumber all others. */
+const incidentRevisionSchema = z
+  .tuple([z.string(), z.int(), z.int(), z.int(), z.int()])
+  .describe('[id, thankCount, clearedVoteCount, updatedAt, expiresAt]');
+export type IncidentRevision = z.infer<typeof incidentRevisionSchema>;
+
 const incidentChangesSchema = z.object({
   version: versionSchema,
   /** New or changed, or newly inside the boxes. */
   incidents: z.array(encodedIncidentSchema),
+  /** For incidents that the client holds, and whose other fields are unchanged. */
+  revisions: z.array(incidentRevisionSchema).optional(),
   /** Ended, blocked or no longer inside the boxes. */
   removedIds: z.array(z.string()),
 });

@@ -11,8 +11,14 @@ export interface IncidentCache extends ResumePoint {
   status: ServerStatus;
 }
 
-/** The snapshot omits an incident that the resumed cache lacks, as it does after an unblock. */
+/** The server refers to an incident that the cache lacks, as a snapshot does after an unblock. */
 export class ResumeError extends Error {}
+
+function getCachedIncident(cache: IncidentCache | null, id: string): Incident {
+  const incident = cache?.incidentById.get(id);
+  if (incident === undefined) throw new ResumeError(`Incident ${id} is not in the cache`);
+  return incident;
+}
 
 export function toResumePoint(cache: IncidentCache | null): ResumePoint | undefined {
   return cache ? { version: cache.version, boxes: cache.boxes } : undefined;
@@ -24,11 +30,7 @@ export function applySnapshot(
   boxes: BoundingBox[],
 ): IncidentCache {
   const incidentById = new Map<string, Incident>();
-  for (const id of snapshot.unchangedIds) {
-    const incident = resumedCache?.incidentById.get(id);
-    if (incident === undefined) throw new ResumeError(`Incident ${id} is not in the cache`);
-    incidentById.set(id, incident);
-  }
+  for (const id of snapshot.unchangedIds) incidentById.set(id, getCachedIncident(resumedCache, id));
   for (const incident of snapshot.incidents)
     incidentById.set(incident.id, decodeIncident(incident));
   const isUnchanged =
@@ -44,11 +46,15 @@ export function applySnapshot(
 
 export function applyIncidentChanges(
   cache: IncidentCache,
-  { version, incidents, removedIds }: IncidentChanges,
+  { version, incidents, revisions = [], removedIds }: IncidentChanges,
 ): IncidentCache {
-  if (incidents.length === 0 && removedIds.length === 0) return { ...cache, version };
+  if (incidents.length + revisions.length + removedIds.length === 0) return { ...cache, version };
   const incidentById = new Map(cache.incidentById);
   for (const id of removedIds) incidentById.delete(id);
   for (const incident of incidents) incidentById.set(incident.id, decodeIncident(incident));
+  for (const [id, thankCount, clearedVoteCount, updatedAt, expiresAt] of revisions) {
+    const revisedFields = { thankCount, clearedVoteCount, updatedAt, expiresAt };
+    incidentById.set(id, { ...getCachedIncident(cache, id), ...revisedFields });
+  }
   return { ...cache, version, incidentById };
 }
