@@ -18,7 +18,6 @@ import { translations } from './translations';
 
 function Verdicts({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
   const t = useTranslations(translations);
-  const language = useLanguage();
   const { confirmAction } = useDialogs();
   const restoration = useEndpointAction(moderationEndpoints.restoreIncident, t('restored'));
   const removal = useEndpointAction(moderationEndpoints.removeIncident, t('removed'));
@@ -56,6 +55,7 @@ function Verdicts({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
 
 export function ReviewCard({ review }: { review: IncidentReview }): ReactNode {
   const t = useTranslations(translations);
+  const language = useLanguage();
   const translateReason = useTranslations(voteTranslations);
   const [areVotersShown, setAreVotersShown] = useState(false);
   const { incident, poster, flags, clearedVoters } = review;
