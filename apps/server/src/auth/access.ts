@@ -1,6 +1,7 @@
 import type { Access } from '@traffic/core/api/endpoint';
 import { ApiError } from '@traffic/core/api/errors';
-import type { CommunityContext } from '../community/community-context.ts';
+import { lockKeys } from '../community/advisory-lock-repository.ts';
+import { runTransaction, type CommunityContext } from '../community/community-context.ts';
 import { runIncidentTransaction } from '../incidents/incident-transaction.ts';
 import { findUser, type UserRow } from '../users/user-repository.ts';
 
@@ -40,5 +41,20 @@ export function runAsUser<Result>(
     const user = await findUser(database, 'id', caller.id);
     assertAccess(user, access);
     return operation({ ...context, database }, user);
+  });
+}
+
+/**
+ * Runs `operation` in a transaction that only the caller's own requests wait for. A frequent write
+ * checks for a repeat and for its rate limit here, and then continues with `runAsUser`.
+ */
+export function runUserTransaction<Result>(
+  context: CommunityContext,
+  caller: UserRow,
+  operation: (transaction: CommunityContext) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(context, async (transaction) => {
+    await lockKeys(transaction.database, [caller.id]);
+    return operation(transaction);
   });
 }

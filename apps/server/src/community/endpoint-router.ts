@@ -12,7 +12,7 @@ import type { CommunityContext } from './community-context.ts';
 
 /**
  * Counted in each node's memory. A write that is refused or changes nothing uses no other limit, and
- * still takes the lock that all writes share.
+ * can take the lock that all writes share.
  */
 const MAX_REQUESTS_PER_ACCOUNT_PER_MINUTE = 600;
 

@@ -5,7 +5,7 @@ import type {
   IncidentDetail,
 } from '@traffic/core/api/reports';
 import type { Logger } from 'pino';
-import { runAsUser } from '../auth/access.ts';
+import { runAsUser, runUserTransaction } from '../auth/access.ts';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import type { ContentFilter } from '../community/content-filter.ts';
 import { consumeRateLimits } from '../community/rate-limit-service.ts';
@@ -80,16 +80,18 @@ export function createReportService(
       ]);
       const newReport = { ...roadPosition, kind, text: note, photoId, createdAt };
 
-      async function postOnce(transaction: CommunityContext, user: UserRow): Promise<PostedReport> {
+      async function postOnce(transaction: CommunityContext): Promise<PostedReport> {
         // A parallel request with the same key may have committed since the first check.
         const parallelSubmission = await findSubmission(transaction.database, key);
         if (parallelSubmission) return parallelSubmission;
-        await consumeRateLimits(transaction, { reports: user.rateLimitSubject });
-        const posted = await postReport(transaction, user, newReport);
+        await consumeRateLimits(transaction, { reports: caller.rateLimitSubject });
+        const posted = await runAsUser(transaction, caller, 'contributor', () =>
+          postReport(transaction, caller, newReport),
+        );
         await insertSubmission(transaction.database, key, posted);
         return posted;
       }
-      const posted = await runAsUser(context, caller, 'contributor', postOnce).catch(
+      const posted = await runUserTransaction(context, caller, postOnce).catch(
         async (error: unknown) => {
           // After any other error the commit may still succeed, so the photo must stay.
           if (error instanceof ApiError) await photos.discardPhotos([photoId]);

@@ -1,7 +1,7 @@
 import { ApiError } from '@traffic/core/api/errors';
 import type { IncidentDetail } from '@traffic/core/api/reports';
 import type { VoteRequest } from '@traffic/core/api/votes';
-import { runAsUser } from '../auth/access.ts';
+import { runAsUser, runUserTransaction } from '../auth/access.ts';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import { consumeRateLimits } from '../community/rate-limit-service.ts';
 import type { IncidentRow } from '../incidents/incident-table.ts';
@@ -16,26 +16,47 @@ export interface VoteService {
   castVote(caller: UserRow, incidentId: string, vote: VoteRequest): Promise<IncidentDetail>;
 }
 
-async function applyVote(
+interface VoteResult {
+  incident: IncidentRow;
+  isNewVote: boolean;
+}
+
+async function applyNewVote(
   transaction: CommunityContext,
   voter: UserRow,
   incidentId: string,
   vote: VoteRequest,
-): Promise<{ incident: IncidentRow; isNewVote: boolean }> {
+): Promise<VoteResult> {
   const incident = await requireVisibleIncident(transaction.database, incidentId, voter);
   if (incident.authorId === voter.id) {
     throw new ApiError('own_report', `Incident ${incidentId} is a report of the caller`);
   }
-  const ownVotes = await listVoteTypes(transaction.database, incidentId, voter.id);
-  if (ownVotes.includes(vote.type)) return { incident, isNewVote: false };
   // The expiry job runs once a minute, so `status` alone can be out of date.
   if (incident.status !== 'active' || incident.expiresAt <= getDate(transaction)) {
     throw new ApiError('incident_not_active', `Incident ${incidentId} has ended`);
   }
-  const limitName = vote.type === 'thank' ? 'thanks' : 'removalVotes';
-  await consumeRateLimits(transaction, { [limitName]: voter.rateLimitSubject });
   const updatedIncident = await recordVote(transaction, voter, incident, vote);
   return { incident: updatedIncident ?? incident, isNewVote: updatedIncident !== undefined };
+}
+
+function applyVote(
+  context: CommunityContext,
+  voter: UserRow,
+  incidentId: string,
+  vote: VoteRequest,
+): Promise<VoteResult> {
+  return runUserTransaction(context, voter, async (transaction) => {
+    const { database } = transaction;
+    if ((await listVoteTypes(database, incidentId, voter.id)).includes(vote.type)) {
+      const incident = await requireVisibleIncident(database, incidentId, voter);
+      return { incident, isNewVote: false };
+    }
+    const limitName = vote.type === 'thank' ? 'thanks' : 'removalVotes';
+    await consumeRateLimits(transaction, { [limitName]: voter.rateLimitSubject });
+    return runAsUser(transaction, voter, 'contributor', () =>
+      applyNewVote(transaction, voter, incidentId, vote),
+    );
+  });
 }
 
 export function createVoteService(
@@ -44,12 +65,7 @@ export function createVoteService(
 ): VoteService {
   return {
     async castVote(caller, incidentId, vote) {
-      const { incident, isNewVote } = await runAsUser(
-        context,
-        caller,
-        'contributor',
-        (transaction, voter) => applyVote(transaction, voter, incidentId, vote),
-      );
+      const { incident, isNewVote } = await applyVote(context, caller, incidentId, vote);
       const isHidden = incident.status === 'hidden';
       if (isNewVote && vote.type === 'thank') notifications.notifyPoster('thanked', incident);
       if (isNewVote && isHidden) notifications.notifyPoster('hidden', incident);

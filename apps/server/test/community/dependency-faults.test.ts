@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@traffic/core/time/clock';
 import { expect, test, vi } from 'vitest';
+import { runIncidentTransaction } from '../../src/incidents/incident-transaction.ts';
 import { createPhotoBase64 } from '../photos/test-images.ts';
 import { countResults, runInParallel } from './api-client.ts';
 import { createTestCommunity } from './test-community.ts';
@@ -67,4 +68,14 @@ test('account deletion succeeds while the photo store is down, and a job deletes
   await community.runJob('delete-detached-photos');
   expect(await community.listPhotoFiles()).toEqual(filesBefore);
   expect(await community.countRows('photos')).toBe(filesBefore.length);
+});
+
+test('a repeated vote and a report over the limit do not wait for the incident lock', async () => {
+  const reportId = await (await community.createUser()).postReport();
+  const [user] = await community.castVotes(reportId, 'thank', 1);
+  await runInParallel(10, () => user.postReport());
+  await runIncidentTransaction(community.database, async () => {
+    expect((await user.vote(reportId, { type: 'thank' })).ownVotes).toEqual(['thank']);
+    expect((await user.submitReport()).code).toBe('report_limit_reached');
+  });
 });
