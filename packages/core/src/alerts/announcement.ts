@@ -47,7 +47,7 @@ export function findReachedStepM(alert: Alert, context: AnnouncementContext): nu
   const { distanceStepsM, speedMps, leadM } = context;
   if (alert.endDistanceM < Math.max(MIN_WARNING_DISTANCE_M, speedMps * MIN_WARNING_S)) return null;
   if (alert.isEntered) return 0;
-  if (alert.isAwaitingTurn) return null;
+  if (alert.isDeferred) return null;
   if (alert.isLastStepOnly && distanceM > getLastStepM(context) + leadM) return null;
   if (!alert.isInRadius || distanceM > distanceStepsM[0]! + leadM) {
     return alert.relation === 'path' && distanceM <= context.tunnelRangeM

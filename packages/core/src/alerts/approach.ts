@@ -1,7 +1,7 @@
 /** Relates a placement to the vehicle: along the path where that is known, else by the sector rule. */
 import type { RoadPlacement } from '../api/incident.ts';
 import { getDistanceM } from '../geo/geometry.ts';
-import { locateOnPath, snapPlacement } from '../roads/path-locator.ts';
+import { locateOnPath, snapPlacement, type PathLocation } from '../roads/path-locator.ts';
 import type { PathGap } from '../roads/probable-path.ts';
 import type { RoadAhead } from '../roads/road-ahead.ts';
 import type { Edge } from '../roads/road-edge.ts';
@@ -29,8 +29,8 @@ export interface Approach {
   isInRadius: boolean;
   /** The road is in doubt, or the vehicle joins an extent midway. */
   isLastStepOnly: boolean;
-  /** It lies so far beyond a split of the road that a warning after the split is in time. */
-  isAwaitingTurn: boolean;
+  /** There is time to see first whether the vehicle goes that way. */
+  isDeferred: boolean;
   isJoinedMidway: boolean;
   /** Null unless `relation` is `path`. */
   edge: Edge | null;
@@ -38,6 +38,19 @@ export interface Approach {
 
 const MIN_WARNING_AFTER_SPLIT_S = 8;
 const MIN_WARNING_AFTER_SPLIT_M = 100;
+/** A crawling vehicle is minutes from the last distance step's alerts, and often beside a junction. */
+const MIN_WARNING_IN_DOUBT_S = 60;
+const MIN_WARNING_IN_DOUBT_M = 150;
+
+function canDefer(
+  { beyondSplitM, isUncertain, startM }: PathLocation,
+  { speedMps }: Vehicle,
+): boolean {
+  return (
+    beyondSplitM >= Math.max(MIN_WARNING_AFTER_SPLIT_M, speedMps * MIN_WARNING_AFTER_SPLIT_S) ||
+    (isUncertain && startM > Math.max(MIN_WARNING_IN_DOUBT_M, speedMps * MIN_WARNING_IN_DOUBT_S))
+  );
+}
 
 /** A cheap test that rules out most of a city's incidents before anything is measured. */
 export function canBeAhead(
@@ -70,7 +83,7 @@ export function getApproach(
       isEntered,
       isInRadius,
       isLastStepOnly: false,
-      isAwaitingTurn: false,
+      isDeferred: false,
       isJoinedMidway: false,
       edge: null,
     };
@@ -82,9 +95,7 @@ export function getApproach(
     isEntered: location.startM < 0,
     isInRadius,
     isLastStepOnly: location.isUncertain || location.isJoinedMidway,
-    isAwaitingTurn:
-      location.beyondSplitM >=
-      Math.max(MIN_WARNING_AFTER_SPLIT_M, vehicle.speedMps * MIN_WARNING_AFTER_SPLIT_S),
+    isDeferred: canDefer(location, vehicle),
     isJoinedMidway: location.isJoinedMidway,
     edge: location.edge,
   };

@@ -71,7 +71,7 @@ export function filterIncidents(
         incident,
         ...approach,
         isLastStepOnly,
-        isAwaitingTurn: canWait && approach.isAwaitingTurn,
+        isDeferred: canWait && approach.isDeferred,
       });
     }
   }

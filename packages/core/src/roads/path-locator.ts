@@ -9,7 +9,7 @@ import { listProjections, type RoadGraph } from './road-graph.ts';
 import { getTileId, getTileKey } from './tile-grid.ts';
 
 /** Distances from the vehicle. `startM` is negative inside an extent. */
-interface PathLocation extends Span {
+export interface PathLocation extends Span {
   edge: Edge;
   /** The vehicle may well be on another road, or its road splits on the way there. */
   isUncertain: boolean;

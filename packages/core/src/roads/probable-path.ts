@@ -24,7 +24,7 @@ export interface PathGap {
 export interface ProbablePath {
   /** The most probable path alone, in the order of travel. */
   mainSteps: PathStep[];
-  /** Includes the branches. */
+  /** Includes the branches. Of two steps on one edge, the nearer comes first. */
   stepsByWayId: ReadonlyMap<number, PathStep[]>;
   tileKeys: ReadonlySet<number>;
   gaps: PathGap[];
@@ -34,6 +34,8 @@ export interface ProbablePath {
 export const MAX_PATH_LENGTH_M = 20_000;
 const ROUTE_PATH_LENGTH_M = 6000;
 const STREET_PATH_LENGTH_M = 3000;
+/** A branch ends where it rejoins the path, unless it gets there this much sooner. */
+const MIN_SHORTCUT_M = 50;
 
 /** The path reaches as far as a vehicle is likely to stay on that type of road. */
 function getPathLengthM(way: RoadAttributes, isBranch: boolean): number {
@@ -51,7 +53,9 @@ export function findProbablePath(
   const stepsByWayId = new Map<number, PathStep[]>();
   const tileKeys = new Set<number>();
   const gaps: PathGap[] = [];
-  const visitedEdgeIds = new Set<string>();
+  const startsByEdgeId = new Map<string, number>();
+  const isShortestRoute = ({ edge, startM }: PathStep): boolean =>
+    startM < (startsByEdgeId.get(edge.id) ?? Infinity) - MIN_SHORTCUT_M;
   const branchStarts: PathStep[] = [
     { edge: firstEdge, startM: 0, likelihood: 1, splitM: null, previous: null },
   ];
@@ -61,13 +65,13 @@ export function findProbablePath(
     const isBranch = branchStart.edge !== firstEdge;
     let entry = branchStart.edge;
     let step: PathStep | undefined = branchStart;
-    while (step !== undefined && !visitedEdgeIds.has(step.edge.id)) {
+    while (step !== undefined && isShortestRoute(step)) {
       const { edge, startM, likelihood, splitM }: PathStep = step;
-      visitedEdgeIds.add(edge.id);
+      startsByEdgeId.set(edge.id, startM);
       if (!isBranch) mainSteps.push(step);
       const waySteps = stepsByWayId.get(edge.way.osmWayId);
       if (waySteps === undefined) stepsByWayId.set(edge.way.osmWayId, [step]);
-      else waySteps.push(step);
+      else waySteps.unshift(step);
       if (!tileKeys.has(edge.endTileKey))
         listEdgeTileKeys(edge).forEach((key) => tileKeys.add(key));
 

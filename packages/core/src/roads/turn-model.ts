@@ -35,6 +35,7 @@ const BRANCH_SCORE_MARGIN = 1;
 const SPLIT_SCORE_MARGIN = 2;
 const MAX_STRAIGHT_ON_DEGREES = 50;
 const SIMILAR_TURN_DEGREES = 15;
+const MIN_U_TURN_DEGREES = 110;
 /** A road straight on that is more classes lower, such as a lane at a hairpin, draws no traffic. */
 const MAX_ALTERNATIVE_CLASS_DROP = 2;
 
@@ -59,6 +60,10 @@ export function isSameRoad(first: RoadAttributes, second: RoadAttributes): boole
 
 function getClassDrop(from: RoadAttributes, to: RoadAttributes): number {
   return Math.max(0, ROAD_CLASSES.indexOf(to.roadClass) - ROAD_CLASSES.indexOf(from.roadClass));
+}
+
+function isUTurn(from: Edge, to: Edge): boolean {
+  return getTurnDegrees(from, to) >= MIN_U_TURN_DEGREES;
 }
 
 function isContinuation(from: Edge, to: Edge, entry: Edge): boolean {
@@ -133,9 +138,15 @@ export function listPlausibleTurns(
   const listRivals = (margin: number): Edge[] =>
     edges.filter((next, index) => next !== best && scores[index]! >= bestScore - margin);
   const doesRoadSplit = listRivals(SPLIT_SCORE_MARGIN).some(
-    ({ way }) => !way.isLink && isSameRoad(entry.way, way),
+    (next) => !next.way.isLink && isSameRoad(entry.way, next.way) && !isUTurn(edge, next),
   );
-  return [best, ...listRivals(BRANCH_SCORE_MARGIN)].map((next) => ({
+  // Where the road goes on, a driver neither turns off it nor doubles back on its other carriageway.
+  const branches = listRivals(BRANCH_SCORE_MARGIN).filter(
+    (next) =>
+      isManoeuvre(edge, best, entry, edges) ||
+      (isContinuation(edge, next, entry) && !isUTurn(edge, next)),
+  );
+  return [best, ...branches].map((next) => ({
     edge: next,
     likelihood: next === best && isContinuation(edge, next, entry) ? 1 : BRANCH_LIKELIHOOD,
     isSplit: doesRoadSplit || isManoeuvre(edge, next, entry, edges),

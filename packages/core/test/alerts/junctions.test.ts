@@ -81,3 +81,35 @@ test('the sector rule applies beyond an unmapped part of a freeway', async () =>
   await drive.followLine('0,0 0,2000', 100);
   expect(drive.listAnnouncements()).toEqual(['a@1000', 'a@300']);
 });
+
+test('the other carriageway is not a branch where a divided street ends', async () => {
+  const opposite = buildWay(2, '0,1500 -20,1485 -20,0', { name, isOneWay: true });
+  const drive = await startDrive(
+    [approach, opposite, buildWay(3, '0,1500 0,3000', { roadClass: 'tertiary' })],
+    {
+      incidents: [buildIncidentOnWay('a', opposite, 60)],
+    },
+  );
+  await drive.followLine('0,0 0,1600', 45);
+  expect(drive.listAnnouncements()).toEqual([]);
+});
+
+test('an incident is measured along the shorter of two branches that lead to it', async () => {
+  const detour = buildWay(2, '0,1500 300,1650 0,1800', { name });
+  const beyond = buildWay(4, '0,1800 0,3000', { name });
+  const drive = await startDrive([approach, detour, buildWay(3, '0,1500 0,1800'), beyond], {
+    incidents: [buildIncidentOnWay('a', beyond, 200)],
+  });
+  await drive.followLine('0,0 0,1400', 36);
+  expect(drive.listAnnouncements()).toEqual(['a@1000']);
+  expect(drive.getView().nextAlert?.distance?.text).toBe('600 公尺');
+});
+
+test('a crawling driver hears of an incident round the corner only when near it', async () => {
+  const left = buildWay(2, '0,1500 -2000,1500');
+  const drive = await startDrive([approach, left, buildWay(3, '0,1500 2000,1500')], {
+    incidents: [buildIncidentOnWay('a', left, 40)],
+  });
+  await drive.followLine('0,1150 0,1450', 6);
+  expect(drive.listTexts()).toEqual(['前方事故，150公尺，中山路']);
+});
