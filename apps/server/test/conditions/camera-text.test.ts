@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseCameraAddress } from '../../src/reference-data/conditions/camera-address.ts';
+import { describeCamera } from '../../src/reference-data/conditions/camera-description.ts';
 import { parseCameraDirections } from '../../src/reference-data/conditions/camera-direction.ts';
+import { toSectionEndName } from '../../src/reference-data/conditions/road-sections.ts';
 
 const listHeadings = (directionText: string, address = '') =>
   parseCameraDirections(directionText, address).map(({ heading }) => heading);
@@ -54,6 +56,25 @@ test.each([
   ],
 ])('parses the address %s', (address, expected) => {
   expect(parseCameraAddress(address)).toMatchObject(expected);
+});
+
+test.each([
+  ['某高架道下中正路', 80, { isOnExpressway: true }],
+  ['某高架道下中正路', 50, { isOnExpressway: false }],
+  ['中正路、2A匝道口', 50, { hasRampLimit: true }],
+  ['中正路100號前', 50, { isOnExpressway: false, hasRampLimit: false }],
+])('tells the road of %s from its limit of %i', (address, speedLimitKmh, expected) => {
+  const row = { rowNumber: 1, position: null, directionText: '', address, speedLimitKmh };
+  expect(describeCamera(row)).toMatchObject(expected);
+});
+
+test.each([
+  ['高架楊梅端', '楊梅端', 'Yangmei End'],
+  ['中壢轉接一', '中壢轉接道', 'Zhongli Connector'],
+  ['坪林交控', '坪林', 'Pinglin'],
+  ['古坑(北)', '古坑', 'Gukeng'],
+])('names the section end %s as drivers do', (publishedName, zh, en) => {
+  expect(toSectionEndName(publishedName)).toEqual({ zh, en });
 });
 
 test('any text gives finite headings and kilometres', async () => {

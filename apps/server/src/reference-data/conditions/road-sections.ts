@@ -1,6 +1,6 @@
 /** Snaps the Freeway Bureau's sections to their carriageways. */
 import type { RoadSection } from '@traffic/core/api/conditions';
-import type { RoadPlacement } from '@traffic/core/api/incident';
+import type { BilingualName, RoadPlacement } from '@traffic/core/api/incident';
 import { createRuler, toPosition, type LonLat, type Position } from '@traffic/core/geo/geometry';
 import { toBilingualName } from '../../roads/english-name.ts';
 import { placePath } from '../../roads/path-geometry.ts';
@@ -71,6 +71,13 @@ function placeShape(shape: LonLat[] | null): RoadPlacement | null {
   return shape && placePath(shape, []);
 }
 
+/** The Bureau's names for its own use (高架楊梅端, 中壢轉接一, 坪林交控, 古坑(北)), as drivers say them. */
+export function toSectionEndName(publishedName: string): BilingualName {
+  return toBilingualName(
+    publishedName.replace(/^高架|交控$|\(.\)$/, '').replace(/轉接[一二]$/, '轉接道'),
+  );
+}
+
 function snapSection(range: SectionRange): { section: RoadSection | null; failure: string | null } {
   const { reference, carriageway, startKm, endKm } = range;
   const rangePlacement = placeRange(carriageway, startKm, endKm);
@@ -92,8 +99,8 @@ function snapSection(range: SectionRange): { section: RoadSection | null; failur
     extent: placement.extent,
     route: toBilingualName(reference.route),
     direction: carriageway.direction,
-    startName: toBilingualName(reference.startName),
-    endName: toBilingualName(reference.endName),
+    startName: toSectionEndName(reference.startName),
+    endName: toSectionEndName(reference.endName),
     startKm,
     endKm,
   };

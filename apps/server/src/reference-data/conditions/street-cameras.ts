@@ -25,8 +25,7 @@ const MAX_UNNAMED_ROAD_DISTANCE_M = 30;
 const MAX_MAIN_LINE_DISTANCE_M = 5;
 const FIRST_MENTION_COST = -5;
 const LATER_MENTION_COST = -3.5;
-/** An address on an expressway says so; any other lies on the street beneath. */
-const UNMENTIONED_EXPRESSWAY_COST = 4;
+const WRONG_LEVEL_COST = 4;
 
 /** Returns the index at which the address first names the way, or Infinity. */
 function findMentionIndex({ text, route }: CameraAddress, way: Way): number {
@@ -36,7 +35,10 @@ function findMentionIndex({ text, route }: CameraAddress, way: Way): number {
   return Math.min(...indexes.filter((index) => index >= 0));
 }
 
-function selectSnap(address: CameraAddress, snaps: Snap[]): Snap | undefined {
+function selectSnap(
+  { address, isOnExpressway }: CameraDescription,
+  snaps: Snap[],
+): Snap | undefined {
   const firstMentionIndex = Math.min(...snaps.map(({ way }) => findMentionIndex(address, way)));
   const getCost = ({ way, cost, distanceM }: Snap): number => {
     const mentionIndex = findMentionIndex(address, way);
@@ -46,10 +48,9 @@ function selectSnap(address: CameraAddress, snaps: Snap[]): Snap | undefined {
     if (distanceM > MAX_UNNAMED_ROAD_DISTANCE_M) return Infinity;
     return cost;
   };
-  const isExpresswayAddress = !address.isSideRoad && /快速|高架|國道|匝道/.test(address.text);
   const getLevelCost = ({ way }: Snap): number => {
     const isExpressway = way.roadClass === 'motorway' || way.roadClass === 'trunk';
-    return isExpressway === isExpresswayAddress ? 0 : UNMENTIONED_EXPRESSWAY_COST;
+    return isExpressway === isOnExpressway ? 0 : WRONG_LEVEL_COST;
   };
   return snaps
     .map((snap) => ({ ...snap, cost: getCost(snap) + getLevelCost(snap) }))
@@ -76,13 +77,14 @@ function findOppositeSnap(snap: Snap, ways: Way[]): Snap | undefined {
 }
 
 export function placeCameraOnStreet(
-  { address, directions }: CameraDescription,
+  camera: CameraDescription,
   position: Position,
   ways: Way[],
 ): CameraPlacement[] {
+  const { directions } = camera;
   const headings = directions.length === 0 ? [null] : directions.map(({ heading }) => heading);
   const snap = selectSnap(
-    address,
+    camera,
     headings.flatMap((heading) => rankSnaps(ways, { ...position, heading }, CAMERA_TOLERANCE)),
   );
   if (snap === undefined) return [];
