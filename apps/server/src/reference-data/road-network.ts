@@ -4,7 +4,7 @@ import type { Facility } from '../roads/road-tables.ts';
 import { parseRouteDesignation } from '../roads/route-names.ts';
 import { calibrateRoutes } from './calibration/calibrate-routes.ts';
 import { indexRoute, type IndexedRoute } from './calibration/indexed-route.ts';
-import { placeInterchanges } from './facilities/interchanges.ts';
+import { listReferenceFacilities, placeInterchanges } from './facilities/interchanges.ts';
 import { listRamps, nameRampWays, type RouteRamp } from './facilities/ramps.ts';
 import { listStructures } from './facilities/structures.ts';
 import type { ReferenceData, ReferenceWay } from './reference-data.ts';
@@ -30,7 +30,7 @@ export function buildRoadNetwork(data: ReferenceData): RoadNetwork {
   for (const route of routes) {
     const hasRamps = parseRouteDesignation(route.name)?.routeClass !== 'provincial_highway';
     const ramps = hasRamps ? listRamps(route, majorWays) : [];
-    const references = data.facilities.filter((facility) => facility.route === route.name);
+    const references = listReferenceFacilities(route.name, data);
     const interchanges = placeInterchanges(route, references, ramps);
     facilities.push(...interchanges, ...listStructures(route, waysById));
     for (const ramp of ramps) {

@@ -77,6 +77,8 @@ export const SYLLABLES: Record<string, string> = {
   朴: 'pu',
   埤: 'pi',
   曾: 'zeng',
+  柵: 'zha',
+  漯: 'ta',
   仔: 'zi',
   崁: 'kan',
 };

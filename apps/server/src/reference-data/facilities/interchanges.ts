@@ -4,9 +4,9 @@ import { normalizeSpelling } from '../../roads/names.ts';
 import { roundKm } from '../../roads/path-geometry.ts';
 import type { Facility, Ramp } from '../../roads/road-tables.ts';
 import { placeMilepost } from '../../roads/route-placement.ts';
-import type { Route } from '../../roads/route.ts';
+import type { Carriageway, Route } from '../../roads/route.ts';
 import type { IndexedRoute } from '../calibration/indexed-route.ts';
-import type { ReferenceFacility } from '../reference-data.ts';
+import type { ReferenceData, ReferenceFacility } from '../reference-data.ts';
 
 const MAX_ROUTE_DISTANCE_M = 800;
 /** Published kilometres are whole numbers. */
@@ -18,6 +18,9 @@ const RAMP_OFFSET_KM = 0.45;
 const MAX_RAMP_DISTANCE_KM = 1.6;
 /** The two halves of a split interchange, such as 宜蘭, are kilometres apart. */
 const MAX_SPLIT_RAMP_DISTANCE_KM = 3.5;
+/** A service area and an interchange beside it often have one exit between them. */
+const MAX_SHARED_EXIT_DISTANCE_KM = 2;
+const MAX_ROUTE_END_DISTANCE_KM = 0.6;
 
 export function createFacility(
   route: Route,
@@ -43,6 +46,29 @@ function resolveKm(route: IndexedRoute, { km, position }: ReferenceFacility): nu
   return isTruncated ? km + MEAN_TRUNCATION_KM : km;
 }
 
+/** Adds the exit at a control centre (坪林交控) and isolated rest stops, which only sections name. */
+export function listReferenceFacilities(
+  route: string,
+  { facilities, sections }: Pick<ReferenceData, 'facilities' | 'sections'>,
+): ReferenceFacility[] {
+  const listed = facilities.filter((facility) => facility.route === route);
+  const unlisted = sections
+    .filter(
+      (section) =>
+        section.route === route &&
+        /(?:交控|休息站)$/.test(section.startName) &&
+        listed.every(({ km }) => Math.abs(km - section.startKm) > MAX_DUPLICATE_DISTANCE_KM),
+    )
+    .map(({ startName, startKm }): ReferenceFacility => ({
+      kind: startName.endsWith('休息站') ? 'service_area' : 'interchange',
+      name: startName.replace(/交控$/, '交流道'),
+      route,
+      km: startKm,
+      position: null,
+    }));
+  return [...listed, ...unlisted];
+}
+
 function listDrafts(route: IndexedRoute, references: ReferenceFacility[]): Draft[] {
   const isDuplicate = (first: Draft, second: Draft): boolean =>
     first.name === second.name && Math.abs(first.km - second.km) <= MAX_DUPLICATE_DISTANCE_KM;
@@ -59,49 +85,94 @@ function listDrafts(route: IndexedRoute, references: ReferenceFacility[]): Draft
     );
 }
 
-function estimateCentreKm(route: Route, { km, type, direction }: Ramp): number {
-  const isBelowCentre = (direction === route.increasingDirection) === (type === 'exit');
-  return km + (isBelowCentre ? RAMP_OFFSET_KM : -RAMP_OFFSET_KM);
+/** An exit comes before the centre of its facility, and an entrance after it. */
+function isBelowCentre(route: Route, { type, direction }: Ramp): boolean {
+  return (direction === route.increasingDirection) === (type === 'exit');
 }
 
-/** The key `undefined` holds the ramps with no facility within `maxDistanceKm`. */
+function estimateCentreKm(route: Route, ramp: Ramp): number {
+  return ramp.km + (isBelowCentre(route, ramp) ? RAMP_OFFSET_KM : -RAMP_OFFSET_KM);
+}
+
+/** The key `undefined` holds the ramps with no candidate within `maxDistanceKm`. */
 function assignRamps(
   route: Route,
   ramps: Ramp[],
-  drafts: Draft[],
+  listCandidates: (ramp: Ramp) => Draft[],
   maxDistanceKm: number,
 ): Map<Draft | undefined, Ramp[]> {
   return Map.groupBy(ramps, (ramp) => {
     const getErrorKm = ({ km }: Draft): number => Math.abs(km - estimateCentreKm(route, ramp));
-    return drafts
+    return listCandidates(ramp)
       .filter((draft) => getErrorKm(draft) <= maxDistanceKm)
       .sort((first, second) => getErrorKm(first) - getErrorKm(second))[0];
   });
 }
 
-/** A facility lies at the centre of its ramps, or without any, at its published kilometre. */
+/** A facility with no exit of its own is reached by the end of the route, or by a neighbour's exit. */
+function findSharedExit(
+  carriageway: Carriageway,
+  facility: Draft & Pick<Facility, 'ramps'>,
+  ramps: Ramp[],
+): Ramp[] {
+  const { direction, isIncreasing } = carriageway;
+  const isExit = (ramp: Ramp): boolean => ramp.type === 'exit' && ramp.direction === direction;
+  if (facility.ramps.some(isExit) || facility.name.endsWith('出口匝道')) return [];
+  const vertices = carriageway.parts.flat();
+  const [lon = 0, lat = 0, endKm = Infinity] = vertices.at(isIncreasing ? -1 : 0) ?? [];
+  const osmWayId = vertices.at(isIncreasing ? -2 : 0)?.[3];
+  if (osmWayId && Math.abs(facility.km - endKm) <= MAX_ROUTE_END_DISTANCE_KM) {
+    return [{ lat, lon, type: 'exit', direction, km: roundKm(endKm), osmWayId }];
+  }
+  // Half an interchange pairs an exit with the entrance in the opposite direction.
+  const needsExit =
+    facility.kind === 'service_area' ||
+    facility.ramps.some((ramp) => ramp.type === 'entrance' && ramp.direction !== direction);
+  const getLeadKm = ({ km }: Ramp): number => (isIncreasing ? 1 : -1) * (facility.km - km);
+  const [exit] = ramps
+    .filter(
+      (ramp) =>
+        isExit(ramp) && getLeadKm(ramp) > 0 && getLeadKm(ramp) <= MAX_SHARED_EXIT_DISTANCE_KM,
+    )
+    .sort((first, second) => getLeadKm(first) - getLeadKm(second));
+  // A copy, because the ramp keeps the name of the facility that holds the original.
+  return needsExit && exit ? [{ ...exit }] : [];
+}
+
+/** A facility lies at the centre of its ramps; if it is split or has none, at its published kilometre. */
 export function placeInterchanges(
   route: IndexedRoute,
   references: ReferenceFacility[],
   ramps: Ramp[],
 ): Facility[] {
   const drafts = listDrafts(route, references);
-  const nearRamps = assignRamps(route, ramps, drafts, MAX_RAMP_DISTANCE_KM);
+  const nearRamps = assignRamps(route, ramps, () => drafts, MAX_RAMP_DISTANCE_KM);
   const farRamps = assignRamps(
     route,
     nearRamps.get(undefined) ?? [],
-    drafts.filter((draft) => !nearRamps.has(draft)),
+    (ramp) =>
+      drafts.filter(
+        (draft) =>
+          draft.kind === 'interchange' &&
+          isBelowCentre(route, ramp) === ramp.km < draft.km &&
+          !nearRamps
+            .get(draft)
+            ?.some(({ type, direction }) => type === ramp.type && direction === ramp.direction),
+      ),
     MAX_SPLIT_RAMP_DISTANCE_KM,
   );
   return drafts.flatMap((draft) => {
-    const centresKm = nearRamps.get(draft)?.map((ramp) => estimateCentreKm(route, ramp)) ?? [
-      draft.km,
-    ];
-    const meanKm = centresKm.reduce((sum, km) => sum + km) / centresKm.length;
-    const km = nearRamps.has(draft)
-      ? roundKm(Math.min(route.endKm, Math.max(route.startKm, meanKm)))
-      : draft.km;
-    const ownRamps = nearRamps.get(draft) ?? farRamps.get(draft) ?? [];
-    return createFacility(route, { ...draft, km, endKm: null, ramps: ownRamps }) ?? [];
+    const ownRamps = [nearRamps, farRamps].flatMap((assigned) => assigned.get(draft) ?? []);
+    const meanKm =
+      ownRamps.reduce((sum, ramp) => sum + estimateCentreKm(route, ramp), 0) / ownRamps.length;
+    const km =
+      ownRamps.length === 0 || farRamps.has(draft)
+        ? draft.km
+        : roundKm(Math.min(route.endKm, Math.max(route.startKm, meanKm)));
+    const facility = { ...draft, km, endKm: null, ramps: ownRamps };
+    const sharedExits = route.carriageways.flatMap((carriageway) =>
+      findSharedExit(carriageway, facility, ramps),
+    );
+    return createFacility(route, { ...facility, ramps: [...ownRamps, ...sharedExits] }) ?? [];
   });
 }
