@@ -11,6 +11,8 @@ const ROUTE_TOLERANCE_M = 500;
 /** Junctions in a city, and the road authority's kilometres for its works, are exact. */
 const EXACT_TOLERANCE_M = 60;
 const MAX_TOLERANCE_M = 1500;
+/** A link between records that are further apart has a mistyped number. */
+const MAX_LINK_DISTANCE_M = 10_000;
 
 /** Works, traffic controls and congestion last, and are reported again while they do. */
 function isLasting({ description: { kind } }: FeedEvent): boolean {
@@ -69,6 +71,13 @@ function haveSameMeaning(firstEvent: FeedEvent, secondEvent: FeedEvent): boolean
   );
 }
 
+function isPlausibleLink(firstEvent: FeedEvent, secondEvent: FeedEvent): boolean {
+  const [first, second] = [firstEvent.location, secondEvent.location];
+  return first.placement === null || second.placement === null
+    ? first.roadName === second.roadName || first.county === second.county
+    : getDistanceM(first.placement, second.placement) <= MAX_LINK_DISTANCE_M;
+}
+
 function createNeighbourSearch(events: readonly FeedEvent[]): (event: FeedEvent) => FeedEvent[] {
   const index = new Flatbush(events.length);
   for (const { location } of events)
@@ -101,15 +110,11 @@ export function groupDuplicates(
   );
   const findNeighbours = createNeighbourSearch(events);
   const groups = new Map<FeedEvent, [FeedEvent, ...FeedEvent[]]>();
-  /** Keys are record numbers, and the texts of text-only records. */
+  /** Keys are `officialRef` values, and the texts of text-only records. */
   const firstEventByKey = new Map<string, FeedEvent>();
   for (const event of events) {
     const { officialRef, description, location, text } = event;
-    const numbers = [
-      officialRef.includes('#') ? null : officialRef.split('-')[0],
-      description.duplicateOfNumber,
-    ];
-    const keys = numbers.flatMap((number) => number ?? []);
+    const keys = [officialRef, description.duplicateOfRef ?? []].flat();
     const textKey = `${location.county}/${location.roadName}/${text}`;
     const candidates = [
       ...findNeighbours(event).filter(
@@ -121,7 +126,7 @@ export function groupDuplicates(
       ? undefined
       : (keys
           .flatMap((key) => firstEventByKey.get(key) ?? [])
-          .find((other) => other.description.duplicateOfNumber !== description.duplicateOfNumber) ??
+          .find((other) => isPlausibleLink(other, event)) ??
         candidates.find((other) => canMerge(other) && haveSameMeaning(other, event)));
     if (firstEvent === undefined) groups.set(event, [event]);
     else groups.get(firstEvent)?.push(event);

@@ -33,9 +33,10 @@ function createSummary(
 ): IncidentSummary {
   const statedLengthM =
     trafficQueue !== null && 'lengthM' in trafficQueue ? trafficQueue.lengthM : undefined;
-  const isClosedNow = closureSchedule !== null && findActiveUntil(closureSchedule, nowMs) !== null;
+  const isClosure =
+    closureSchedule === null ? summary.isClosure : findActiveUntil(closureSchedule, nowMs) !== null;
   return {
-    ...(isClosedNow ? { isClosure: true } : summary),
+    ...(isClosure ? { subject: summary.subject, isClosure } : { ...summary, isClosure: undefined }),
     trafficQueueLengthM: statedLengthM ?? location.trafficQueue?.placement.extent?.lengthM,
     landmark: location.landmark,
     endLandmark: location.endLandmark,

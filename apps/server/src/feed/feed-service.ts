@@ -14,7 +14,7 @@ import type { FeedResponse, TrafficFeed } from './traffic-feed.ts';
 export interface FeedService {
   /** A failed poll is logged and counted, and is no absence of any record. */
   pollFeed(): Promise<void>;
-  /** Activates the stored records whose schedule has begun. It needs no response. */
+  /** Applies what changes with no new response: schedules, lifetimes and the road data. */
   applySchedules(): Promise<void>;
   deleteOldRecords(): Promise<void>;
 }
@@ -34,7 +34,8 @@ export function createFeedService(
     await publishIncidents(database, planIncidents(await listEvents(nowMs), nowMs), nowMs);
   }
 
-  async function acceptResponse(response: FeedResponse): Promise<void> {
+  /** Returns whether any stored record changed. */
+  async function acceptResponse(response: FeedResponse): Promise<boolean> {
     const state = await getFeedState(database);
     if (isResponseTruncated(response, state, clock.now())) {
       const { records, malformedRecords } = response;
@@ -42,9 +43,16 @@ export function createFeedService(
       monitor.reportFailedPoll(
         new Error(`The response has ${counts}; the last had ${state.recordCount}`),
       );
-    } else {
-      monitor.reportPoll(response, await storeResponse(database, response, state, clock.now()));
+      return false;
     }
+    const { editedRecords, hasChanges } = await storeResponse(
+      database,
+      response,
+      state,
+      clock.now(),
+    );
+    monitor.reportPoll(response, editedRecords);
+    return hasChanges;
   }
 
   return {
@@ -52,9 +60,9 @@ export function createFeedService(
       const response = await trafficFeed
         .fetchResponse()
         .catch((error) => monitor.reportFailedPoll(error));
+      if (!response) return;
       await withFeedLock(database, async () => {
-        if (response) await acceptResponse(response);
-        await updateIncidents();
+        if (await acceptResponse(response)) await updateIncidents();
       });
     },
     applySchedules: () => withFeedLock(database, updateIncidents),

@@ -108,7 +108,7 @@ export async function endIncidents(
     .execute();
 }
 
-/** Lets drivers vote again on an incident that an edit has reopened. */
+/** Lets drivers vote again on an incident that an edit or its schedule has reopened. */
 export async function deleteClearedVotes(
   transaction: Database,
   incidentIds: readonly string[],

@@ -3,6 +3,7 @@
  * when its own plan has changed, and then keeps what they did.
  */
 import type { IncidentStatus } from '@traffic/core/api/incident';
+import { isCriticalIncident } from '@traffic/core/incidents/severity';
 import type { Database } from '../database/database.ts';
 import { runIncidentTransaction } from '../incidents/incident-transaction.ts';
 import type { IncidentPlan } from './plan-incidents.ts';
@@ -37,7 +38,10 @@ function needsWrite(
 
 function selectStatus(plan: ActivePlan, published: PublishedIncident | undefined): IncidentStatus {
   const status = published?.incidentStatus;
-  if (status === 'hidden' || status === 'removed') return status;
+  if (status === 'removed') return status;
+  // Votes never remove a critical incident, not even those cast before it became critical.
+  if (isCriticalIncident(plan.content)) return 'active';
+  if (status === 'hidden') return status;
   const isClearedByVotes = status === 'cleared' && published?.status !== 'cleared';
   return isClearedByVotes && plan.revision <= (published?.revision ?? 0) ? 'cleared' : 'active';
 }
@@ -93,7 +97,9 @@ export async function publishIncidents(
       .map((plan) => toWrite(plan, published.get(plan.incidentId), now));
     await upsertIncidents(transaction, writes);
     const reopenedIds = writes.flatMap(({ incident: { id, status } }) =>
-      status === 'active' && published.get(id)?.incidentStatus === 'cleared' ? id : [],
+      status === 'active' && published.has(id) && published.get(id)?.incidentStatus !== 'active'
+        ? id
+        : [],
     );
     await deleteClearedVotes(transaction, reopenedIds);
     const { cleared = [], expired = [] } = Object.groupBy(changedPlans, ({ status }) =>

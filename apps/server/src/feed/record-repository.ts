@@ -52,25 +52,27 @@ export async function upsertRecords(
   }
 }
 
+/** Returns whether any record's count changed. */
 export async function updateAbsences(
   database: Database,
   listedRefs: readonly string[],
   maxAbsenceCount: number,
   now: Date,
-): Promise<void> {
+): Promise<boolean> {
   const isListed = sql<boolean>`official_ref = ANY(${listedRefs})`;
-  await database
+  const returned = await database
     .updateTable('feedRecords')
     .set({ absenceCount: 0, absentSince: null })
     .where('absenceCount', '>', 0)
     .where(isListed)
-    .execute();
-  await database
+    .executeTakeFirstOrThrow();
+  const absent = await database
     .updateTable('feedRecords')
     .set({ absenceCount: sql`absence_count + 1`, absentSince: sql`coalesce(absent_since, ${now})` })
     .where('absenceCount', '<', maxAbsenceCount)
     .where((builder) => builder.not(isListed))
-    .execute();
+    .executeTakeFirstOrThrow();
+  return returned.numUpdatedRows + absent.numUpdatedRows > 0;
 }
 
 /** Returns the records that end after `since`, and those whose incident does. */

@@ -31,13 +31,19 @@ function getUpdatedAt(records: readonly FeedRecord[], nowMs: number): Date {
   return new Date(pastTimes.length === 0 ? nowMs : Math.max(...pastTimes));
 }
 
-/** Returns the records that are new or edited. */
+interface StoredResponse {
+  /** Those that are new or edited. */
+  editedRecords: FeedRecord[];
+  /** Also true for an hourly rewrite or an absence. */
+  hasChanges: boolean;
+}
+
 export function storeResponse(
   database: Database,
   response: FeedResponse,
   state: FeedState,
   nowMs: number,
-): Promise<FeedRecord[]> {
+): Promise<StoredResponse> {
   const pollCount = state.pollCount + 1;
   // Responses list the newest record first, so the first of two with one `officialRef` wins.
   const records = new Map(
@@ -62,7 +68,7 @@ export function storeResponse(
     }
     await upsertRecords(transaction, changedRecords);
     const polledAt = new Date(nowMs);
-    await updateAbsences(
+    const hasAbsenceChanges = await updateAbsences(
       transaction,
       [...records.keys(), ...malformedRefs],
       MAX_ABSENCE_COUNT,
@@ -74,8 +80,9 @@ export function storeResponse(
       polledAt,
       updatedAt: getUpdatedAt(response.records, nowMs),
     });
-    return changedRecords
+    const editedRecords = changedRecords
       .filter(({ revision }) => revision === pollCount)
       .map(({ record }) => record);
+    return { editedRecords, hasChanges: changedRecords.length > 0 || hasAbsenceChanges };
   });
 }

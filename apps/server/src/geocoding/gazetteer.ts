@@ -1,6 +1,7 @@
 /** The names and routes of one road dataset, read on first use. */
 import type { BoundingBox } from '@traffic/core/geo/geometry';
 import { LRUCache } from 'lru-cache';
+import { readConditions } from '../conditions/conditions-repository.ts';
 import type { Database } from '../database/database.ts';
 import { findDatasetVersion, findRoute } from '../roads/road-repository.ts';
 import { indexFacilities } from './facility-mentions.ts';
@@ -49,6 +50,7 @@ export function mergeBoxes(boxes: readonly BoundingBox[]): BoundingBox {
 
 export function createGazetteer(database: Database): Gazetteer {
   const loadTownships = memoizeLoader(() => listTownships(database));
+  const loadSections = memoizeLoader(async () => (await readConditions(database)).sections);
   return {
     listTownships: () => loadTownships(''),
     findRoute: memoizeLoader(async (name) => {
@@ -56,10 +58,8 @@ export function createGazetteer(database: Database): Gazetteer {
       const route =
         datasetVersion === null ? undefined : await findRoute(database, datasetVersion, name);
       if (route === undefined) return null;
-      return {
-        ...route,
-        facilityIndex: indexFacilities(name, await listRouteFacilities(database, name)),
-      };
+      const facilities = await listRouteFacilities(database, name);
+      return { ...route, facilityIndex: indexFacilities(name, facilities, await loadSections('')) };
     }),
     getStreetNames: memoizeLoader(async (county) => {
       const townships = (await loadTownships('')).filter((township) => township.county === county);

@@ -16,8 +16,10 @@ export interface NamedRoute extends Route {
 const MAX_TRAFFIC_QUEUE_KM = 30;
 /** A range may overshoot the end of a route into a newer part; more than this is a typing error. */
 const MAX_OVERSHOOT_KM = 10;
-/** A kilometre this far from the facility beside it has lost or gained a digit. */
+/** When a kilometre is this far from the facility beside it, one of the two is mistyped. */
 const MAX_FACILITY_DISTANCE_KM = 15;
+const DECIMAL_SHIFTS = [10, 1, 0.1, 0.01, 0.001];
+const SHIFTED_TOLERANCE_KM = 5;
 /** A facility later in the text may belong to a second event. */
 const LEADING_PHRASE_LENGTH = 20;
 /** On a longer route, 全線 means all lanes. */
@@ -118,6 +120,14 @@ export function geocodeMileposts(
   return null;
 }
 
+/** The name is right when the stated kilometre has only a misplaced decimal point: 235 for 23.5. */
+function contradictsMileposts({ mileposts: [milepost] }: LocationDescription, km: number): boolean {
+  return (
+    milepost !== undefined &&
+    DECIMAL_SHIFTS.every((factor) => Math.abs(milepost.km * factor - km) > SHIFTED_TOLERANCE_KM)
+  );
+}
+
 export function geocodeFacilities(
   route: NamedRoute,
   description: LocationDescription,
@@ -125,7 +135,7 @@ export function geocodeFacilities(
 ): LocationMatch | null {
   const direction = getRouteDirection(description);
   const undirected = findFacilityMileposts(description.phrase, route.facilityIndex, null);
-  if (undirected === null) return null;
+  if (undirected === null || contradictsMileposts(description, undirected.km)) return null;
   const travel = direction && toTravel(selectCarriageway(route, direction, undirected.km));
   const { km, endKm, ...fields } =
     findFacilityMileposts(description.phrase, route.facilityIndex, travel) ?? undirected;
@@ -149,7 +159,7 @@ export function geocodeWholeRoute(
   description: LocationDescription,
 ): LocationMatch | null {
   if (
-    !/^(?:[台國][^,。]{1,4})?(?:[雙南北東西][向下上行]\.?)?全線(?!封|車道|占)/.test(
+    !/^(?:[台國][^,。]{1,4})?(?:[雙南北東西][向下上行]\.?)?全線(?!封|車道|占)|[,線分]全線雙向/.test(
       description.phrase,
     )
   )

@@ -79,6 +79,14 @@ describe('lifetime', () => {
     expect((await listIncidents())[0].summary).toEqual({ isClosure: true });
   });
 
+  test('a road that closes at night is no closure by day', async () => {
+    await pollItems({
+      ...works,
+      comment: '雙向在30公里至3月9日止，每日08:00至17:00刷坡，17:00至07:00實施夜間預警性封路',
+    });
+    expect((await listIncidents())[0].summary).toEqual({});
+  });
+
   test('a clearance note clears, and its removal reopens the same incident', async () => {
     await pollItems(accident);
     const [{ id }] = await listIncidents();
@@ -154,13 +162,17 @@ describe('duplicates', () => {
   });
 
   test('merge when an operator links them', async () => {
-    await pollItems(accident, { ...duplicate, comment: '南下 桃園前 2車追撞(同11503020001)' });
+    await pollItems(accident, { ...duplicate, comment: '南下在33公里 2車追撞(同11503020001)' });
     await expectIncidents({ milepostKm: 30 });
   });
 
   test.each([
     { comment: '北上在30.3公里 2車追撞' },
     { comment: '南下在30.7公里 2車追撞' },
+    { comment: '南下在33公里 2車追撞(同11503020001)', UID: '11503020002-1' },
+    { comment: '南下在33公里 2車追撞(同新竹台11503020001)' },
+    { comment: '南下在200公里 2車追撞(同11503020001)' },
+    { comment: '南下在33公里 2車追撞(同11503020009)', UID: '11503020001-1' },
     { happentime: '07:30:00' },
     { roadtype: '交通障礙' },
   ])('stay apart with %o', async (difference) => {
@@ -189,6 +201,25 @@ describe('community and moderator actions', () => {
       });
     },
   );
+
+  test.each([
+    ['hidden', 'active'],
+    ['removed', 'removed'],
+  ])('%s is %s after an edit that makes it a closure', async (status, expectedStatus) => {
+    await pollItems(accident);
+    await updateIncidents({ status });
+    await pollItems(modifyItem(accident, '08:20', '南下在30公里*0820北控:全線封閉*.內.2自小事故'));
+    await expectIncidents({ status: expectedStatus });
+  });
+
+  test('cleared votes do not carry over to the next window', async () => {
+    await pollItems(works);
+    await runMinuteJobs('09:00');
+    await updateIncidents({ clearedVoteCount: 2 });
+    await runMinuteJobs('17:00');
+    await runMinuteJobs('09:00', '03');
+    await expectIncidents({ status: 'active', clearedVoteCount: 0 });
+  });
 
   test('a removal survives the next window, and the deletion of its row', async () => {
     await pollItems(works);

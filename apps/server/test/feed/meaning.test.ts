@@ -21,6 +21,11 @@ describe('clearance', () => {
     '*0820分局:解除管制*活動',
     '昨夜預警性封閉，於今(2)日7時解除管制恢復通行【管制路段仍視現況調整】',
     '*0820工務所:因雨取消*封閉施工',
+    '2輛小貨車擦撞，事故車已拖離，恢復正常通行',
+    '外 木箱，工務段已於08:10，處理完畢。',
+    '護欄更換，施工撤收，恢復通車',
+    '內 床墊 -排除-',
+    '*已搶通*坍方處理中',
   ])('is cleared: %s', (comment) => {
     expect(parseComment(comment).isCleared).toBe(true);
   });
@@ -40,6 +45,11 @@ describe('clearance', () => {
     '災害修復工程，每日施工離場撤除交維',
     '移動性施工 預計1630撤除',
     '時間:13時~活動結束',
+    '*0804北控:國警前往攔截中*機車誤闖',
+    '*0804聽眾:機車已停下*機車誤闖',
+    '桃園~林口.受先前事故影響(已排除).車多',
+    '機動管制，持續追蹤至施工排除。',
+    '每小時放行1次，17:00封閉管制結束',
   ])('is open: %s', (comment) => {
     expect(parseComment(comment).isCleared).toBe(false);
   });
@@ -72,6 +82,15 @@ test.each([
   ['內壢出口前.2自小事故', undefined],
   ['*0810北控更正:佔用外線*.內.事故', ['outer']],
   ['內側事故 請改走外側', ['inner']],
+  ['過桃園交流道 中 棉被', ['middle']],
+  ['湖口路段 內 路面刨鋪', ['inner']],
+  ['桃園交流道 中正路 事故', undefined],
+  ['近桃園 外 隔音牆工程', ['outer']],
+  ['*中市交控:處理中*聯外道路 內側 事故', ['inner']],
+  ['桃園前 內&中 紙箱', ['inner', 'middle']],
+  ['占用左側車道，右側車道尚可通行', ['inner']],
+  ['.內.紙箱.另路肩有故障車', ['inner']],
+  ['桃園入口一上來.外.事故', ['outer']],
 ])('lanes: %s', (comment, expected) => {
   expect(parseComment(comment).summary.lanes).toEqual(expected);
 });
@@ -81,6 +100,14 @@ test.each([
   ['封閉主線車道進行刨鋪，請於清水匝道匯出', true],
   ['忠孝路.林森路~新生路.封閉施工', true],
   ['今晚 封閉國1南下桃園至內壢路段', true],
+  ['桃園~內壢(含桃園入口匝道).施工封閉', true],
+  ['封閉全車道及桃園入口匝道進行吊裝', true],
+  ['封閉主線車道進行局部修補', true],
+  ['封閉桃園--內壢南下車道', true],
+  ['開封路和中正路 事故', false],
+  ['封閉主線30K~31K路段，期間封閉30K~31K外側車道', false],
+  ['不排除於3月3日實施管制，夜間亦雙向封閉', false],
+  ['封閉施工.撥對向車道通行', false],
   ['.內.施工封閉', false],
   ['封閉主線外側車道', false],
   ['封閉路肩', false],
@@ -111,10 +138,42 @@ test.each([
   ['交通障礙', '內.棉被', 'safety', 'obstacle'],
   ['道路施工', '割草，採移動性施工', 'roadworks', 'mobile_roadworks'],
   ['道路施工', '落石防護網工程', 'roadworks', undefined],
+  ['事故', '<演練>2輛小客車追撞', null, undefined],
+  ['其他', '小貨車 後車門未關', 'safety', 'dangerous_vehicle'],
+  ['其他', '匝道上 老人誤闖', 'safety', 'pedestrian'],
+  ['其他', '平交道欄杆故障', 'safety', undefined],
+  ['交通障礙', '外線 大雨傘', 'safety', 'obstacle'],
+  ['交通障礙', '有車爆胎掉落輪胎皮', 'safety', 'obstacle'],
+  ['交通障礙', '路肩 貨車更換輪胎', 'safety', 'broken_down_vehicle'],
+  ['交通障礙', '外側 施工', 'roadworks', undefined],
+  ['交通障礙', '外.2車事故', 'accident', undefined],
+  ['交通障礙', '*0810北控:係拋錨車*.外.2車事故', 'safety', 'broken_down_vehicle'],
+  ['阻塞', '17時實施道路預警性封閉', 'temporary', undefined],
   ['新類別', '2車追撞', 'accident', undefined],
 ])('%s: %s', (roadtype, comment, expectedKind, expectedSubject) => {
   const { kind, summary } = parseComment(comment, { roadtype });
   expect([kind, summary.subject]).toEqual([expectedKind, expectedSubject]);
+});
+
+test.each(['\n', ' / '])('splits a record with one carriageway per line at %j', (separator) => {
+  const lines = ['北上 雪山隧道 內 施工', '南下 雪山隧道 外 施工'];
+  const record = buildRecord(lines.join(separator), { roadtype: '道路施工', direction: '北上' });
+  expect(splitListRecord(record)).toMatchObject(
+    lines.map((comment) => ({ comment, direction: '' })),
+  );
+});
+
+test.each([
+  ['東向在5公里台64線西行5K+000發生事故', 'west'],
+  ['雙向在5公里台64線東向5K+000施工', 'east'],
+  ['雙向在5公里路面刨鋪，封閉西行主線及雙向匝道', 'west'],
+  ['雙向在5公里台64線東向5K及西行6K施工', 'both'],
+])('direction: %s', (comment, expected) => {
+  expect(parseComment(comment, { areaNm: '台64線' }).location.direction).toBe(expected);
+});
+
+test('keeps an accident and the line about its traffic queue together', () => {
+  expect(splitListRecord(buildRecord('南下 過桃園 事故 /南下 林口至桃園 車多'))).toHaveLength(1);
 });
 
 test('splits a list of congested roads into lines that share its notes', () => {

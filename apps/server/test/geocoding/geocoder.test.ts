@@ -41,6 +41,8 @@ describe('kilometres', () => {
     ['南下在18.6公里國道1號南下81K+600 事故', 'south', 81.6],
     ['南下7.3K上邊坡工程，0800-1700機動管制放行，另桃園交流道標線工程', 'south', 7.3],
     ['南下在50公里*0810北控:更正為52.5K*事故', 'south', 52.5],
+    ['南下在50公里*0810聽眾:目前在51K*行人誤闖', 'south', 51],
+    ['北上在74公里.五楊高架楊梅端前.事故', 'north', 74],
   ])('%s', async (comment, direction, km) => {
     const location = await geocodeComment(comment);
     expectPose(location.placement, getDemoPose('國道1號', direction, km));
@@ -67,6 +69,7 @@ describe('kilometres', () => {
     '南下在300公里到3100公里之間',
     '南下 回堵3K',
     '南下 車速低於20K',
+    '南下在250公里 桃園交流道 事故',
   ])('%s is text-only', async (comment) => {
     expect(await geocodeComment(comment)).toMatchObject({
       placement: null,
@@ -76,14 +79,17 @@ describe('kilometres', () => {
     });
   });
 
-  test('the header spans a list of ranges', async () => {
-    expect(
-      await geocodeComment('南下在3公里到11公里之間國道1號南下3K-4K、10K-11K施工'),
-    ).toMatchObject({ milepostKm: 3, endMilepostKm: 11 });
-  });
+  test.each(['3K-4K、10K-11K', '甲橋(3K-4K)、乙橋(10K-11K)'])(
+    'the header spans the list %s',
+    async (ranges) => {
+      expect(await geocodeComment(`南下在3公里到11公里之間國道1號南下${ranges}施工`)).toMatchObject(
+        { milepostKm: 3, endMilepostKm: 11 },
+      );
+    },
+  );
 
-  test('a kilometre far from the named interchange gives way to the name', async () => {
-    const location = await geocodeComment('南下在4.5公里 桃園交流道 事故');
+  test('a kilometre with a misplaced decimal point gives way to the named interchange', async () => {
+    const location = await geocodeComment('南下在4.9公里 桃園交流道 事故');
     expectPose(location.placement, getDemoPose('國道1號', 'south', getInterchangeKm('桃園')), 100);
   });
 
@@ -112,11 +118,15 @@ describe('kilometres', () => {
 });
 
 describe('facilities', () => {
+  // The previous facility is 林口B, at 42.2K.
+  const quarterGapKm = (getInterchangeKm('桃園') - 42.2) / 4;
+
   test.each([
     ['南下 桃園交流道 事故', 'south', 0],
-    ['南下 往新竹 過桃園 事故', 'south', 0.8],
-    ['北上 過桃園 事故', 'north', -0.8],
-    ['南下 桃園前 事故', 'south', -0.8],
+    ['北上 往台北 過桃園 事故', 'north', -quarterGapKm],
+    ['南下 桃園前 事故', 'south', -quarterGapKm],
+    ['南下 近桃園交流道 事故', 'south', -quarterGapKm],
+    ['南下 同新竹台11503020009 桃園交流道附近 事故', 'south', 0],
   ])('%s', async (comment, direction, offsetKm) => {
     const { placement, accuracyM, landmark } = await geocodeComment(comment);
     expectPose(

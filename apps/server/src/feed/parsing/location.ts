@@ -2,7 +2,7 @@
 import type { Incident } from '@traffic/core/api/incident';
 import type { Position } from '@traffic/core/geo/geometry';
 import type { PoliceRadioRecord } from '../traffic-feed.ts';
-import { compactText, removeAdvice } from './compact-text.ts';
+import { compactText, compileTerms, removeAdvice } from './compact-text.ts';
 import { findRouteNames, parseMileposts, type MilepostReference } from './mileposts.ts';
 import type { CommentParts } from './notes.ts';
 
@@ -36,7 +36,15 @@ export const DIRECTIONS: [Incident['direction'], RegExp][] = [
 
 const DISTRICT =
   /(?:^|[).])((?:[台新][北中南東竹]|基隆|桃園|苗栗|彰化|南投|雲林|嘉義|高雄|屏東|宜蘭|花蓮|澎湖|金門|連江)[縣市])?~?(\p{Script=Han}{1,3}?(?<!往.{0,3}|[市園業地校廠]|服務)[區鄉鎮](?![路街道區])|(?<=縣~?)\p{Script=Han}{2}市)?/u;
-const VIADUCT = /汐五|五楊/;
+/** 五楊高架楊梅端 is a landmark of the surface road too. */
+const VIADUCT = /^.{0,4}(?:汐五|五楊)(?!高架..端)/;
+const DIRECTION = '[南北東西][下上向行]';
+/** The road authority's own wording: 台74線西行24K+900, 封閉西行主線, 北上線全線封閉. */
+const FORMAL_DIRECTION = compileTerms([
+  `^台\\d\\d?.?線${DIRECTION}\\d`,
+  `封閉${DIRECTION}主?線`,
+  `${DIRECTION}線(?:全線)?封閉`,
+]);
 const SURFACE_ROAD = /(?<![及與和、含+])(?:平面(?!及|、)|側車道|橋下(?!空間))/;
 /** The position comes first; later lines list detours and other roads. */
 const MAX_PHRASE_LENGTH = 200;
@@ -50,6 +58,12 @@ function parseDirection(text: string): Incident['direction'] {
     .filter(({ index }) => index >= 0)
     .sort((first, second) => first.index - second.index);
   return matches[0]?.direction ?? null;
+}
+
+/** An operator copies the direction from the road authority's text, and sometimes picks the wrong one. */
+function findFormalDirection(body: string): Incident['direction'] {
+  const directions = DIRECTIONS.filter(([name, pattern]) => name !== 'both' && pattern.test(body));
+  return directions.length === 1 ? parseDirection(FORMAL_DIRECTION.exec(body)?.[0] ?? '') : null;
 }
 
 function extractPhrase(road: string, body: string): string {
@@ -69,9 +83,7 @@ export function parseLocation(
   // A route after a street is its cross street.
   const [routePhrase = ''] = phrase.split(/(?<!公)路(?!段)|街|大道|橋/);
   let route = areaRoute ?? findRouteNames(routePhrase)[0] ?? null;
-  const isOnViaduct = [...parts.leadingNotes, phrase.slice(0, 6)].some((text) =>
-    VIADUCT.test(text.slice(0, 6)),
-  );
+  const isOnViaduct = [...parts.leadingNotes, phrase].some((text) => VIADUCT.test(text));
   if (route === '國道1號' && isOnViaduct) route = '國道1號高架';
   const mileposts = parseMileposts(parts, phrase, route);
   const [, county, township] = DISTRICT.exec(areaName) ?? [];
@@ -89,7 +101,7 @@ export function parseLocation(
     direction:
       areaRoute === undefined
         ? (statedDirection ?? fieldDirection)
-        : (fieldDirection ?? statedDirection),
+        : (findFormalDirection(parts.body) ?? fieldDirection ?? statedDirection),
     mileposts,
     county: county ?? statedCounty ?? null,
     township: township ?? statedTownship ?? null,

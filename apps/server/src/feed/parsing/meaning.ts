@@ -5,9 +5,9 @@ import { hasAlternatingTraffic, isClosure } from './closure.ts';
 import { removeAdvice } from './compact-text.ts';
 import {
   KIND_BY_CATEGORY,
+  KIND_OVERRIDES,
   KINDS_BY_TEXT,
   MOBILE_ROADWORKS,
-  NOTICES,
   SUBJECT_BY_CATEGORY,
   SUBJECTS,
   SUBJECTS_BY_KIND,
@@ -24,12 +24,20 @@ export interface Meaning {
   trafficQueue: TrafficQueueDescription | null;
 }
 
-function parseKind(category: string, body: string): IncidentKind | null {
-  const isNotice = NOTICES.some(
-    ({ pattern, categories }) => (categories?.includes(category) ?? true) && pattern.test(body),
+const CORRECTION = /係|為|更正/;
+
+function parseKind(category: string, { body, leadingNotes }: CommentParts): IncidentKind | null {
+  // With a correction (係拋錨車), the operator changes the category and leaves the report as it was.
+  const isCorrected = leadingNotes.some((note) => CORRECTION.test(note));
+  const override = KIND_OVERRIDES.find(
+    ({ kind, pattern, categories }) =>
+      (kind === null || !isCorrected) &&
+      (categories?.includes(category) ?? true) &&
+      pattern.test(body),
   );
+  if (override !== undefined) return override.kind;
   const kind = KIND_BY_CATEGORY.get(category) ?? 'by_text';
-  if (isNotice || kind === 'notice') return null;
+  if (kind === 'notice') return null;
   if (kind !== 'by_text') return kind;
   return KINDS_BY_TEXT.find(([, pattern]) => pattern.test(body))?.[0] ?? null;
 }
@@ -48,7 +56,7 @@ function parseSummary(kind: IncidentKind, category: string, texts: string[]): In
   const statements = texts.map(removeAdvice);
   const subject =
     statements.map((text) => parseSubject(kind, text)).find((result) => result !== undefined) ??
-    SUBJECT_BY_CATEGORY.get(category);
+    (kind === 'safety' ? SUBJECT_BY_CATEGORY.get(category) : undefined);
   if (subject !== undefined) summary.subject = subject;
   const lanes = statements.map(parseLanes).find((result) => result.length > 0);
   if (lanes !== undefined) summary.lanes = lanes;
@@ -62,7 +70,7 @@ function parseSummary(kind: IncidentKind, category: string, texts: string[]): In
 
 export function parseMeaning(category: string, parts: CommentParts): Meaning {
   const texts = [...parts.leadingNotes, ...parts.trailingNotes, parts.body];
-  const kind = parseKind(category, parts.body);
+  const kind = parseKind(category, parts);
   const clearanceTexts = findClearance(parts);
   return {
     kind,

@@ -24,8 +24,10 @@ const BODY_RANGE = new RegExp(
 );
 /** A length, a speed, a distance from a landmark, or the position of another incident. */
 const NOT_A_MILEPOST_PREFIX =
-  /(?:(?:回堵|壅塞|後方|前方|[車時]速|速限|低於|長度|綿延|距離?|工區前)[^,。.K里]{0,3}|[前後]約?|(?:受|因|觀看)[^,。.]{0,10})$/;
-const CORRECTION = new RegExp(`更正(?:公里數|位置|為)?[:.係在]{0,3}(${NUMBER})(?:K|公里)`);
+  /(?:(?:回堵|壅塞|後方|前方|[車時]速|速限|低於|長度|綿延|距離?|工區前)[^,。.K里]{0,4}|[前後]約?|(?:受|因|觀看)[^,。.]{0,10})$/;
+const CORRECTION = new RegExp(
+  `(?:更正(?:公里數|位置|方向|為)?[:.係在]{0,3}|(?<!回堵|尾端)目前在)(${NUMBER})(?:K|公里)`,
+);
 const SAME_MILEPOST_TOLERANCE_KM = 1;
 
 function toRouteName(text: string): string | null {
@@ -84,7 +86,7 @@ function containsKm({ km, endKm }: KilometreRange, otherKm: number): boolean {
 }
 
 function isFollowedByRange(phrase: string): boolean {
-  return /[、及][\d.]{1,8}K/.test(phrase);
+  return /[、及](?:[^\d,。]{1,8}\()?[\d.]{1,8}K/.test(phrase);
 }
 
 /**

@@ -13,8 +13,8 @@ export interface RecordDescription extends Meaning {
   schedule: Schedule | null;
   /** A mountain road that is passable by day may be closed in these hours. */
   closureSchedule: Schedule | null;
-  /** The number of a record that an operator marked as the same event: 同11501260142. */
-  duplicateOfNumber: string | null;
+  /** The `officialRef` of a record that an operator marked as the same event: 同11501260142. */
+  duplicateOfRef: string | null;
 }
 
 export interface RecordTimes {
@@ -26,11 +26,12 @@ export interface RecordTimes {
 /** Until the next hourly rewrite, with a margin. */
 export const REWRITE_VALIDITY_MS = 75 * MINUTE_MS;
 
-const DUPLICATE_REFERENCE = /(?:同|跟|整理至|更新至)(1\d{10})(?!\d)/;
+const DUPLICATE_REFERENCE = /(?:同|跟|整理至|更新至)(\p{Script=Han}{0,6})(1\d{10})(?!\d)/u;
 /** In reports of unplanned events, other times say when they happened or may be cleared. */
 const EXPLICIT_SCHEDULE =
   /時間:|每[日天晚]|\d月\d\d?日|日[^,。]{1,8}起|[今翌]\(\d|[於自]\d{1,3}\/\d|預警性/;
 const NIGHT_CLOSURE = /(?:實施|執行|進行)夜間(?:道路)?預警性(?:道路)?封[閉路]/;
+const ESTIMATED_END = /預[計定估][^.,。]*/;
 const OVERRUN = /持續|延[長遲後]|仍|尚/;
 
 const ENGLISH_TERMS: [RegExp, string][] = [
@@ -48,12 +49,25 @@ function parseRecordSchedule(
   // A note after midnight must not move 今晚 to the next night; an older record has been reused.
   const reportedAt = editedAt - record.occurredAt < DAY_MS ? record.occurredAt : editedAt;
   const confirmedUntil = (times.rewrittenAt?.getTime() ?? 0) + REWRITE_VALIDITY_MS;
-  const schedule = parseSchedule(parts.body, { reportedAt, confirmedUntil });
+  const estimate = ESTIMATED_END.exec(parts.leadingNotes[0] ?? '')?.[0] ?? '';
+  const schedule =
+    parseSchedule(parts.body, { reportedAt, confirmedUntil }) ??
+    parseSchedule(estimate, { reportedAt, confirmedUntil });
   const hasOverrun =
     schedule !== null &&
     getScheduleEnd(schedule) <= editedAt &&
     OVERRUN.test(parts.leadingNotes[0] ?? '');
   return hasOverrun ? null : schedule;
+}
+
+/**
+ * Each station counts its records from 1 every day, and only the suffix of `officialRef` tells
+ * them apart. A reference is to the same station, unless it names another: 同新竹台11501270021.
+ */
+function findDuplicateRef({ officialRef }: PoliceRadioRecord, comment: string): string | null {
+  const [, source = '', number] = DUPLICATE_REFERENCE.exec(comment) ?? [];
+  if (number === undefined || source.includes('台') || officialRef.includes('#')) return null;
+  return officialRef.replace(/^\d*/, number);
 }
 
 function parsePoliceRadioRecord(record: PoliceRadioRecord, times: RecordTimes): RecordDescription {
@@ -71,7 +85,7 @@ function parsePoliceRadioRecord(record: PoliceRadioRecord, times: RecordTimes): 
     schedule,
     closureSchedule:
       schedule && NIGHT_CLOSURE.test(parts.body) ? selectOvernightWindows(schedule) : null,
-    duplicateOfNumber: DUPLICATE_REFERENCE.exec(comment)?.[1] ?? null,
+    duplicateOfRef: findDuplicateRef(record, comment),
   };
 }
 
@@ -92,7 +106,7 @@ function parseStructuredRecord(record: StructuredRecord): RecordDescription {
     location: { ...location, direction: record.direction ?? location.direction },
     schedule: null,
     closureSchedule: null,
-    duplicateOfNumber: null,
+    duplicateOfRef: null,
   };
 }
 

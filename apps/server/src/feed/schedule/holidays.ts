@@ -1,17 +1,15 @@
 /** Taiwan's statutory holidays (紀念日及節日實施條例), which schedules refer to as 假日. */
-import { DAY_MS } from '@traffic/core/time/clock';
+import { Solar } from 'lunar-typescript';
 import { getWeekday, toCalendarDate } from './calendar.ts';
 
 const SOLAR_HOLIDAYS = ['1/1', '2/28', '4/4', '5/1', '9/28', '10/10', '10/25', '12/25'];
 const LUNAR_HOLIDAYS = ['1/1', '1/2', '1/3', '5/5', '8/15'];
-const LUNAR_DATE_FORMAT = new Intl.DateTimeFormat('en-u-ca-chinese', {
-  timeZone: 'UTC',
-  month: 'numeric',
-  day: 'numeric',
-});
 
+/** A leap month is negative. The Chinese calendar of `Intl` is one day off in 2027 and 2030. */
 function getLunarDate(dayNumber: number): string {
-  return LUNAR_DATE_FORMAT.format(dayNumber * DAY_MS);
+  const { year, month, day } = toCalendarDate(dayNumber);
+  const lunarDate = Solar.fromYmd(year, month, day).getLunar();
+  return `${lunarDate.getMonth()}/${lunarDate.getDay()}`;
 }
 
 function isStatutoryHoliday(dayNumber: number): boolean {

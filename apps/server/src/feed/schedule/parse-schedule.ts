@@ -1,7 +1,14 @@
 /** Assembles the periods and daily windows of a text into a schedule. */
+import { DAY_MS } from '@traffic/core/time/clock';
 import { getDayNumber, getTimeMs } from './calendar.ts';
 import { parseExcludedDays } from './excluded-days.ts';
-import type { DailyWindow, Period, Schedule, ScheduleRule } from './schedule.ts';
+import {
+  getScheduleEnd,
+  type DailyWindow,
+  type Period,
+  type Schedule,
+  type ScheduleRule,
+} from './schedule.ts';
 import { findTimeSpans, type TimeSpan } from './time-spans.ts';
 
 interface ScheduleContext {
@@ -13,8 +20,12 @@ interface ScheduleContext {
 
 /** A window in which traffic is let through, rather than one in which the road is affected. */
 const RELEASE_SUFFIX = /^[止()]?(?:放行|開放|不管制|不施工|除外|休息|暫停)/;
-const RELEASE_PREFIX = /(?:放行|開放)(?:通行)?(?:時[段間])?(?:為|如下)?[:(]{0,2}$/;
-const LIST_GAP = /^止?[、及和與,]$/;
+const RELEASE_PREFIX =
+  /(?:(?:放行|開放)(?:通行)?(?:時[段間])?|[,。]通行時[段間])(?:為|如下)?[:(「]{0,2}$/;
+const LIST_GAP = /^止?[、及和與,;]$/;
+const STATED_YEAR = /(?<!\d)1\d\d(?:年|\/(?=\d\d?\/))/g;
+/** A new report of works that ended about a year ago has last year's number by mistake. */
+const MISTYPED_YEAR_AGE_MS = 330 * DAY_MS;
 
 interface SpanGroup {
   dateSpans: Exclude<TimeSpan, { type: 'window' }>[];
@@ -81,8 +92,7 @@ function toRule(group: SpanGroup, isFirst: boolean, context: ScheduleContext): S
   return { periods, windows };
 }
 
-/** Returns null when the text states no schedule. */
-export function parseSchedule(compactBody: string, context: ScheduleContext): Schedule | null {
+function readSchedule(compactBody: string, context: ScheduleContext): Schedule | null {
   const rules: ScheduleRule[] = [];
   for (const group of groupSpans(findTimeSpans(compactBody, context.reportedAt))) {
     const { periods, windows } = toRule(group, rules.length === 0, context);
@@ -91,4 +101,12 @@ export function parseSchedule(compactBody: string, context: ScheduleContext): Sc
       rules.push({ periods, windows: windows.length > 0 ? windows : (rules[0]?.windows ?? []) });
   }
   return rules.length === 0 ? null : { rules, excludedDays: parseExcludedDays(compactBody) };
+}
+
+/** Returns null when the text states no schedule. */
+export function parseSchedule(compactBody: string, context: ScheduleContext): Schedule | null {
+  const schedule = readSchedule(compactBody, context);
+  return schedule !== null && context.reportedAt - getScheduleEnd(schedule) > MISTYPED_YEAR_AGE_MS
+    ? readSchedule(compactBody.replace(STATED_YEAR, ''), context)
+    : schedule;
 }

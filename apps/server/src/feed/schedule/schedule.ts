@@ -88,13 +88,13 @@ export function getScheduleEnd({ rules }: Schedule): number {
   return Math.max(...ends);
 }
 
-/** Returns the part of `schedule` whose windows span midnight. */
-export function selectOvernightWindows({ rules }: Schedule): Schedule {
+/** Returns the part of `schedule` whose windows span midnight; null when none does. */
+export function selectOvernightWindows({ rules }: Schedule): Schedule | null {
   const overnightRules = rules
     .map(({ periods, windows }) => ({
       periods,
       windows: windows.filter(({ endMinute }) => endMinute > MINUTES_PER_DAY),
     }))
     .filter(({ windows }) => windows.length > 0);
-  return { rules: overnightRules, excludedDays: [] };
+  return overnightRules.length === 0 ? null : { rules: overnightRules, excludedDays: [] };
 }

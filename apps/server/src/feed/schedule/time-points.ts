@@ -31,6 +31,10 @@ const OTHER_NUMBERS = compileTerms(
   ],
   'g',
 );
+/** `114.12.23`, `114-12-23`. */
+const PUNCTUATED_DATE = /(?<![\d.+])(1[0-3]\d|20\d\d)([.~])(1[0-2]|0?[1-9])\2(\d\d?)(?![\dK])/g;
+/** `今晚22-06`. */
+const BARE_HOURS = /(?<=[今本明每][晚日天]|晚上|夜間)(\d\d?)[~至](\d\d?)(?![\d:/時點日月K])/g;
 const RAIN_DATES = /雨[^,。\d]{0,6}延期?[至到][\d/月日及、~至]+/g;
 const WEEKDAY_LABEL = /\((?:週|星期)?[一二三四五六日]\)/g;
 
@@ -100,6 +104,8 @@ function readTokens(
 
 export function findTimePoints(compactBody: string): TimePoint[] {
   const text = compactBody
+    .replace(PUNCTUATED_DATE, '$1/$3/$4')
+    .replace(BARE_HOURS, '$1~$2時')
     .replace(OTHER_NUMBERS, '#')
     .replace(WEEKDAY_LABEL, '')
     .replace(RAIN_DATES, '#')

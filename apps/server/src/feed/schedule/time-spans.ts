@@ -15,9 +15,12 @@ export type TimeSpan = { textBefore: string; textAfter: string } & (
   | { type: 'range' | 'date' | 'start' | 'end'; period: Period }
 );
 
-const RANGE_GAP = /^\)?(?:起|開始)?[.,]?[至到~]$/;
+const RANGE_GAP = /^\)?(?:起|開始)?[.,]?[至到~](?:當[日天])?$/;
 const END_PREFIX = /[至到~]$/;
 const ESTIMATE_PREFIX = /預[計定估](?:結束時間|完成時間)?:?$/;
+/** Other estimates are of a start: 預計2145交維佈設, 預計1330再出發. */
+const ESTIMATED_END_SUFFIX =
+  /^(?:\P{Script=Han}|$|左右|.{0,3}(?:排除|結束|撤|完|恢復|開放|解除|搶通))/u;
 const START_SUFFIX = /^(?:起|開始)/;
 const CLOSING_SUFFIX = /^(?:實施|進行|道路){0,2}(?:預警|封)/;
 const END_SUFFIX = /^前?(?:止|結束|撤除|撤收|完工|完成|搶通|恢復|開放|解除|視)/;
@@ -101,7 +104,10 @@ export function findTimeSpans(compactBody: string, reportedAt: number): TimeSpan
     let day = resolveDay(point);
     const isStart = START_SUFFIX.test(textAfter);
     const hasEndPrefix =
-      END_PREFIX.test(textBefore) || (minute !== undefined && ESTIMATE_PREFIX.test(textBefore));
+      END_PREFIX.test(textBefore) ||
+      (minute !== undefined &&
+        ESTIMATE_PREFIX.test(textBefore) &&
+        ESTIMATED_END_SUFFIX.test(textAfter));
     if (!isStart && (hasEndPrefix || END_SUFFIX.test(textAfter))) {
       if (hasEndPrefix && date === undefined && previousDay === undefined) {
         day = getTimeMs(reportDay, minute) > reportedAt ? reportDay : reportDay + 1;
