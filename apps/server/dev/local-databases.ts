@@ -16,7 +16,7 @@ function assertNotUserDatabase(databaseName: string): void {
   }
 }
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   assertNotUserDatabase(databaseName);
   const url = new URL(SERVER_URL);
   url.pathname = `/${databaseName}`;

@@ -1,7 +1,7 @@
 /** A node's in-memory copy of the active incidents, which follows the database by version. */
 import { hash } from 'node:crypto';
 import type { IncidentRevision } from '@traffic/core/api/realtime';
-import { encodeIncident } from '@traffic/core/realtime/incident-encoding';
+import { serializeIncident } from '@traffic/core/realtime/incident-encoding';
 import {
   getIncidentFootprint,
   type IncidentFootprint,
@@ -60,7 +60,7 @@ function toActiveIncident(row: IncidentRow): ActiveIncident {
     expiresAt,
     footprint: incident.lat === null ? null : getIncidentFootprint(incident),
     // A small `Buffer` is a slice of a shared pool, all of which it would keep alive.
-    json: new TextEncoder().encode(JSON.stringify(encodeIncident(incident))),
+    json: new TextEncoder().encode(serializeIncident(incident)),
     revision: [id, thankCount, clearedVoteCount, updatedAt, expiresAt],
     contentHash: hash('sha256', JSON.stringify(content), 'base64'),
   };

@@ -4,7 +4,12 @@ import type { BoundingBox } from '../geo/geometry.ts';
 import { MINUTE_MS } from '../time/clock.ts';
 import { sectionSpeedsSchema } from './conditions.ts';
 import { errorResponseSchema } from './errors.ts';
-import { locatedIncidentSchema, roadPlacementSchema, textOnlyIncidentSchema } from './incident.ts';
+import {
+  locatedIncidentSchema,
+  roadPlacementSchema,
+  textOnlyIncidentSchema,
+  type Incident,
+} from './incident.ts';
 
 export const PROTOCOL_VERSION = 1;
 export const SUBSCRIPTION_PATH = '/v1/subscription';
@@ -66,13 +71,34 @@ const encodedExtentSchema = roadPlacementSchema.shape.extent
   .extend({ path: z.string().describe('An encoded polyline of precision 6') })
   .nullable();
 
+/** An encoded incident omits a field that has its default value. */
+export const INCIDENT_DEFAULTS = {
+  status: 'active',
+  endMilepostKm: null,
+  causeIncidentId: null,
+  photoId: null,
+  thankCount: 0,
+  clearedVoteCount: 0,
+} as const satisfies Partial<Incident>;
+
+const { shape } = textOnlyIncidentSchema;
+const omissibleFields = {
+  status: shape.status.default(INCIDENT_DEFAULTS.status),
+  endMilepostKm: shape.endMilepostKm.default(INCIDENT_DEFAULTS.endMilepostKm),
+  causeIncidentId: shape.causeIncidentId.default(INCIDENT_DEFAULTS.causeIncidentId),
+  photoId: shape.photoId.default(INCIDENT_DEFAULTS.photoId),
+  thankCount: shape.thankCount.default(INCIDENT_DEFAULTS.thankCount),
+  clearedVoteCount: shape.clearedVoteCount.default(INCIDENT_DEFAULTS.clearedVoteCount),
+};
+
 /** An `Incident` whose paths are encoded polylines. */
 export const encodedIncidentSchema = z.union([
   locatedIncidentSchema.extend({
+    ...omissibleFields,
     extent: encodedExtentSchema,
     oppositePlacement: roadPlacementSchema.extend({ extent: encodedExtentSchema }).nullable(),
   }),
-  textOnlyIncidentSchema,
+  textOnlyIncidentSchema.extend(omissibleFields),
 ]);
 export type EncodedIncident = z.infer<typeof encodedIncidentSchema>;
 

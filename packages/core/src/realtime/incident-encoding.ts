@@ -1,7 +1,7 @@
 /** Paths are most of the bytes of real incidents, and an encoded polyline is a fifth of their JSON. */
 import polyline from '@mapbox/polyline';
 import type { Incident } from '../api/incident.ts';
-import type { EncodedIncident } from '../api/realtime.ts';
+import { INCIDENT_DEFAULTS, type EncodedIncident } from '../api/realtime.ts';
 import type { LonLat } from '../geo/geometry.ts';
 
 /** Decimal places. Stored paths have no more, so the encoding is lossless. */
@@ -25,6 +25,15 @@ export function encodeIncident(incident: Incident): EncodedIncident {
     extent: encodeExtent(extent),
     oppositePlacement: opposite && { ...opposite, extent: encodeExtent(opposite.extent) },
   };
+}
+
+/** Returns the JSON that `encodedIncidentSchema` parses. */
+export function serializeIncident(incident: Incident): string {
+  const defaults: Record<string, unknown> = INCIDENT_DEFAULTS;
+  const entries = Object.entries(encodeIncident(incident));
+  return JSON.stringify(
+    Object.fromEntries(entries.filter(([name, value]) => value !== defaults[name])),
+  );
 }
 
 export function decodeIncident(incident: EncodedIncident): Incident {
