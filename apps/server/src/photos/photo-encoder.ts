@@ -14,6 +14,9 @@ interface EncodedPhoto {
 }
 
 function refuseUndecodable(error: Error): never {
+  if (error.message.includes('exceeds pixel limit')) {
+    throw new ApiError('photo_too_large', `The photo has more than ${MAX_PIXEL_COUNT} pixels`);
+  }
   throw new ApiError('invalid_photo', `The photo cannot be decoded: ${error.message}`);
 }
 
@@ -26,13 +29,7 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   if (!FILE_SIGNATURE_PATTERN.test(upload.toString('hex', 0, 12))) {
     throw new ApiError('invalid_photo', 'The photo is not a JPEG, PNG or WebP file');
   }
-  const image = sharp(upload, { autoOrient: true });
-  const { width, height } = await image.metadata().catch(refuseUndecodable);
-  if (width * height > MAX_PIXEL_COUNT) {
-    const message = `The photo has ${width}×${height} pixels; the limit is ${MAX_PIXEL_COUNT}`;
-    throw new ApiError('photo_too_large', message);
-  }
-  image
+  const image = sharp(upload, { autoOrient: true, limitInputPixels: MAX_PIXEL_COUNT })
     .resize(MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
   for (const quality of JPEG_QUALITIES) {

@@ -18,7 +18,7 @@ export function testPhotoStoreContract(store: PhotoStore) {
 
   test('deleting a photo keeps the others', async () => {
     const storageIds = [randomUUID(), randomUUID()];
-    await Promise.all(storageIds.map((id) => store.putPhoto(id, Buffer.from(id))));
+    for (const storageId of storageIds) await store.putPhoto(storageId, Buffer.from(storageId));
     for (const storageId of storageIds) {
       expect(String(await store.getPhoto(storageId))).toBe(storageId);
       await store.deletePhoto(storageId);
