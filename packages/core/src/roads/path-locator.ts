@@ -129,11 +129,19 @@ function findPointOnPath(
   accuracyM: number,
 ): PathHit | null {
   if (placement.osmWayId !== null && !path.stepsByWayId.has(placement.osmWayId)) return null;
+  // A path that loops back meets a two-way placement twice.
+  let hit: PathHit | null = null;
   for (const { edge, offsetM } of snapPlacement(roadAhead, placement, accuracyM) ?? []) {
     const step = findPathStep(path, edge);
-    if (step !== null) return { step, span: { startM: offsetM, endM: offsetM } };
+    if (
+      step !== null &&
+      (hit === null ||
+        step.startM + offsetM < hit.step.startM + hit.span.startM - MAX_JUNCTION_RADIUS_M)
+    ) {
+      hit = { step, span: { startM: offsetM, endM: offsetM } };
+    }
   }
-  return null;
+  return hit;
 }
 
 /** Returns null for a placement that is behind the vehicle or on another road. */

@@ -113,3 +113,16 @@ test('a crawling driver hears of an incident round the corner only when near it'
   await drive.followLine('0,1150 0,1450', 6);
   expect(drive.listTexts()).toEqual(['前方事故，150公尺，中山路']);
 });
+
+test.each(['0,0 0,1500', '0,1500 0,0'])(
+  'a two-way incident on %s is measured to its first passing when the road loops back',
+  async (points) => {
+    const street = buildWay(1, points, { name });
+    const loop = buildWay(2, '0,1500 50,1700 -50,1700 0,1500', { name, isOneWay: true });
+    const drive = await startDrive([buildWay(3, '0,-1000 0,0', { name }), street, loop], {
+      incidents: [buildIncidentOnWay('a', street, 750, { heading: null })],
+    });
+    await drive.followLine('0,-500 0,1500', 36);
+    expect(drive.listAnnouncements()).toEqual(['a@1000', 'a@300']);
+  },
+);
