@@ -1,6 +1,7 @@
 /** The Live Activity's content, and when to send it. */
 import type { BilingualName } from '../api/incident.ts';
 import { getDistanceM, type Position } from '../geo/geometry.ts';
+import { formatDistance } from '../incidents/distance-text.ts';
 import { formatRoadLine } from '../incidents/incident-text.ts';
 import { localizeName } from '../incidents/vocabulary.ts';
 import { HOUR_MS, MINUTE_MS } from '../time/clock.ts';
@@ -25,7 +26,6 @@ const TITLES = {
   data: { zh: '路況未更新', en: 'No traffic data' },
   starting: { zh: '準備中', en: 'Getting ready' },
   parked: { zh: '行駛後開始提醒', en: 'Alerts start when you move' },
-  clear: { zh: '前方無事件', en: 'No incidents ahead' },
 } satisfies Record<string, BilingualName>;
 
 function buildContent({ view, inputs, session }: AlertState, nowMs: number): LiveActivityContent {
@@ -53,7 +53,10 @@ function buildContent({ view, inputs, session }: AlertState, nowMs: number): Liv
   if (view.vehicle === null || inputs.lastDataAt === null)
     return describe('waiting', TITLES.starting);
   if (view.vehicle.heading === null) return describe('waiting', TITLES.parked);
-  return describe('clear', TITLES.clear);
+  // The voice may just have named the last exit before a closure beyond the radius.
+  const { value, unit } = formatDistance(inputs.settings.radiusKm * 1000, inputs.settings);
+  const radius = `${Number(value)} ${unit}`;
+  return describe('clear', { zh: `${radius}內無事件`, en: `Clear for ${radius}` });
 }
 
 export function updateLiveActivity(state: AlertState, nowMs: number): AlertTransition {

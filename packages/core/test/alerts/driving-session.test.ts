@@ -33,6 +33,7 @@ describe('the Live Activity', () => {
     await drive.setInputs({ incidents: [{ ...accident, status: 'cleared' }] });
     expect(drive.listContents().at(-1)).toMatchObject({
       status: 'clear',
+      title: '5 公里內無事件',
       roadLine: '國道1號 北上 63.4K',
     });
     await drive.runner.dispatch({ type: 'session_stopped' });

@@ -15,9 +15,13 @@ export interface LiveActivityController {
   setContent: (content: LiveActivityContent | null) => void;
 }
 
-function toView(content: LiveActivityContent, language: Language): LiveActivityView {
+export function toLiveActivityView(
+  content: LiveActivityContent,
+  language: Language,
+): LiveActivityView {
   const { status, kind, title, distance, roadLine, detail } = content;
-  return { status, kind, title, distance, subtitle: roadLine || detail, ...translations[language] };
+  const subtitle = [roadLine, detail].filter(Boolean).join(' · ');
+  return { status, kind, title, distance, subtitle, ...translations[language] };
 }
 
 function createPausedView(language: Language): LiveActivityView {
@@ -43,7 +47,7 @@ export function createLiveActivityController(
     const { language } = settings.getState();
     const view = session.store.getState().isPaused
       ? createPausedView(language)
-      : toView(newContent, language);
+      : toLiveActivityView(newContent, language);
     if (status === 'started') return presenter.update(view, newContent.staleAt);
     if (status === 'refused') return;
     // iOS refuses in the background, and when the user has turned Live Activities off.
