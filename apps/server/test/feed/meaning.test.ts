@@ -149,6 +149,7 @@ test.each([
   ['交通障礙', '外.2車事故', 'accident', undefined],
   ['交通障礙', '*0810北控:係拋錨車*.外.2車事故', 'safety', 'broken_down_vehicle'],
   ['阻塞', '17時實施道路預警性封閉', 'temporary', undefined],
+  ['其他', '邊坡修復工程，每日放行三次。如遇豪雨或緊急事故，另行公告', 'roadworks', undefined],
   ['新類別', '2車追撞', 'accident', undefined],
 ])('%s: %s', (roadtype, comment, expectedKind, expectedSubject) => {
   const { kind, summary } = parseComment(comment, { roadtype });

@@ -1,7 +1,7 @@
 import { parseRecord } from '../../src/feed/parsing/parse-record.ts';
 import { decodePoliceRadioResponse } from '../../src/feed/police-radio/decode-response.ts';
 
-export const FREEWAY_1 = '中山高速公路-國道１號';
+const FREEWAY_1 = '中山高速公路-國道１號';
 
 /** An item as the police radio publishes it. 2026-03-02 is a Monday. */
 export function buildItem(comment: string, overrides = {}) {

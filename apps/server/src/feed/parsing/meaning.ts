@@ -24,6 +24,8 @@ export interface Meaning {
   trafficQueue: TrafficQueueDescription | null;
 }
 
+/** A notice lists what would close the road: 遇颱風、緊急事故等情形. */
+const HYPOTHETICAL_CLAUSE = /(?:[如若倘]|^|[,.。()])遇[^。]*/g;
 const CORRECTION = /係|為|更正/;
 
 function parseKind(category: string, { body, leadingNotes }: CommentParts): IncidentKind | null {
@@ -39,7 +41,8 @@ function parseKind(category: string, { body, leadingNotes }: CommentParts): Inci
   const kind = KIND_BY_CATEGORY.get(category) ?? 'by_text';
   if (kind === 'notice') return null;
   if (kind !== 'by_text') return kind;
-  return KINDS_BY_TEXT.find(([, pattern]) => pattern.test(body))?.[0] ?? null;
+  const statement = body.replace(HYPOTHETICAL_CLAUSE, '');
+  return KINDS_BY_TEXT.find(([, pattern]) => pattern.test(statement))?.[0] ?? null;
 }
 
 function parseSubject(kind: IncidentKind, text: string): IncidentSubject | undefined {
