@@ -17,7 +17,10 @@ function capturePosition({ access = {}, fix = {}, vehicle = {} }) {
       access: { permission: 'foreground', isPrecise: true, areServicesEnabled: true, ...access },
       fix: { ...position, timeMs: NOW_MS, heading: null, accuracyM: 10, ...fix },
     },
-    { vehicle: { ...position, heading: 200, isInTunnel: false, ...vehicle }, currentRoad: road },
+    {
+      vehicle: { ...position, heading: 200, isInTunnel: false, fixTimeMs: 0, ...vehicle },
+      currentRoad: road,
+    },
     NOW_MS,
   );
 }
@@ -25,6 +28,10 @@ function capturePosition({ access = {}, fix = {}, vehicle = {} }) {
 test.each([
   ['stopped in a traffic queue', {}],
   ['parked, with a fix from a minute ago', { fix: { timeMs: NOW_MS - 60_000 } }],
+  [
+    'the device clock is ahead of GPS time',
+    { fix: { timeMs: NOW_MS - 300_000, speedMps: 28 }, vehicle: { fixTimeMs: NOW_MS } },
+  ],
   ['in a tunnel', { fix: { timeMs: NOW_MS - 300_000 }, vehicle: { isInTunnel: true } }],
 ])('captures the last reliable heading and the matched road when %s', (_, overrides) => {
   const expectedPosition = { lat: 25, lon: 121.5, heading: 200, road, capturedAt: NOW_MS };

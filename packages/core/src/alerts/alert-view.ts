@@ -9,6 +9,8 @@ export interface Vehicle extends Position {
   heading: number | null;
   speedMps: number;
   isInTunnel: boolean;
+  /** Of the last accepted location fix, converted from the receiver's clock to the device's. */
+  fixTimeMs: number;
 }
 
 /** Fits `formatRoadLine`. */

@@ -39,6 +39,7 @@ function getVehicle(track: VehicleTrack): Vehicle {
     ...getEstimatedPose(track),
     speedMps,
     isInTunnel: isInTunnel || hypotheses[0]?.edge.way.isTunnel === true,
+    fixTimeMs: track.motion.fix.timeMs,
   };
 }
 

@@ -1,5 +1,5 @@
 /** Decides whether the vehicle's position is good enough for a pin: a wrong one is worse than none. */
-import type { AlertView, CurrentRoad } from '@traffic/core/alerts/alert-view';
+import type { AlertView, CurrentRoad, Vehicle } from '@traffic/core/alerts/alert-view';
 import {
   getDistanceM,
   isPositionInBox,
@@ -23,10 +23,10 @@ export interface ReportPosition extends Position {
 export type PositionProblem = 'locationOff' | 'imprecise' | 'locating' | 'outsideTaiwan';
 
 /** The alert engine ignores implausible fixes, so `vehicle` can be older than `fix`. */
-function isConfirmedByFix(vehicle: Position, fix: LocationFix | null, nowMs: number): boolean {
+function isConfirmedByFix(vehicle: Vehicle, fix: LocationFix | null, nowMs: number): boolean {
   if (!fix || getDistanceM(vehicle, fix) > MAX_POSITION_ERROR_M) return false;
   const { timeMs, accuracyM, speedMps } = fix;
-  const ageMs = Math.max(0, nowMs - timeMs);
+  const ageMs = Math.max(0, nowMs - Math.max(timeMs, vehicle.fixTimeMs));
   const errorM = (accuracyM ?? 0) + ((speedMps ?? 0) * ageMs) / SECOND_MS;
   return ageMs <= MAX_FIX_AGE_MS && errorM <= MAX_POSITION_ERROR_M;
 }
