@@ -40,14 +40,12 @@ export function registerDevRoutes(
       const tunnelWayIds = new Set<number | null>(tunnels.map(({ osmWayId }) => osmWayId));
       return carriageways.map(({ parts, ...carriageway }) => ({
         ...carriageway,
-        vertices: parts
-          .flat()
-          .map(([lon, lat, km, osmWayId]) => ({
-            lat,
-            lon,
-            km,
-            isTunnel: tunnelWayIds.has(osmWayId),
-          })),
+        vertices: parts.flat().map(([lon, lat, km, osmWayId]) => ({
+          lat,
+          lon,
+          km,
+          isTunnel: tunnelWayIds.has(osmWayId),
+        })),
       }));
     },
   );

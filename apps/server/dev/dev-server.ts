@@ -1,5 +1,4 @@
 /** The real server with the development fakes passed in. */
-import type { Clock } from '@traffic/core/time/clock';
 import pretty from 'pino-pretty';
 import { parseEnvironment } from '../src/commands/environment.ts';
 import { readConditions } from '../src/conditions/conditions-repository.ts';
@@ -42,7 +41,7 @@ async function createDataSources({ feed, databaseUrl }: DevServerOptions): Promi
     const offsetMs = feed.startAt - Date.now();
     const clock = { now: () => Date.now() + offsetMs };
     const trafficFeed = createReplayFeed(feed.responses, clock);
-    return { clock, trafficFeed, sectionSpeedFeed: createDemoSpeedFeed([], clock) };
+    return { clock, trafficFeed, sectionSpeedFeed: null };
   }
   if (feed.type === 'live') {
     return {

@@ -25,7 +25,8 @@ export interface ServerAdapters extends CommunityAdapters {
   clock: Clock;
   logger: Logger;
   trafficFeed: TrafficFeed;
-  sectionSpeedFeed: SectionSpeedFeed;
+  /** Without one, every speed is unknown. */
+  sectionSpeedFeed: SectionSpeedFeed | null;
 }
 
 export interface ServerOptions {

@@ -9,11 +9,12 @@ import { pollSectionSpeeds } from './section-speed-service.ts';
 
 export function registerConditions(
   context: ServerContext,
-  { sectionSpeedFeed }: { sectionSpeedFeed: SectionSpeedFeed },
+  { sectionSpeedFeed }: { sectionSpeedFeed: SectionSpeedFeed | null },
 ): void {
   const { http, database, clock, metrics, scheduleJob } = context;
   const conditionsCache = createConditionsCache(database);
   registerConditionsRoutes(http, conditionsCache);
+  if (sectionSpeedFeed === null) return;
   scheduleJob({
     name: 'poll-section-speeds',
     cron: '* * * * *',

@@ -29,7 +29,7 @@ export type RouteDirection = z.infer<typeof routeDirectionSchema>;
 
 export const UNKNOWN_ROAD_NAME = 'Unknown road';
 
-export const lonLatSchema = z.tuple([z.number(), z.number()]);
+const lonLatSchema = z.tuple([z.number(), z.number()]);
 
 /** `en` contains no Chinese characters, so that an English voice can read it. */
 export const bilingualNameSchema = z.object({ zh: z.string(), en: z.string() });
