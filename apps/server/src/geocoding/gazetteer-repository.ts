@@ -49,7 +49,7 @@ function matchesSelector(selector: StreetSelector): RawBuilder<boolean> {
   if ('name' in selector)
     return sql`search_names && ${[selector.name, ...(selector.otherNames ?? [])]}::text[] AND (road_class <> 'motorway' OR routes = '{}')`;
   if ('route' in selector) return sql`routes @> ARRAY[${selector.route}]`;
-  if ('ref' in selector) return sql`${selector.ref} = ANY(string_to_array(ref, ';'))`;
+  if ('ref' in selector) return sql`string_to_array(ref, ';') @> ARRAY[${selector.ref}]`;
   return sql`road_class = 'motorway' AND NOT is_link`;
 }
 

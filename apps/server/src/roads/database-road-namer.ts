@@ -48,11 +48,13 @@ function getMilepostKm({ way, segmentIndex, fraction }: Snap): number | null {
 export function createRoadNamer(database: Database): RoadNamer {
   return {
     async nameRoad(query) {
-      const ways = await listWaysInBox(database, getBoxAround(query, GPS_TOLERANCE.maxDistanceM));
+      const [ways, county] = await Promise.all([
+        listWaysInBox(database, getBoxAround(query, GPS_TOLERANCE.maxDistanceM)),
+        findCounty(database, query),
+      ]);
       const snaps = rankSnaps(ways, query, GPS_TOLERANCE);
       const matchedSnap = snaps.find(({ way }) => way.osmWayId === query.osmWayId);
       const snap = matchedSnap ?? snaps[0];
-      const county = await findCounty(database, query);
       if (snap === undefined) {
         return {
           lat: query.lat,
