@@ -50,6 +50,8 @@ export interface ActiveIncidents {
   refresh(publishChanges: (changes: IncidentChange[]) => void): Promise<void>;
 }
 
+const CELLS_PER_DEGREE = 16;
+
 function toActiveIncident(row: IncidentRow): ActiveIncident {
   const incident = toPublicIncident(row);
   const { id, thankCount, clearedVoteCount, updatedAt, expiresAt, ...content } = incident;
@@ -75,7 +77,7 @@ function isPublicChange({ previous, current }: IncidentChange): boolean {
 
 export function createActiveIncidents(database: Database, clock: Clock): ActiveIncidents {
   const incidentById = new Map<string, ActiveIncident>();
-  const index = createGridIndex<ActiveIncident>();
+  const index = createGridIndex<ActiveIncident>(CELLS_PER_DEGREE);
   let version: number | null = null;
 
   function applyRow(id: string, row: IncidentRow | undefined): IncidentChange {

@@ -12,17 +12,14 @@ interface GridIndex<Item> {
   findCandidates(areas: readonly Area[]): Set<Item>;
 }
 
-const CELLS_PER_DEGREE = 4;
+export function createGridIndex<Item>(cellsPerDegree: number): GridIndex<Item> {
+  /** Whatever lies outside Taiwan belongs to the nearest cell. */
+  function toCellOffset(degrees: number, minDegrees: number, maxDegrees: number): number {
+    return Math.max(0, Math.floor((Math.min(degrees, maxDegrees) - minDegrees) * cellsPerDegree));
+  }
+  const toColumn = (lon: number): number => toCellOffset(lon, TAIWAN_BOX.west, TAIWAN_BOX.east);
+  const toRow = (lat: number): number => toCellOffset(lat, TAIWAN_BOX.south, TAIWAN_BOX.north);
 
-/** Whatever lies outside Taiwan belongs to the nearest cell. */
-function toCellOffset(degrees: number, minDegrees: number, maxDegrees: number): number {
-  return Math.max(0, Math.floor((Math.min(degrees, maxDegrees) - minDegrees) * CELLS_PER_DEGREE));
-}
-
-const toColumn = (lon: number): number => toCellOffset(lon, TAIWAN_BOX.west, TAIWAN_BOX.east);
-const toRow = (lat: number): number => toCellOffset(lat, TAIWAN_BOX.south, TAIWAN_BOX.north);
-
-export function createGridIndex<Item>(): GridIndex<Item> {
   const unlocatedCell = new Set<Item>();
   const rows = Array.from({ length: toRow(Infinity) + 1 }, () =>
     Array.from({ length: toColumn(Infinity) + 1 }, () => new Set<Item>()),

@@ -28,8 +28,8 @@ interface FollowerDependencies {
 
 // Changes within one interval share a query, and one socket write per subscriber. A node with few
 // subscribers has little to save, so it adds little latency.
-const BATCH_INTERVAL_MS_PER_SUBSCRIBER = 0.017;
-const MAX_BATCH_INTERVAL_MS = 170;
+const BATCH_INTERVAL_MS_PER_SUBSCRIBER = 0.02;
+const MAX_BATCH_INTERVAL_MS = 200;
 const POLL_INTERVAL_MS = 2000;
 const SECTION_SPEEDS_POLL_INTERVAL_MS = 20_000;
 const VIEWER_POLL_INTERVAL_MS = 300_000;

@@ -1,6 +1,6 @@
 /** Which incidents a client sees. The server keeps no list of ids per client: it compares views. */
 import type { IncidentRevision, Topic } from '@traffic/core/api/realtime';
-import type { BoundingBox } from '@traffic/core/geo/geometry';
+import { areBoxesIntersecting, type BoundingBox } from '@traffic/core/geo/geometry';
 import { isFootprintInBox } from '@traffic/core/realtime/incident-footprint';
 import type { ActiveIncident, IncidentChange } from '../incidents/active-incidents.ts';
 import type { Area } from '../incidents/grid-index.ts';
@@ -19,6 +19,29 @@ export interface ViewDifference {
 
 export function listViewAreas({ boxes, topics }: IncidentView): readonly Area[] {
   return topics.includes('text_only') ? [...boxes, null] : boxes;
+}
+
+/** Returns up to four overlapping boxes that cover the part of `box` outside `excludedBox`. */
+function subtractBox(box: BoundingBox, excludedBox: BoundingBox | undefined): BoundingBox[] {
+  if (excludedBox === undefined || !areBoxesIntersecting(box, excludedBox)) return [box];
+  const { west, south, east, north } = excludedBox;
+  return [
+    box.west < west && { ...box, east: west },
+    box.east > east && { ...box, west: east },
+    box.south < south && { ...box, north: south },
+    box.north > north && { ...box, south: north },
+  ].filter((part) => part !== false);
+}
+
+/** Returns areas that every incident intersects if it is in only one of two views with equal topics. */
+export function listChangedAreas(previousView: IncidentView, nextView: IncidentView): Area[] {
+  const [previousBoxes, nextBoxes] = [previousView.boxes, nextView.boxes];
+  if (previousView.blockedUserIds !== nextView.blockedUserIds)
+    return [...previousBoxes, ...nextBoxes];
+  return [
+    ...previousBoxes.flatMap((box, index) => subtractBox(box, nextBoxes[index])),
+    ...nextBoxes.flatMap((box, index) => subtractBox(box, previousBoxes[index])),
+  ];
 }
 
 export function isIncidentInView(

@@ -9,6 +9,7 @@ import type { ServerContext } from '../server-context.ts';
 import {
   compareViews,
   isIncidentInView,
+  listChangedAreas,
   listViewAreas,
   type IncidentView,
   type ViewDifference,
@@ -69,7 +70,7 @@ export function createLiveData({ database, clock }: ServerContext, hub: Subscrip
     getViewChanges: (previousView, nextView) => ({
       version: activeIncidents.getVersion(),
       ...compareViews(
-        activeIncidents.findCandidates([...previousView.boxes, ...nextView.boxes]),
+        activeIncidents.findCandidates(listChangedAreas(previousView, nextView)),
         previousView,
         nextView,
       ),

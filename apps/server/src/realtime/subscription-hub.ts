@@ -28,12 +28,15 @@ interface SubscriberGroup {
   sockets: Set<WebSocket>;
 }
 
+/** Coarse, because a view of all Taiwan is entered in every cell. */
+const CELLS_PER_DEGREE = 4;
+
 export function createSubscriptionHub(
   sender: MessageSender,
   metrics: RealtimeMetrics,
 ): SubscriptionHub {
   const groupByKey = new Map<string, SubscriberGroup>();
-  const groupIndex = createGridIndex<SubscriberGroup>();
+  const groupIndex = createGridIndex<SubscriberGroup>(CELLS_PER_DEGREE);
   const groupBySocket = new Map<WebSocket, SubscriberGroup>();
 
   function removeSubscriber(socket: WebSocket): void {

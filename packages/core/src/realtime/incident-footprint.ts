@@ -24,6 +24,7 @@ export function getIncidentFootprint(incident: LocatedIncident): IncidentFootpri
 
 export function isFootprintInBox(footprint: IncidentFootprint, box: BoundingBox): boolean {
   if (!areBoxesIntersecting(footprint, box)) return false;
+  if (footprint.west === footprint.east && footprint.south === footprint.north) return true;
   return footprint.paths.some((path) =>
     path.some((start, index) => isSegmentInBox(start, path[index + 1] ?? start, box)),
   );
