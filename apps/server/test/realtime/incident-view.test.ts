@@ -7,14 +7,12 @@ import { compareViews, listChangedAreas } from '../../src/realtime/incident-view
 // Few distinct values, so that incidents often lie exactly on an edge of a box.
 const offset = fc.integer({ min: 0, max: 8 }).map((step) => step / 20);
 const point = fc.tuple(offset, offset).map(([x, y]) => [121 + x, 24 + y]);
-const box = fc
-  .tuple(point, offset, offset)
-  .map(([[west, south], width, height]) => ({
-    west,
-    south,
-    east: west + width,
-    north: south + height,
-  }));
+const box = fc.tuple(point, offset, offset).map(([[west, south], width, height]) => ({
+  west,
+  south,
+  east: west + width,
+  north: south + height,
+}));
 const blockedUserIds = [];
 const view = fc
   .array(box, { maxLength: 2 })
