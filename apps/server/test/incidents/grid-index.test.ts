@@ -16,7 +16,7 @@ const boxArbitrary = fc
 test('finds every item that a linear scan finds, and no removed item', async () => {
   await fc.assert(
     fc.property(fc.array(boxArbitrary, { minLength: 20 }), boxArbitrary, (boxes, query) => {
-      const index = createGridIndex();
+      const index = createGridIndex(16);
       for (const box of boxes) index.addItem(box, [box]);
       for (const box of boxes.splice(0, 5)) index.removeItem(box, [box]);
       const isMatch = (box) => areBoxesIntersecting(box, query);
