@@ -1,8 +1,7 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { HOUR_MS } from '@traffic/core/time/clock';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { compressBody, sendCompressedBody } from '../roads/compressed-response.ts';
 import { findDatasetVersion } from '../roads/road-repository.ts';
 import type { ServerContext } from '../server-context.ts';
 import {
@@ -24,13 +23,13 @@ const tileCoordinatesSchema = z
 
 /** Serves a base map that needs no outside host. */
 export function registerBaseMap({ http, database }: ServerContext): void {
-  const tiles = new LRUCache<string, Buffer, TileCoordinates>({
+  const tiles = new LRUCache<string, Uint8Array, TileCoordinates>({
     maxSize: MAX_CACHE_SIZE_BYTES,
     sizeCalculation: (tile) => tile.length + CACHE_ENTRY_OVERHEAD_BYTES,
     ttl: HOUR_MS,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleTile, { context }) =>
-      promisify(gzip)(await renderBaseMapTile(database, context)),
+      compressBody(await renderBaseMapTile(database, context)),
   });
 
   http.get(
@@ -65,9 +64,8 @@ export function registerBaseMap({ http, database }: ServerContext): void {
     async ({ params }, reply) => {
       const key = `${params.z}/${params.x}/${params.y}`;
       const tile = await tiles.forceFetch(key, { context: params });
-      reply.type('application/vnd.mapbox-vector-tile');
-      reply.headers({ 'cache-control': CACHE_CONTROL, 'content-encoding': 'gzip' });
-      return tile;
+      reply.type('application/vnd.mapbox-vector-tile').header('cache-control', CACHE_CONTROL);
+      return sendCompressedBody(reply, tile);
     },
   );
 }
