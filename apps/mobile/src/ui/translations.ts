@@ -9,6 +9,7 @@ export const translations = defineTranslations({
     loadFailed: 'Couldn’t load this',
     checkConnection: 'Check your connection and try again.',
     retry: 'Try again',
+    showMore: 'Show more',
   },
   'zh-TW': {
     back: '返回',
@@ -18,5 +19,6 @@ export const translations = defineTranslations({
     loadFailed: '無法載入',
     checkConnection: '請確認網路連線後再試一次。',
     retry: '再試一次',
+    showMore: '顯示更多',
   },
 });

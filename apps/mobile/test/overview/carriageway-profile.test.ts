@@ -2,7 +2,7 @@ import { buildIncident } from '../../../../packages/core/test/support/incident-f
 import {
   getTravelMinutes,
   listSegments,
-  placeIncidents,
+  partitionIncidents,
 } from '../../src/features/overview/carriageway-profile';
 import { buildSection, ROUTE, SECTIONS } from '../conditions/conditions-fixture';
 
@@ -47,7 +47,7 @@ test('gives a travel time only where every speed is known', () => {
 test('places the incidents of a carriageway at the end that traffic reaches first', () => {
   const onRoute = (id, direction, milepostKm, endMilepostKm = null) =>
     buildIncident({ id, roadName: '國道1號', direction, milepostKm, endMilepostKm });
-  const { placedIncidents, unplacedIncidents } = placeIncidents(
+  const { milepostIncidents, incidentsWithoutMilepost } = partitionIncidents(
     [
       onRoute('point', 'north', 15),
       onRoute('two-way-range', 'both', 12, 22),
@@ -59,10 +59,10 @@ test('places the incidents of a carriageway at the end that traffic reaches firs
     NORTHBOUND,
   );
   expect(
-    placedIncidents.map(({ incident, startOffsetKm }) => [incident.id, startOffsetKm]),
+    milepostIncidents.map(({ incident, startOffsetKm }) => [incident.id, startOffsetKm]),
   ).toEqual([
     ['two-way-range', 8],
     ['point', 15],
   ]);
-  expect(unplacedIncidents.map(({ id }) => id)).toEqual(['no-kilometre']);
+  expect(incidentsWithoutMilepost.map(({ id }) => id)).toEqual(['no-kilometre']);
 });

@@ -9,9 +9,9 @@ import { useFailureFormatters } from '../../api/failure-reason';
 import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
+import { FormField } from '../../ui/forms/form-field';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { FormField } from '../community/form-field';
 import { useEndpointAction } from '../community/use-endpoint';
 import { translations } from './translations';
 

@@ -6,9 +6,9 @@ import { useFailureFormatters } from '../../api/failure-reason';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
+import { EditorButtons } from '../../ui/forms/editor-buttons';
+import { FormField } from '../../ui/forms/form-field';
 import { Section } from '../../ui/section';
-import { EditorButtons } from '../community/editor-buttons';
-import { FormField } from '../community/form-field';
 import { translations } from './translations';
 import { useProfile } from './use-profile';
 

@@ -9,12 +9,12 @@ import { useFailureFormatters } from '../../api/failure-reason';
 import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
+import { FormField } from '../../ui/forms/form-field';
 import { KindIcon } from '../../ui/kind-icon';
 import { Panel } from '../../ui/panel';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { FormField } from '../community/form-field';
 import { translations } from './translations';
 
 interface EmailStepProps {

@@ -2,7 +2,7 @@ import { getSectionSpeedKmh, type SectionSpeeds } from '@traffic/core/api/condit
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useApplication } from '../../application/application-provider';
-import { useForegroundSnapshot } from '../map/use-foreground-snapshot';
+import { useForegroundSnapshot } from '../../application/use-foreground-snapshot';
 
 /** Speeds in km/h by section id. A section with a missing or stale speed has no entry. */
 export type KnownSpeeds = ReadonlyMap<string, number>;

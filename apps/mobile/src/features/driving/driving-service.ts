@@ -22,7 +22,7 @@ import { createAlertRunner } from './alert-runner';
 import { watchBattery } from './battery-watcher';
 import { createDrivingSession, type DrivingSession } from './driving-session';
 import { createSessionNotifications, type SessionNotifications } from './session-notifications';
-import { keepScreenAwakeWhileDriving } from './wake-lock-keeper';
+import { keepScreenAwakeWhileDriving } from './session-wake-lock';
 
 export interface DrivingService {
   store: StoreApi<{ view: AlertView; isSessionActive: boolean; isForegroundOnly: boolean }>;

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
 import type { ReactNode } from 'react';
 import { useApplication } from '../../application/application-provider';
+import { useForegroundSnapshot } from '../../application/use-foreground-snapshot';
 import { useTranslations } from '../../i18n/language-context';
 import { Text } from '../../ui/text';
-import { useForegroundSnapshot } from '../map/use-foreground-snapshot';
 import { translations } from './translations';
 
 const AGE_UNITS = [

@@ -31,7 +31,7 @@ export interface LocationTracker {
 /** A fix that predates the newest by more than this follows a change of the device's clock. */
 const MAX_REORDERING_MS = MINUTE_MS;
 /** No platform reliably reports a revoked permission, disabled services or an ended watch. */
-const SILENCE_TIMEOUT_MS = 15 * SECOND_MS;
+const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
 export function isLocationAvailable({ permission, areServicesEnabled }: LocationAccess): boolean {
   return areServicesEnabled && (permission === 'foreground' || permission === 'always');
@@ -49,7 +49,7 @@ export async function createLocationTracker(
   const supportsBackground = provider.backgroundUpdates !== null;
   const fixBatches = createEventChannel<LocationFix[]>();
   let unsubscribeWatch: Unsubscribe | null = null;
-  let silenceStartedAt = clock.now();
+  let timeoutStartedAt = clock.now();
 
   function receiveFixes(fixes: LocationFix[]): void {
     const newestFix = [...fixes].sort((first, second) => second.timeMs - first.timeMs)[0];
@@ -57,7 +57,7 @@ export async function createLocationTracker(
     // In the foreground, the watch and the background task both deliver each fix.
     const delayMs = (store.getState().fix?.timeMs ?? -Infinity) - newestFix.timeMs;
     if (delayMs >= 0 && delayMs <= MAX_REORDERING_MS) return;
-    silenceStartedAt = clock.now();
+    timeoutStartedAt = clock.now();
     // In the background, a fix is the only sign that location services are on again.
     if (!isLocationAvailable(store.getState().access)) void refreshAccess();
     fixBatches.emit(fixes);
@@ -101,8 +101,8 @@ export async function createLocationTracker(
     else if (!previous.isForeground) void refreshAccess();
   });
   services.ticks.subscribe((nowMs) => {
-    if (Math.abs(nowMs - silenceStartedAt) < SILENCE_TIMEOUT_MS) return;
-    silenceStartedAt = nowMs;
+    if (Math.abs(nowMs - timeoutStartedAt) < FIX_TIMEOUT_MS) return;
+    timeoutStartedAt = nowMs;
     stopWatch();
     void refreshAccess();
   });

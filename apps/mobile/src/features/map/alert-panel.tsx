@@ -7,8 +7,8 @@ import { RouteShield } from '../../ui/route-shield';
 import { Digits, Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useAlertView } from '../driving/use-alert-view';
 import { useOpenIncident } from '../incident-detail/use-open-incident';
-import { useAlertView } from './use-alert-view';
 
 const DISTANCE_FONT_SIZE = 56;
 /** The panel's text is already large, and must leave room for the map. */

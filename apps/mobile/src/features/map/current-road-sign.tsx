@@ -7,8 +7,8 @@ import { Panel } from '../../ui/panel';
 import { RouteShield } from '../../ui/route-shield';
 import { Digits, Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useAlertView } from '../driving/use-alert-view';
 import { translations } from './translations';
-import { useAlertView } from './use-alert-view';
 
 /** The road, direction and kilometre that a driver gives in an emergency call. */
 export function CurrentRoadSign(): ReactNode {

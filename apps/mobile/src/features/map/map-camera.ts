@@ -30,7 +30,7 @@ const METRES_PER_POINT_AT_ZOOM_0 = 78_271.517;
 const MAIN_ISLAND = { center: { lat: 23.62, lon: 120.98 }, radiusM: 200_000 };
 const MIN_RADIUS_POINTS = 110;
 const VEHICLE_BOTTOM_MARGIN = 36;
-const PIN_HEADROOM = 32;
+const PIN_TOP_MARGIN = 32;
 /** The interval between location fixes. */
 const FOLLOW_DURATION_MS = 1000;
 const ROTATION_DURATION_MS = 400;
@@ -93,7 +93,7 @@ export function getFollowCamera(
   let rangePoints = Math.min(width, height) / 2;
   if (heading !== null) {
     vehiclePoint.y = Math.max(vehiclePoint.y, y + height * 0.95 - VEHICLE_BOTTOM_MARGIN);
-    rangePoints = vehiclePoint.y - y - PIN_HEADROOM;
+    rangePoints = vehiclePoint.y - y - PIN_TOP_MARGIN;
   }
   const zoom = getFittingZoom(vehicle.lat, rangeM, Math.max(rangePoints, MIN_RADIUS_POINTS));
   const view = { zoom, bearing: heading ?? 0, durationMs: FOLLOW_DURATION_MS };

@@ -3,6 +3,7 @@ import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApplication } from '../../application/application-provider';
+import { useAlertView } from '../driving/use-alert-view';
 import { isLocationAvailable } from '../location/location-tracker';
 import { useSettings } from '../settings/use-settings';
 import {
@@ -13,7 +14,6 @@ import {
   getNorthUpCamera,
   type MapLayout,
 } from './map-camera';
-import { useAlertView } from './use-alert-view';
 import type { MapCamera, MapViewport } from './view/map-view-props';
 
 /** Ahead mode zooms in to this range while an incident on the vehicle's road is within it. */

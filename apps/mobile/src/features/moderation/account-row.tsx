@@ -1,9 +1,9 @@
 import { moderationEndpoints, type AccountSummary } from '@traffic/core/api/moderation';
 import type { ReactNode } from 'react';
 import { useTranslations } from '../../i18n/language-context';
+import { useDateFormats } from '../../i18n/use-date-formats';
+import { ActionRow } from '../../ui/action-row';
 import { useDialogs } from '../../ui/dialog';
-import { ActionRow } from '../community/action-row';
-import { useDateFormats } from '../community/use-date-formats';
 import { useEndpointAction } from '../community/use-endpoint';
 import { translations } from './translations';
 

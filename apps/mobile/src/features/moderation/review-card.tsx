@@ -5,18 +5,18 @@ import { localizeCounty } from '../../i18n/county-names';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { useDialogs } from '../../ui/dialog';
 import { Section } from '../../ui/section';
 import { SPACING } from '../../ui/theme';
-import { ButtonRow } from '../community/button-row';
-import { ReportHeading } from '../community/report-heading';
 import { useEndpointAction } from '../community/use-endpoint';
+import { ReportHeading } from '../report/report-heading';
 import { translations as voteTranslations } from '../votes/translations';
 import { AccountRow } from './account-row';
 import { ReviewEvidence } from './review-evidence';
 import { translations } from './translations';
 
-function Verdicts({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
+function ReviewActions({ incident }: Pick<IncidentReview, 'incident'>): ReactNode {
   const t = useTranslations(translations);
   const { confirmAction } = useDialogs();
   const restoration = useEndpointAction(moderationEndpoints.restoreIncident, t('restored'));
@@ -73,7 +73,7 @@ export function ReviewCard({ review }: { review: IncidentReview }): ReactNode {
           detail={incident.county && localizeCounty(incident.county, language)}
         />
         <ReviewEvidence {...review} />
-        <Verdicts incident={incident} />
+        <ReviewActions incident={incident} />
       </View>
       {poster && <AccountRow account={poster} involvement={t('poster')} />}
       {areVotersShown &&

@@ -2,7 +2,7 @@ import { moderationEndpoints } from '@traffic/core/api/moderation';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslations } from '../../i18n/language-context';
-import { QueryStatus } from '../community/query-status';
+import { QueryStatus } from '../../ui/query-status';
 import { useEndpointQuery } from '../community/use-endpoint';
 import { ModeratorScreen } from './moderator-screen';
 import { ReviewCard } from './review-card';

@@ -16,7 +16,7 @@ export interface Segment extends OffsetRange {
   speedKmh: number | null;
 }
 
-export interface PlacedIncident extends OffsetRange {
+export interface MilepostIncident extends OffsetRange {
   incident: Incident;
 }
 
@@ -100,18 +100,18 @@ export function listSegments(
 }
 
 /** Splits the incidents of one carriageway into those with a kilometre, in order, and the rest. */
-export function placeIncidents(
+export function partitionIncidents(
   incidents: readonly Incident[],
   roadName: string,
   carriageway: CarriagewayOverview,
-): { placedIncidents: PlacedIncident[]; unplacedIncidents: Incident[] } {
+): { milepostIncidents: MilepostIncident[]; incidentsWithoutMilepost: Incident[] } {
   const ownIncidents = incidents.filter(
     (incident) =>
       incident.roadName === roadName &&
       [carriageway.direction, 'both', null].includes(incident.direction),
   );
   return {
-    placedIncidents: ownIncidents
+    milepostIncidents: ownIncidents
       .flatMap((incident) => {
         const { milepostKm, endMilepostKm } = incident;
         if (milepostKm === null) return [];
@@ -121,6 +121,6 @@ export function placeIncidents(
         };
       })
       .sort((first, second) => first.startOffsetKm - second.startOffsetKm),
-    unplacedIncidents: ownIncidents.filter(({ milepostKm }) => milepostKm === null),
+    incidentsWithoutMilepost: ownIncidents.filter(({ milepostKm }) => milepostKm === null),
   };
 }

@@ -1,3 +1,4 @@
+import type { Incident } from '@traffic/core/api/incident';
 import { formatMilepost } from '@traffic/core/incidents/incident-text';
 import { localizeName } from '@traffic/core/incidents/vocabulary';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -11,12 +12,7 @@ import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { getSpeedBand } from '../conditions/speed-bands';
 import { IncidentRow } from '../map/list/incident-row';
 import { VehicleArrow } from '../map/pins';
-import {
-  getLengthKm,
-  getTravelMinutes,
-  type PlacedIncident,
-  type Segment,
-} from './carriageway-profile';
+import { getLengthKm, getTravelMinutes, type Segment } from './carriageway-profile';
 import { translations } from './translations';
 import { useTripFormats } from './use-trip-formats';
 
@@ -115,14 +111,14 @@ export const SpeedRow = memo(function SpeedRow(props: {
 });
 
 export const DiagramIncidentRow = memo(function DiagramIncidentRow(props: {
-  placed: PlacedIncident;
+  incident: Incident;
   segment: Segment;
 }) {
   const { colors } = useTheme();
   return (
     <DiagramRow line={[props.segment, props.segment]}>
       <IncidentRow
-        incident={props.placed.incident}
+        incident={props.incident}
         isRoadImplied
         style={[styles.card, { backgroundColor: colors.surface }]}
       />

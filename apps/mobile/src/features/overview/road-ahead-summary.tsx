@@ -23,7 +23,7 @@ function SummaryStrip(props: RouteSelection & { milepostKm: number }): ReactNode
   const { colors } = useTheme();
   const router = useRouter();
   const { formatDuration, formatLength, formatSpeed } = useTripFormats();
-  const { segments, placedIncidents } = useCarriageway(props);
+  const { segments, milepostIncidents } = useCarriageway(props);
 
   const startOffsetKm = getOffsetKm(props.carriageway, props.milepostKm);
   const endOffsetKm = Math.min(
@@ -34,7 +34,7 @@ function SummaryStrip(props: RouteSelection & { milepostKm: number }): ReactNode
   const segmentsAhead = segments.filter((segment) => getOverlapKm(segment, range) > 0);
   if (segmentsAhead.length === 0) return null;
 
-  const incidentsAhead = placedIncidents.filter((placed) => getOverlapKm(placed, range) >= 0);
+  const incidentsAhead = milepostIncidents.filter((entry) => getOverlapKm(entry, range) >= 0);
   const minutes = getTravelMinutes(segments, range);
   const title = [t('roadAhead', { distance: formatLength(getLengthKm(range)) })]
     .concat(minutes === null ? [] : formatDuration(minutes))
@@ -73,8 +73,8 @@ function SummaryStrip(props: RouteSelection & { milepostKm: number }): ReactNode
           return <View key={segment.startKm} style={style} />;
         })}
         <View style={styles.iconTrack}>
-          {incidentsAhead.map(({ incident, ...placed }) => {
-            const fraction = Math.max(placed.startOffsetKm - startOffsetKm, 0) / getLengthKm(range);
+          {incidentsAhead.map(({ incident, ...entry }) => {
+            const fraction = Math.max(entry.startOffsetKm - startOffsetKm, 0) / getLengthKm(range);
             return (
               <View key={incident.id} style={[styles.icon, { left: `${fraction * 100}%` }]}>
                 <KindIcon kind={incident.kind} size={ICON_SIZE} />

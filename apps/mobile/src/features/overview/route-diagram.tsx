@@ -19,7 +19,7 @@ export function RouteDiagram(selection: RouteSelection): ReactNode {
   const { carriageway } = selection;
   const t = useTranslations(translations);
   const { formatDuration, formatLength } = useTripFormats();
-  const { segments, placedIncidents, unplacedIncidents } = useCarriageway(selection);
+  const { segments, milepostIncidents, incidentsWithoutMilepost } = useCarriageway(selection);
   const vehicle = useVehicleMilepost();
   const vehicleKm = vehicle?.carriageway === carriageway ? vehicle.milepostKm : null;
   const vehicleOffsetKm = vehicleKm === null ? null : getOffsetKm(carriageway, vehicleKm);
@@ -51,13 +51,13 @@ export function RouteDiagram(selection: RouteSelection): ReactNode {
     const isInSegment = (offsetKm: number) =>
       (index === 0 || offsetKm >= segment.startOffsetKm) &&
       (isLast || offsetKm < segment.endOffsetKm);
-    const incidents = placedIncidents.filter((placed) => isInSegment(placed.startOffsetKm));
-    const innerRows = incidents.map((placed) => (
-      <DiagramIncidentRow key={placed.incident.id} placed={placed} segment={segment} />
+    const incidents = milepostIncidents.filter((entry) => isInSegment(entry.startOffsetKm));
+    const innerRows = incidents.map(({ incident }) => (
+      <DiagramIncidentRow key={incident.id} incident={incident} segment={segment} />
     ));
     if (vehicleKm !== null && vehicleOffsetKm !== null && isInSegment(vehicleOffsetKm)) {
       innerRows.splice(
-        incidents.filter((placed) => placed.startOffsetKm < vehicleOffsetKm).length,
+        incidents.filter((entry) => entry.startOffsetKm < vehicleOffsetKm).length,
         0,
         <VehicleRow
           key="vehicle"
@@ -88,9 +88,9 @@ export function RouteDiagram(selection: RouteSelection): ReactNode {
 
   return (
     <ScrollView ref={scrollRef} tabIndex={0} testID="route-diagram">
-      {unplacedIncidents.length > 0 && (
+      {incidentsWithoutMilepost.length > 0 && (
         <Section title={t('withoutKilometre')}>
-          {unplacedIncidents.map((incident) => (
+          {incidentsWithoutMilepost.map((incident) => (
             <IncidentRow
               key={incident.id}
               incident={incident}

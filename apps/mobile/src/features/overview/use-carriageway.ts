@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApplication } from '../../application/application-provider';
 import { useKnownSpeeds } from '../conditions/use-known-speeds';
+import { useAlertView } from '../driving/use-alert-view';
 import { useTextOnlyIncidents } from '../map/list/use-text-only-incidents';
-import { useAlertView } from '../map/use-alert-view';
-import { listSegments, placeIncidents, type Segment } from './carriageway-profile';
+import { listSegments, partitionIncidents, type Segment } from './carriageway-profile';
 
 export interface RouteSelection {
   route: RouteOverview;
@@ -26,7 +26,7 @@ export function useVehicleMilepost(): (RouteSelection & { milepostKm: number }) 
 export function useCarriageway({
   route,
   carriageway,
-}: RouteSelection): ReturnType<typeof placeIncidents> & { segments: Segment[] } {
+}: RouteSelection): ReturnType<typeof partitionIncidents> & { segments: Segment[] } {
   const sections = useStore(useApplication().conditions.store, (state) => state.sections);
   const speedsKmh = useKnownSpeeds();
   const locatedIncidents = useAlertView((view) => view.activeIncidents);
@@ -34,7 +34,11 @@ export function useCarriageway({
   return useMemo(
     () => ({
       segments: listSegments(carriageway, sections, speedsKmh),
-      ...placeIncidents([...locatedIncidents, ...textOnlyIncidents], route.name.zh, carriageway),
+      ...partitionIncidents(
+        [...locatedIncidents, ...textOnlyIncidents],
+        route.name.zh,
+        carriageway,
+      ),
     }),
     [route, carriageway, sections, speedsKmh, locatedIncidents, textOnlyIncidents],
   );

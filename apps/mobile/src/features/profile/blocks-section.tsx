@@ -2,12 +2,12 @@ import { blockEndpoints, type Block } from '@traffic/core/api/blocks';
 import { KIND_LABELS, localizeName } from '@traffic/core/incidents/vocabulary';
 import type { ReactNode } from 'react';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
+import { useDateFormats } from '../../i18n/use-date-formats';
+import { ActionRow } from '../../ui/action-row';
 import { KindIcon } from '../../ui/kind-icon';
+import { QueryStatus } from '../../ui/query-status';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { ActionRow } from '../community/action-row';
-import { QueryStatus } from '../community/query-status';
-import { useDateFormats } from '../community/use-date-formats';
 import { useEndpointAction, useEndpointQuery } from '../community/use-endpoint';
 import { translations } from './translations';
 

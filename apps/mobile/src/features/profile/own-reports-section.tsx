@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslations } from '../../i18n/language-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { NextPageButton, QueryStatus } from '../../ui/query-status';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { NextPageButton, QueryStatus } from '../community/query-status';
-import { ReportHeading } from '../community/report-heading';
 import { useEndpointPages } from '../community/use-endpoint';
 import { OwnReportActions } from '../report/own-report-actions';
+import { ReportHeading } from '../report/report-heading';
 import { translations } from './translations';
 
 /** Keeps the sections below the list within reach. */

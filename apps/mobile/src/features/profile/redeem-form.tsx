@@ -6,10 +6,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFailureFormatters } from '../../api/failure-reason';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
+import { useDateFormats } from '../../i18n/use-date-formats';
 import { Button } from '../../ui/button';
+import { FormField } from '../../ui/forms/form-field';
 import { SPACING } from '../../ui/theme';
-import { FormField } from '../community/form-field';
-import { useDateFormats } from '../community/use-date-formats';
 import { translations } from './translations';
 
 export interface RedeemFormProps {

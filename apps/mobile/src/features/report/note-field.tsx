@@ -5,7 +5,7 @@ import { countCharacters, MAX_NOTE_LENGTH } from '@traffic/core/api/text-fields'
 import type { ReactNode } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslations } from '../../i18n/language-context';
-import { FormField } from '../community/form-field';
+import { FormField } from '../../ui/forms/form-field';
 import { translations } from './translations';
 
 type NoteForm = UseFormReturn<{ note: string }>;

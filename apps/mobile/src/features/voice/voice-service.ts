@@ -22,7 +22,7 @@ export interface VoiceService {
 const SAMPLE_DISTANCE_M = 300;
 const SAMPLE_TIMEOUT_MS = 15 * SECOND_MS;
 
-const grantLeaseAtOnce: RequestAudioLease = (onReady) => {
+const grantLeaseImmediately: RequestAudioLease = (onReady) => {
   onReady();
   return () => {};
 };
@@ -37,7 +37,9 @@ export function createVoiceService(
     hasSpeechFailed: false,
     isSamplePlaying: false,
   }));
-  const requestAudioLease = audioFocus ? createAudioLeases(audioFocus, services) : grantLeaseAtOnce;
+  const requestAudioLease = audioFocus
+    ? createAudioLeases(audioFocus, services)
+    : grantLeaseImmediately;
 
   function checkVoice(): void {
     speech

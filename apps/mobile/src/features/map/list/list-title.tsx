@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslations } from '../../../i18n/language-context';
 import { Text } from '../../../ui/text';
 import { CONTROL_SIZE, SPACING } from '../../../ui/theme';
+import { useIsShowingAhead } from '../../driving/use-alert-view';
 import { translations } from '../translations';
-import { useIsShowingAhead } from '../use-alert-view';
 
 /** `children` go at the trailing edge. */
 export function ListTitle({ children }: { children?: ReactNode }): ReactNode {

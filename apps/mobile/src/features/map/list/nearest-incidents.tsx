@@ -5,10 +5,10 @@ import { useApplication } from '../../../application/application-provider';
 import { useTranslations } from '../../../i18n/language-context';
 import { Text } from '../../../ui/text';
 import { SPACING, useTheme } from '../../../ui/theme';
+import { useAlertView, useIsShowingAhead } from '../../driving/use-alert-view';
 import { formatRadius } from '../../filters/radius-text';
 import { useSettings } from '../../settings/use-settings';
 import { translations } from '../translations';
-import { useAlertView, useIsShowingAhead } from '../use-alert-view';
 import { INCIDENT_ROW_HEIGHT, IncidentRow, MAX_LIST_FONT_SCALE } from './incident-row';
 
 /** An empty list claims a clear road only when the app has a position and current data. */

@@ -2,8 +2,8 @@ import { UNKNOWN_ROAD_NAME, type TextOnlyIncident } from '@traffic/core/api/inci
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApplication } from '../../../application/application-provider';
+import { useAlertView } from '../../driving/use-alert-view';
 import { useSettings } from '../../settings/use-settings';
-import { useAlertView } from '../use-alert-view';
 import { findCounty } from './county-lookup';
 
 /** Returns the text-only incidents of the kinds that the user has selected. */

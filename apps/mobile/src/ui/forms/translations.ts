@@ -4,7 +4,6 @@ export const translations = defineTranslations({
   en: {
     save: 'Save',
     cancel: 'Cancel',
-    showMore: 'Show more',
     discardTitle: 'Discard your changes?',
     discard: 'Discard',
     keepEditing: 'Keep editing',
@@ -12,7 +11,6 @@ export const translations = defineTranslations({
   'zh-TW': {
     save: '儲存',
     cancel: '取消',
-    showMore: '顯示更多',
     discardTitle: '要捨棄尚未送出的內容嗎？',
     discard: '捨棄',
     keepEditing: '繼續編輯',

@@ -1,7 +1,7 @@
 import type { AlertView } from '@traffic/core/alerts/alert-view';
 import { useApplication } from '../../application/application-provider';
+import { useForegroundSnapshot } from '../../application/use-foreground-snapshot';
 import { useSettings } from '../settings/use-settings';
-import { useForegroundSnapshot } from './use-foreground-snapshot';
 
 /** `select` must return a primitive or a part of the view, never a new object. */
 export function useAlertView<Selection>(select: (view: AlertView) => Selection): Selection {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslations } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
-import { ButtonRow } from './button-row';
+import { Button } from '../button';
+import { ButtonRow } from '../button-row';
 import { translations } from './translations';
 import { useDiscardGuard } from './use-discard-guard';
 

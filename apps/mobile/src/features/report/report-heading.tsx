@@ -4,13 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/language-context';
+import { useDateFormats } from '../../i18n/use-date-formats';
 import { Icon } from '../../ui/icon';
 import { KindIcon } from '../../ui/kind-icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOpenIncident } from '../incident-detail/use-open-incident';
-import { useDateFormats } from './use-date-formats';
 
 interface ReportHeadingProps {
   incident: Incident;

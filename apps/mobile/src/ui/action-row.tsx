@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/button';
-import { useFontScale } from '../../ui/font-scale';
-import { Row } from '../../ui/row';
-import { SPACING } from '../../ui/theme';
+import { Button } from './button';
+import { useFontScale } from './font-scale';
+import { Row } from './row';
+import { SPACING } from './theme';
 
 const MAX_INLINE_FONT_SCALE = 1.3;
 

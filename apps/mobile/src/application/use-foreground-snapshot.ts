@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { useApplication } from '../../application/application-provider';
-import type { Unsubscribe } from '../../platform/subscription';
+import type { Unsubscribe } from '../platform/subscription';
+import { useApplication } from './application-provider';
 
 /**
  * `useSyncExternalStore` for a source that changes every second. It unsubscribes in the

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useFailureFormatters } from '../../api/failure-reason';
-import { TextField } from '../../ui/text-field';
+import { TextField } from './text-field';
 
 interface FormFieldProps<Values extends FieldValues> extends ComponentProps<typeof TextField> {
   control: Control<Values>;

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useLanguage } from '../../i18n/language-context';
+import { useLanguage } from './language-context';
 
 interface DateFormats {
   formatDate: (timeMs: number) => string;

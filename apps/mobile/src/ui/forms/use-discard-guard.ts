@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslations } from '../../i18n/language-context';
-import { useDialogs } from '../../ui/dialog';
+import { useDialogs } from '../dialog';
 import { translations } from './translations';
 
 interface DiscardGuard {

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFontScale } from '../../ui/font-scale';
-import { SPACING } from '../../ui/theme';
+import { useFontScale } from './font-scale';
+import { SPACING } from './theme';
 
 const MIN_BUTTON_WIDTH = 120;
 
