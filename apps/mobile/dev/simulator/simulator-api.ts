@@ -41,5 +41,5 @@ export function fetchCarriageways(route: string): Promise<SimulatedCarriageway[]
 }
 
 export async function setSpeedsStale(isStale: boolean): Promise<void> {
-  await httpClient.sendRequest({ method: 'PUT', path: '/dev/speeds', body: { isStale } });
+  await httpClient.requestBytes({ method: 'PUT', path: '/dev/speeds', body: { isStale } });
 }

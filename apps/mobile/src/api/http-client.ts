@@ -34,8 +34,6 @@ export interface HttpClient {
     options: RequestOptions,
   ) => Promise<z.output<Schema>>;
   requestBytes: (options: RequestOptions) => Promise<Uint8Array>;
-  /** Ignores the response body. */
-  sendRequest: (options: RequestOptions) => Promise<void>;
 }
 
 interface HttpClientOptions {
@@ -96,8 +94,5 @@ export function createHttpClient({ serverUrl, fetch }: HttpClientOptions): HttpC
       performRequest(options, async (response) => responseSchema.parse(await response.json())),
     requestBytes: (options) =>
       performRequest(options, async (response) => new Uint8Array(await response.arrayBuffer())),
-    sendRequest: async (options) => {
-      await performRequest(options, (response) => response.text());
-    },
   };
 }

@@ -60,19 +60,12 @@ export function Row({ value, trailing, onPress, testID, ...content }: RowProps):
 interface SwitchRowProps extends RowContentProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 const THUMB_COLORS = { thumbColor: '#FFFFFF', activeThumbColor: '#FFFFFF' };
 
 /** The whole row is the touch target. Assistive technology sees one switch, named `title`. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled,
-  testID,
-  ...content
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onValueChange, testID, ...content }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.switchRow}>
@@ -80,7 +73,6 @@ export function SwitchRow({
         role="none"
         accessible={false}
         tabIndex={-1}
-        disabled={isDisabled}
         onPress={() => onValueChange(!value)}
         style={[styles.row, styles.texts]}
       >
@@ -90,7 +82,6 @@ export function SwitchRow({
         aria-label={content.title}
         value={value}
         onValueChange={onValueChange}
-        disabled={isDisabled}
         trackColor={{ false: colors.outline, true: colors.amber }}
         testID={testID}
         {...THUMB_COLORS}

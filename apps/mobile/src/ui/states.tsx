@@ -38,19 +38,19 @@ export function EmptyState({ icon, title, message, action, testID }: EmptyStateP
   );
 }
 
-export function ErrorState(props: {
-  title?: string;
-  message?: string;
-  onRetry: () => void;
-}): ReactNode {
+export function ErrorState({
+  onRetry,
+  ...overrides
+}: Partial<EmptyStateProps> & { onRetry: () => void }): ReactNode {
   const t = useTranslations(translations);
   return (
     <EmptyState
       icon={CloudOff}
-      title={props.title ?? t('loadFailed')}
-      message={props.message ?? t('checkConnection')}
-      action={{ label: t('retry'), onPress: props.onRetry }}
+      title={t('loadFailed')}
+      message={t('checkConnection')}
+      action={{ label: t('retry'), onPress: onRetry }}
       testID="error-state"
+      {...overrides}
     />
   );
 }

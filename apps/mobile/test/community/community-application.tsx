@@ -13,7 +13,7 @@ import { createFakeServer, createProfile, type FakeServer } from './fake-server'
 export interface CommunityOptions {
   isSignedIn?: boolean;
   profile?: Partial<Profile>;
-  adapters?: Partial<Pick<Adapters, 'camera' | 'ads' | 'appleSignIn' | 'push'>>;
+  adapters?: Partial<Adapters>;
   settings?: Partial<Settings>;
 }
 

@@ -13,6 +13,7 @@ import {
   type CommunityOptions,
 } from '../community/community-application';
 import { acceptReports } from '../community/report-fixtures';
+import { createFakeLocation } from '../support/fake-location';
 
 async function openReport({
   hasFix = true,
@@ -22,7 +23,7 @@ async function openReport({
   const motion = { speedMps: 10, heading: 0, accuracyM: 5 };
   const emitFix = (lat: number) =>
     act(() => adapters.location.emitFix({ lat, lon: 121.5, timeMs: Date.now(), ...motion }));
-  await renderCommunityScreens(application, { report: ReportScreen });
+  await renderCommunityScreens(application, { report: ReportScreen, settings: () => null });
   if (hasFix) await emitFix(25);
   await act(() => router.push('/report'));
   await advanceTime();
@@ -126,6 +127,13 @@ test('without a location fix it says so, and continues when one arrives', async 
   await emitFix(25);
   await advanceTime(1000);
   expect(screen.getAllByRole('radio')).toHaveLength(6);
+});
+
+test('a browser that denies location leads to Settings, because it shows no second prompt', async () => {
+  const location = createFakeLocation({ permission: 'denied' });
+  await openReport({ hasFix: false, adapters: { location, openSystemSettings: null } });
+  await pressButton('Open Settings');
+  expect(screen).toHavePathname('/settings');
 });
 
 test('a signed-out user signs in, then reports the position of the opening', async () => {

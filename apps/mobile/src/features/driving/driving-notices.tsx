@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -8,6 +7,7 @@ import { useStore } from 'zustand';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Banner, type BannerProps } from '../../ui/banner';
+import { useOpenLocationSettings } from '../location/use-open-location-settings';
 import { translations } from './translations';
 import { useActiveNotices, type NoticeName } from './use-active-notices';
 
@@ -29,8 +29,8 @@ const NOTICE_STYLES: Record<NoticeName, NoticeStyle> = {
 };
 
 function FirstNotice(): ReactNode {
-  const { location, voice, openSystemSettings } = useApplication();
-  const router = useRouter();
+  const { location, voice } = useApplication();
+  const openSettings = useOpenLocationSettings();
   const t = useTranslations(translations);
   const [dismissedNames, setDismissedNames] = useState<NoticeName[]>([]);
   const name = useActiveNotices().find((activeName) => !dismissedNames.includes(activeName));
@@ -38,7 +38,7 @@ function FirstNotice(): ReactNode {
 
   const actions = {
     allow: () => void location.requestPermissions(),
-    openSettings: () => (openSystemSettings ? void openSystemSettings() : router.push('/settings')),
+    openSettings,
     testVoice: () => void voice.playSample(),
   };
   const { tone, icon, actionName } = NOTICE_STYLES[name];

@@ -16,7 +16,7 @@ type LiveIncident =
  * incident outside the subscription, and explains why one has left it.
  */
 export function useLiveIncident(id: string): LiveIncident {
-  const { incidentSync, configuration } = useApplication();
+  const { incidentSync, httpClient } = useApplication();
   const { data: detail, error, refetch, isFetching } = useIncidentDetail(id);
   const syncedIncident = useStore(
     incidentSync.store,
@@ -43,7 +43,7 @@ export function useLiveIncident(id: string): LiveIncident {
   if (isMissing && !isSynced) return { status: 'not_found' };
   const incident = syncedIncident ?? fetchedIncident;
   if (incident) {
-    const photoUrl = detail?.photoPath ? configuration.serverUrl + detail.photoPath : null;
+    const photoUrl = detail?.photoPath ? httpClient.getUrl(detail.photoPath) : null;
     return { status: 'loaded', incident, photoUrl };
   }
   return isFetching ? { status: 'loading' } : { status: 'failed', retry: () => void refetch() };

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
@@ -10,7 +11,6 @@ import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Button, IconButton } from '../../ui/button';
 import { SPACING } from '../../ui/theme';
-import { useOpenReport } from '../report/use-open-report';
 import { useSettings } from '../settings/use-settings';
 import { translations } from './translations';
 
@@ -19,7 +19,7 @@ export function DrivingControls(): ReactNode {
   const { driving, settings } = useApplication();
   const { voiceOn } = useSettings();
   const isSessionActive = useStore(driving.store, (state) => state.isSessionActive);
-  const openReport = useOpenReport();
+  const router = useRouter();
 
   return (
     <View style={styles.controls}>
@@ -45,7 +45,7 @@ export function DrivingControls(): ReactNode {
         icon={Plus}
         label={t('report')}
         size="driving"
-        onPress={openReport}
+        onPress={() => router.navigate('/report')}
         style={styles.wide}
         testID="report-button"
       />

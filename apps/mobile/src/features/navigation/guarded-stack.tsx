@@ -8,6 +8,7 @@ import {
 } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useSettings } from '../settings/use-settings';
+import { ScreenErrorBoundary } from './crash-screen';
 
 /** Every other route, including any added later, requires the accepted disclaimer. */
 const UNGUARDED_ROUTE_PATTERN = /^(onboarding|about)(\/|$)/;
@@ -38,6 +39,7 @@ export function GuardedStack(): ReactNode {
   return (
     <Stack
       screenOptions={{ headerShown: false }}
+      unstable_screenErrorBoundary={ScreenErrorBoundary}
       screenLayout={({ route, children }) =>
         disclaimerAccepted || UNGUARDED_ROUTE_PATTERN.test(route.name) ? (
           children

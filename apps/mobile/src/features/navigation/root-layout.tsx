@@ -5,16 +5,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useApplication } from '../../application/application-provider';
-import { createTranslator } from '../../i18n/translator';
-import { Screen } from '../../ui/screen';
-import { ErrorState } from '../../ui/states';
 import { DIGITS_FONT_FAMILY, useTheme } from '../../ui/theme';
 import { UiProvider } from '../../ui/ui-provider';
 import { CommunityProvider } from '../community/community-provider';
 import { useSettings } from '../settings/use-settings';
+import { CrashScreen } from './crash-screen';
 import { DocumentMetadata } from './document-metadata';
 import { GuardedStack } from './guarded-stack';
-import { translations } from './translations';
 
 function ThemedStack(): ReactNode {
   const { name, colors } = useTheme();
@@ -46,19 +43,11 @@ export function RootLayout(): ReactNode {
   );
 }
 
-/** expo-router renders this instead of the layout after a rendering error. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
-  const { language } = useSettings();
-  const t = createTranslator(translations, language);
+/** expo-router renders this instead of the layout after a rendering error outside every screen. */
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
-    <UiProvider language={language} toastStore={useApplication().toasts}>
-      <Screen>
-        <ErrorState
-          title={t('crashed')}
-          message={t('crashedMessage')}
-          onRetry={() => void retry()}
-        />
-      </Screen>
+    <UiProvider language={useSettings().language} toastStore={useApplication().toasts}>
+      <CrashScreen {...props} />
     </UiProvider>
   );
 }

@@ -4,6 +4,7 @@ import Gift from 'lucide-react-native/icons/gift';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, type ReactNode } from 'react';
+import { errorTranslations } from '../../api/error-translations';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
@@ -24,6 +25,7 @@ import { translations } from './translations';
 
 function ProfileSections({ profile, linkedCode }: RedeemFormProps): ReactNode {
   const t = useTranslations(translations);
+  const translateError = useTranslations(errorTranslations);
   const router = useRouter();
   const { account } = useApplication().community;
   useEffect(() => void account.synchronize(), [account]);
@@ -31,7 +33,9 @@ function ProfileSections({ profile, linkedCode }: RedeemFormProps): ReactNode {
   const adsSection = <AdsSection profile={profile} linkedCode={linkedCode} />;
   return (
     <>
-      {profile.isSuspended && <Banner tone="danger" icon={Ban} message={t('suspended')} />}
+      {profile.isSuspended && (
+        <Banner tone="danger" icon={Ban} message={translateError('account_suspended')} />
+      )}
       <IdentitySection profile={profile} />
       {profile.role === 'moderator' && (
         <Section>

@@ -10,7 +10,6 @@ export const translations = defineTranslations({
     signIn: 'Sign in',
     editName: 'Edit display name',
     thanksReceived: 'Thanks received',
-    suspended: 'Your account is suspended, so you can’t report or vote.',
 
     referralTitle: 'Your referral code',
     referralHint: 'When a friend joins and redeems it, you both go ad-free.',
@@ -72,7 +71,6 @@ export const translations = defineTranslations({
     signIn: '登入',
     editName: '修改暱稱',
     thanksReceived: '收到的感謝',
-    suspended: '你的帳號已停權，無法回報或回應。',
 
     referralTitle: '我的推薦碼',
     referralHint: '朋友註冊並兌換後，你們兩人都能免廣告。',

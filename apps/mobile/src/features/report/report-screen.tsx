@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen';
 import { EmptyState } from '../../ui/states';
 import { SignInFlow } from '../account/sign-in-screen';
 import { useProfile } from '../account/use-profile';
+import { useOpenLocationSettings } from '../location/use-open-location-settings';
 import { ReportForm } from './report-form';
 import type { PositionProblem } from './report-position';
 import { translations } from './translations';
@@ -15,14 +16,15 @@ import { useReportPosition } from './use-report-position';
 
 function PositionProblemScreen({ problem }: { problem: PositionProblem }): ReactNode {
   const t = useTranslations(translations);
-  const { location, openSystemSettings } = useApplication();
+  const { location } = useApplication();
+  const openSettings = useOpenLocationSettings();
   const permission = useStore(location.store, (state) => state.access.permission);
 
   function getAction() {
     if (problem === 'locating' || problem === 'outsideTaiwan') return undefined;
-    return openSystemSettings && permission !== 'undetermined'
-      ? { label: t('openSystemSettings'), onPress: () => void openSystemSettings() }
-      : { label: t('allowLocation'), onPress: () => void location.requestPermissions() };
+    return permission === 'undetermined'
+      ? { label: t('allowLocation'), onPress: () => void location.requestPermissions() }
+      : { label: t('openSystemSettings'), onPress: openSettings };
   }
 
   return (

@@ -1,4 +1,5 @@
 import { defineTranslations } from '../../i18n/translator';
+import { ALWAYS_OPTION_NAMES } from '../location/always-option-names';
 
 export const translations = defineTranslations({
   en: {
@@ -29,7 +30,7 @@ export const translations = defineTranslations({
     undetermined: 'Not set',
     denied: 'Not allowed',
     foreground: 'While using',
-    always: 'Always',
+    always: ALWAYS_OPTION_NAMES.en,
     browserPermissionHint: 'Change this in your browser’s site settings.',
     about: 'About',
     aboutDescription: 'Terms, privacy, contact and data credits',
@@ -61,7 +62,7 @@ export const translations = defineTranslations({
     undetermined: '尚未設定',
     denied: '不允許',
     foreground: '使用 App 期間',
-    always: '永遠',
+    always: ALWAYS_OPTION_NAMES['zh-TW'],
     browserPermissionHint: '請在瀏覽器的網站設定中變更。',
     about: '關於',
     aboutDescription: '使用條款、隱私權、聯絡方式與資料來源',
