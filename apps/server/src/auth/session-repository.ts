@@ -72,9 +72,14 @@ export async function extendSession(
     .execute();
 }
 
-/** Tells every node to reload the user's blocks and authentication sessions, on commit. */
-export async function notifyViewerChange(database: Database, userId: string): Promise<void> {
-  await sql`SELECT pg_notify(${VIEWER_CHANGES_CHANNEL}, ${userId})`.execute(database);
+/** Tells every node to reload these users' blocks and authentication sessions, on commit. */
+export async function notifyViewerChanges(
+  database: Database,
+  userIds: readonly string[],
+): Promise<void> {
+  await sql`
+    SELECT pg_notify(${VIEWER_CHANGES_CHANNEL}, user_id) FROM unnest(${userIds}::text[]) AS user_id
+  `.execute(database);
 }
 
 /** Ends one authentication session, or without `id` all of the user's, with their push devices. */
@@ -86,5 +91,5 @@ export async function deleteSessions(
     .deleteFrom('authenticationSessions')
     .where((builder) => builder.and(filter))
     .execute();
-  await notifyViewerChange(database, filter.userId);
+  await notifyViewerChanges(database, [filter.userId]);
 }

@@ -2,12 +2,14 @@
 import { randomInt } from 'node:crypto';
 import type { SignInResponse } from '@traffic/core/api/auth';
 import type { Language } from '@traffic/core/settings/settings';
+import { inheritBlocks } from '../blocks/block-repository.ts';
 import { getDate, runTransaction, type CommunityContext } from '../community/community-context.ts';
 import { lockKeys } from '../community/advisory-lock-repository.ts';
 import { generateReferralCode, REDEMPTION_PERIOD_MS } from '../referrals/referral-rules.ts';
-import { findDeletedUser } from '../users/deleted-identity-repository.ts';
+import { listDeletedUsers } from '../users/deleted-identity-repository.ts';
 import { toProfile } from '../users/profile.ts';
 import { findUser, insertUser, updateUser, type UserRow } from '../users/user-repository.ts';
+import { notifyViewerChanges } from './session-repository.ts';
 import { startSession } from './session-service.ts';
 
 interface Credentials {
@@ -36,24 +38,35 @@ export async function lockIdentity(
   return identityHashes;
 }
 
+function getInheritedState(deletedUser: UserRow): Partial<UserRow> {
+  const { suspendedAt, rateLimitSubject, referredBy, redemptionEndsAt, adFree } = deletedUser;
+  return { suspendedAt, rateLimitSubject, referredBy, redemptionEndsAt, adFree };
+}
+
+/** Deleting an account resets neither a suspension, a block, a rate limit nor a referral. */
 async function createUser(
   transaction: CommunityContext,
   values: Credentials & { displayName: string },
   identityHashes: readonly string[],
 ): Promise<UserRow> {
+  const { database } = transaction;
   const createdAt = getDate(transaction);
-  // Deleting an account resets neither a suspension, a rate limit nor a referral.
-  const inheritedState = await findDeletedUser(transaction.database, identityHashes, createdAt);
-  for (;;) {
-    const user = await insertUser(transaction.database, {
+  const deletedUsers = await listDeletedUsers(database, identityHashes, createdAt);
+  let user;
+  while (!user) {
+    user = await insertUser(database, {
       ...values,
       referralCode: generateReferralCode(),
       redemptionEndsAt: getDate(transaction, REDEMPTION_PERIOD_MS),
       createdAt,
-      ...inheritedState,
+      ...(deletedUsers[0] && getInheritedState(deletedUsers[0])),
     });
-    if (user) return user;
   }
+  if (deletedUsers.length > 0) {
+    const deletedUserIds = deletedUsers.map(({ id }) => id);
+    await notifyViewerChanges(database, await inheritBlocks(database, user.id, deletedUserIds));
+  }
+  return user;
 }
 
 /** The caller has verified `identity`. An Apple identity joins the account of its address. */

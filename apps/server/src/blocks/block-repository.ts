@@ -1,8 +1,9 @@
 import type { IncidentKind } from '@traffic/core/api/incident';
-import type { Generated, Insertable, Selectable } from 'kysely';
+import { sql, type Generated, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 
 interface BlockTable {
+  /** A block has one row per account of the blocked identity, and these rows share their id. */
   id: Generated<string>;
   blockerId: string;
   blockedId: string;
@@ -35,6 +36,7 @@ export function findBlock(
 export function listBlocks(database: Database, blockerId: string): Promise<BlockRow[]> {
   return database
     .selectFrom('blocks')
+    .distinctOn(['createdAt', 'id'])
     .selectAll()
     .where('blockerId', '=', blockerId)
     .orderBy('createdAt', 'desc')
@@ -43,6 +45,21 @@ export function listBlocks(database: Database, blockerId: string): Promise<Block
 
 export function insertBlock(database: Database, block: Insertable<BlockTable>): Promise<BlockRow> {
   return database.insertInto('blocks').values(block).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Applies the blocks against `deletedUserIds` to `userId` too. Returns the blockers' ids. */
+export async function inheritBlocks(
+  transaction: Database,
+  userId: string,
+  deletedUserIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await sql<Pick<BlockRow, 'blockerId'>>`
+    INSERT INTO blocks (id, blocker_id, blocked_id, report_kind, report_created_at, created_at)
+    SELECT id, blocker_id, ${userId}, report_kind, report_created_at, created_at
+    FROM blocks WHERE blocked_id = ANY(${deletedUserIds}::uuid[])
+    ON CONFLICT DO NOTHING RETURNING blocker_id
+  `.execute(transaction);
+  return rows.map((row) => row.blockerId);
 }
 
 /** Returns false when `blockerId` has no such block. */

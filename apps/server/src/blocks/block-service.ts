@@ -1,6 +1,6 @@
 import { ApiError } from '@traffic/core/api/errors';
 import { runAsUser } from '../auth/access.ts';
-import { notifyViewerChange } from '../auth/session-repository.ts';
+import { notifyViewerChanges } from '../auth/session-repository.ts';
 import { getDate, runTransaction, type CommunityContext } from '../community/community-context.ts';
 import { consumeRateLimits } from '../community/rate-limit-service.ts';
 import {
@@ -29,7 +29,7 @@ export function blockUser(
     const existingBlock = await findBlock(database, user.id, authorId);
     if (existingBlock) return existingBlock;
     await consumeRateLimits(transaction, { blocks: user.rateLimitSubject });
-    await notifyViewerChange(database, user.id);
+    await notifyViewerChanges(database, [user.id]);
     return insertBlock(database, {
       blockerId: user.id,
       blockedId: authorId,
@@ -47,6 +47,6 @@ export function unblockUser(
 ): Promise<void> {
   return runTransaction(context, async ({ database }) => {
     const isDeleted = await deleteBlock(database, caller.id, blockId);
-    if (isDeleted) await notifyViewerChange(database, caller.id);
+    if (isDeleted) await notifyViewerChanges(database, [caller.id]);
   });
 }

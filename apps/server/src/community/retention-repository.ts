@@ -15,6 +15,12 @@ export async function deleteExpiredRows(database: Database, now: Date): Promise<
   for (const table of EXPIRING_TABLES) {
     await database.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
+  // Without an identity hash, no new account can inherit the blocks against a deleted one.
+  await sql`
+    DELETE FROM blocks USING users
+    WHERE users.id = blocked_id AND deleted_at IS NOT NULL
+      AND NOT EXISTS (SELECT FROM deleted_identities WHERE user_id = blocked_id)
+  `.execute(database);
 }
 
 /** Deletes up to `limit` incidents with their votes and merged reports. Returns the count. */

@@ -1,6 +1,6 @@
 import { ApiError } from '@traffic/core/api/errors';
 import { runAsUser } from '../auth/access.ts';
-import { notifyViewerChange } from '../auth/session-repository.ts';
+import { notifyViewerChanges } from '../auth/session-repository.ts';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import type { Database } from '../database/database.ts';
 import {
@@ -31,7 +31,7 @@ async function setSuspension(
 ): Promise<boolean> {
   if ((user.suspendedAt === null) === (suspendedAt === null)) return false;
   await updateUser(database, user.id, { suspendedAt });
-  await notifyViewerChange(database, user.id);
+  await notifyViewerChanges(database, [user.id]);
   return true;
 }
 

@@ -1,6 +1,6 @@
 import type { Role } from '@traffic/core/api/users';
 import type { Clock } from '@traffic/core/time/clock';
-import { notifyViewerChange } from '../auth/session-repository.ts';
+import { notifyViewerChanges } from '../auth/session-repository.ts';
 import { getDate } from '../community/community-context.ts';
 import type { Database } from '../database/database.ts';
 import { findUser, updateUser } from '../users/user-repository.ts';
@@ -22,7 +22,7 @@ export function setUserRole(
       targetId: user.id,
       createdAt: getDate(context),
     });
-    await notifyViewerChange(transaction, user.id);
+    await notifyViewerChanges(transaction, [user.id]);
     return true;
   });
 }

@@ -1,7 +1,7 @@
 import { ApiError } from '@traffic/core/api/errors';
 import type { Profile } from '@traffic/core/api/users';
 import { runAsUser } from '../auth/access.ts';
-import { notifyViewerChange } from '../auth/session-repository.ts';
+import { notifyViewerChanges } from '../auth/session-repository.ts';
 import { getDate, type CommunityContext } from '../community/community-context.ts';
 import { consumeRateLimits } from '../community/rate-limit-service.ts';
 import { toProfile } from '../users/profile.ts';
@@ -37,7 +37,7 @@ export async function redeemReferral(
     const changes = { referredBy: referrer.id, adFree: true };
     await updateUser(database, user.id, changes);
     await updateUser(database, referrer.id, { adFree: true });
-    for (const { id } of [user, referrer]) await notifyViewerChange(database, id);
+    await notifyViewerChanges(database, [user.id, referrer.id]);
     return toProfile({ ...user, ...changes }, now);
   });
 }

@@ -19,10 +19,8 @@ export async function eraseAccount(
     .where('authorId', '=', userId)
     .execute();
   await transaction.deleteFrom('reportSubmissions').where('userId', '=', userId).execute();
-  await transaction
-    .deleteFrom('blocks')
-    .where((builder) => builder.or({ blockerId: userId, blockedId: userId }))
-    .execute();
+  // The blocks against the account stay, for a new account of its identity to inherit.
+  await transaction.deleteFrom('blocks').where('blockerId', '=', userId).execute();
   await updateUser(transaction, userId, {
     displayName: '',
     email: null,

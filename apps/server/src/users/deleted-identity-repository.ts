@@ -7,14 +7,6 @@ declare module '../database/database.ts' {
   }
 }
 
-const INHERITED_COLUMNS = [
-  'suspendedAt',
-  'rateLimitSubject',
-  'referredBy',
-  'redemptionEndsAt',
-  'adFree',
-] as const;
-
 export async function insertDeletedIdentities(
   database: Database,
   identityHashes: readonly string[],
@@ -27,19 +19,19 @@ export async function insertDeletedIdentities(
     .execute();
 }
 
-/** Returns what a new account inherits from a deleted one, preferring one that was suspended. */
-export function findDeletedUser(
+/** Returns the deleted accounts of an identity: a suspended one first, then the latest. */
+export function listDeletedUsers(
   database: Database,
   identityHashes: readonly string[],
   now: Date,
-): Promise<Pick<UserRow, (typeof INHERITED_COLUMNS)[number]> | undefined> {
+): Promise<UserRow[]> {
   return database
     .selectFrom('deletedIdentities')
     .innerJoin('users', 'users.id', 'userId')
-    .select(INHERITED_COLUMNS)
+    .selectAll('users')
     .where('identityHash', 'in', identityHashes)
     .where('expiresAt', '>', now)
     .orderBy('suspendedAt', (order) => order.asc().nullsLast())
     .orderBy('deletedAt', 'desc')
-    .executeTakeFirst();
+    .execute();
 }

@@ -63,7 +63,8 @@ test('after deletion, no table, file or log entry has personal data of the user'
     expect(findTablesContaining(tables, value)).toEqual([]);
     expect(JSON.stringify(server.logEntries)).not.toContain(value);
   }
-  expect(findTablesContaining(tables, user.id)).toEqual(['deleted_identities', 'users']);
+  expect(findTablesContaining(tables, user.id)).toEqual(['blocks', 'deleted_identities', 'users']);
+  expect(await server.countRows('blocks WHERE blocker_id = $1', user.id)).toBe(0);
   expect([tables.photos, await server.listPhotoFiles()]).toEqual(['', []]);
   expect(apple.state.revokedTokens).toEqual([`refresh-${appleSubject}`]);
   await waitUntil(() => ownSubscription.socket.readyState === WebSocket.CLOSED);
@@ -94,6 +95,20 @@ test('a block filters a live subscription, and no message or response names the 
   for (const value of [poster.id, poster.displayName, poster.email]) {
     expect(publicText).not.toContain(value);
   }
+});
+
+test("a live subscription omits the reports of a blocked poster's new account", async () => {
+  const [poster, blocker, otherPoster] = await runInParallel(3, () => createUser());
+  await blocker.block(await poster.postReport());
+  const subscription = await openSubscription(blocker.token);
+  await poster.deleteAccount();
+  const blockedId = await (await createUser({ email: poster.email })).postReport();
+  const visibleId = await otherPoster.postReport();
+  await vi.waitFor(() => {
+    const incidentIds = subscription.listIncidents().map(({ id }) => id);
+    expect(incidentIds).toContain(visibleId);
+    expect(incidentIds).not.toContain(blockedId);
+  }, 30_000);
 });
 
 test("a redemption reaches the referrer's subscription, and sign-out closes it", async () => {
