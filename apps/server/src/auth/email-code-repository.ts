@@ -3,6 +3,7 @@ import type { Database } from '../database/database.ts';
 interface EmailCode {
   emailHash: string;
   codeHash: string;
+  longCodeHash: string | null;
   expiresAt: Date;
 }
 
@@ -21,15 +22,30 @@ export async function replaceEmailCode(database: Database, code: EmailCode): Pro
     .execute();
 }
 
-/** Deletes a matching code. Of any number of parallel calls, one returns true. */
+export async function hasValidEmailCode(
+  database: Database,
+  emailHash: string,
+  now: Date,
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('emailCodes')
+    .select('emailHash')
+    .where('emailHash', '=', emailHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Deletes the code if either form matches. Of any number of parallel calls, one returns true. */
 export async function consumeEmailCode(
   database: Database,
-  hashes: Pick<EmailCode, 'emailHash' | 'codeHash'>,
+  { emailHash, codeHash }: Pick<EmailCode, 'emailHash' | 'codeHash'>,
   now: Date,
 ): Promise<boolean> {
   const { numDeletedRows } = await database
     .deleteFrom('emailCodes')
-    .where((builder) => builder.and(hashes))
+    .where('emailHash', '=', emailHash)
+    .where((builder) => builder.or({ codeHash, longCodeHash: codeHash }))
     .where('expiresAt', '>', now)
     .executeTakeFirst();
   return numDeletedRows > 0;

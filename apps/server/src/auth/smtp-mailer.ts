@@ -9,14 +9,17 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const LIFETIME_MINUTES = EMAIL_CODE_LIFETIME_MS / MINUTE_MS;
 
 /** The subject has the code, so that it can be read from the notification. */
-const TEMPLATES: Record<Language, (code: string) => { subject: string; text: string }> = {
-  'zh-TW': (code) => ({
+const TEMPLATES: Record<
+  Language,
+  (code: string, longCode: string) => { subject: string; text: string }
+> = {
+  'zh-TW': (code, longCode) => ({
     subject: `${code} 是你的「路況警示」登入驗證碼`,
-    text: `你的登入驗證碼：${code}\n\n驗證碼在 ${LIFETIME_MINUTES} 分鐘內有效，只能使用一次，請勿提供給他人。\n如果你沒有要求登入，請忽略這封信。\n`,
+    text: `你的登入驗證碼：${code}\n\n驗證碼在 ${LIFETIME_MINUTES} 分鐘內有效，只能使用一次，請勿提供給他人。\n如果你沒有要求登入，請忽略這封信。\n\n如果 App 顯示「驗證碼錯誤次數過多」，請改為輸入這組完整的驗證碼：\n${longCode}\n`,
   }),
-  en: (code) => ({
+  en: (code, longCode) => ({
     subject: `${code} is your Traffic Alert sign-in code`,
-    text: `Your sign-in code: ${code}\n\nIt works once, within ${LIFETIME_MINUTES} minutes. Do not share it.\nIf you did not ask to sign in, ignore this email.\n`,
+    text: `Your sign-in code: ${code}\n\nIt works once, within ${LIFETIME_MINUTES} minutes. Do not share it.\nIf you did not ask to sign in, ignore this email.\n\nIf the app says “Too many wrong codes”, enter all of this longer code instead:\n${longCode}\n`,
   }),
 };
 
@@ -38,13 +41,13 @@ export function getTransportOptions(url: string): SMTPTransportOptions {
 export function createSmtpMailer(options: { url: string; from: string }): Mailer {
   const transport = createTransport(getTransportOptions(options.url));
   return {
-    async sendSignInCode({ email, code, language }) {
+    async sendSignInCode({ email, code, longCode, language }) {
       await transport
         .sendMail({
           from: options.from,
           to: email,
           headers: { 'Content-Language': language, 'Auto-Submitted': 'auto-generated' },
-          ...TEMPLATES[language](code),
+          ...TEMPLATES[language](code, longCode.replace(/\d{4}(?=\d)/g, '$& ')),
         })
         // The original error quotes the recipient's address.
         .catch((error: { code?: string; command?: string; responseCode?: number }) => {

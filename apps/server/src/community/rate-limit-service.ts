@@ -8,11 +8,11 @@ import { RATE_LIMITS, type RateLimitName } from './rate-limits.ts';
 /** Maps each limit to whom it applies: an address or an account. Stored only as a keyed hash. */
 type SubjectByLimit = Partial<Record<RateLimitName, string>>;
 
-/** Counts one event against all limits or none. Returns the event ids; throws the longest wait. */
-export async function consumeRateLimits(
+/** Counts one event against all limits or none. Returns the event ids, or the longest refusal. */
+export async function tryConsumeRateLimits(
   context: CommunityContext,
   subjectByLimit: SubjectByLimit,
-): Promise<number[]> {
+): Promise<number[] | ApiError> {
   const now = getDate(context);
   const limits = Object.entries(subjectByLimit).map(([name, subject]) => {
     const limit = RATE_LIMITS[name as RateLimitName];
@@ -30,5 +30,15 @@ export async function consumeRateLimits(
   )!;
   const retryAfterS = Math.ceil((refusal.releaseTime.getTime() - now.getTime()) / SECOND_MS);
   const message = `Limit ${name} (${maxCount} per ${windowMs / SECOND_MS} s) is reached; retry in ${retryAfterS} s`;
-  throw new ApiError(errorCode, message, retryAfterS);
+  return new ApiError(errorCode, message, retryAfterS);
+}
+
+/** As `tryConsumeRateLimits`, but throws the refusal. */
+export async function consumeRateLimits(
+  context: CommunityContext,
+  subjectByLimit: SubjectByLimit,
+): Promise<number[]> {
+  const result = await tryConsumeRateLimits(context, subjectByLimit);
+  if (result instanceof ApiError) throw result;
+  return result;
 }

@@ -1,3 +1,4 @@
+import { EMAIL_CODE_LIFETIME_MS } from '@traffic/core/api/auth';
 import type { ErrorCode } from '@traffic/core/api/errors';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@traffic/core/time/clock';
 
@@ -13,13 +14,15 @@ const ATTEMPT_LIMIT = { errorCode: 'email_attempt_limit_reached' } as const;
 
 /**
  * A limit per IP address allows for thousands of phones behind one carrier's NAT. A limit per
- * client counts one email address from one IP address; it is below the limit of that email address,
- * so that one stranger cannot lock its owner out.
+ * client counts one email address from one IP address. Strangers can exhaust a limit per email
+ * address, so `email-sign-in-service.ts` has a fallback for each.
  */
 export const RATE_LIMITS = {
   hourlyCodesPerClient: { maxCount: 5, windowMs: HOUR_MS, ...SEND_LIMIT },
   dailyCodesPerClient: { maxCount: 15, windowMs: DAY_MS, ...SEND_LIMIT },
   codesPerEmail: { maxCount: 20, windowMs: DAY_MS, ...SEND_LIMIT },
+  /** Applies beyond `codesPerEmail`. The next code is allowed when the previous one expires. */
+  fallbackCodesPerEmail: { maxCount: 1, windowMs: EMAIL_CODE_LIFETIME_MS, ...SEND_LIMIT },
   codesPerIp: { maxCount: 1000, windowMs: HOUR_MS, ...SEND_LIMIT },
   recentFailuresPerClient: { maxCount: 5, windowMs: 15 * MINUTE_MS, ...ATTEMPT_LIMIT },
   dailyFailuresPerClient: { maxCount: 10, windowMs: DAY_MS, ...ATTEMPT_LIMIT },

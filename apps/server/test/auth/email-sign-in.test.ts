@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { DAY_MS, MINUTE_MS } from '@traffic/core/time/clock';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { createSmtpMailer } from '../../src/auth/smtp-mailer.ts';
 import { countResults, createApiClient, runInParallel } from '../community/api-client.ts';
 import { dumpTables, findTablesContaining } from '../community/database-dump.ts';
@@ -37,8 +37,10 @@ const verifyCode = (email, code, client = signedOut) =>
 const createClientAt = (address) => createApiClient(community.http, undefined, address);
 const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
-async function receiveCode(email) {
-  expect(await sendCode(email)).toEqual({ statusCode: 200 });
+const getLongCode = () => messages.at(-1).text.match(/^\d{4}( \d{4}){3}$/m)[0];
+
+async function receiveCode(email, client = signedOut) {
+  expect(await sendCode(email, client)).toEqual({ statusCode: 200 });
   return messages.at(-1).text.match(/\d{6}/)[0];
 }
 
@@ -131,8 +133,8 @@ test('one IP address gets 5 codes an hour and 15 a day, and cannot lock the owne
   expect((await verifyCode(email, await receiveCode(email))).statusCode).toBe(200);
 });
 
-test('from any number of IP addresses, a mailbox gets 20 codes and 20 guesses a day', async () => {
-  const strangers = Array.from({ length: 21 }, (_, index) => createClientAt(`192.0.2.${index}`));
+test('from any number of IP addresses, a mailbox gets 20 codes, one fallback code and 20 guesses', async () => {
+  const strangers = Array.from({ length: 22 }, (_, index) => createClientAt(`192.0.2.${index}`));
   const responses = await Promise.all(
     strangers.flatMap((stranger, index) => [
       sendCode(`flood+${index}@example.com`, stranger),
@@ -140,10 +142,84 @@ test('from any number of IP addresses, a mailbox gets 20 codes and 20 guesses a 
     ]),
   );
   expect(countResults(responses)).toEqual({
-    ok: 20,
+    ok: 21,
     email_send_limit_reached: 1,
     invalid_email_code: 20,
-    email_attempt_limit_reached: 1,
+    email_attempt_limit_reached: 2,
+  });
+});
+
+test('the long code starts with the code, and is used, replaced and expired with it', async () => {
+  const email = 'long@example.com';
+  const code = await receiveCode(email);
+  const longCode = getLongCode().replaceAll(' ', '');
+  expect(longCode.slice(0, 6)).toBe(code);
+  const wrongLongCode = longCode.slice(0, 10) + getWrongCode(longCode.slice(10));
+  expect((await verifyCode(email, wrongLongCode)).code).toBe('invalid_email_code');
+  expect((await verifyCode(email, longCode)).statusCode).toBe(200);
+  expect((await verifyCode(email, code)).code).toBe('invalid_email_code');
+
+  for (const invalidateCode of [
+    (nextCode) => verifyCode(email, nextCode),
+    () => sendCode(email),
+    () => clock.advanceTime(10 * MINUTE_MS),
+  ]) {
+    const [nextCode, nextLongCode] = [await receiveCode(email), getLongCode()];
+    await invalidateCode(nextCode);
+    expect((await verifyCode(email, nextLongCode)).code).toBe('invalid_email_code');
+  }
+});
+
+describe('after strangers have exhausted the limits of an address', () => {
+  let strangerCount = 0;
+  const createStranger = () => createClientAt(`2001:db8:1:${strangerCount++}::1`);
+
+  async function exhaustLimits(email, requestedEmail = email) {
+    await runInParallel(20, () => sendCode(requestedEmail, createStranger()));
+    const wrongCode = getWrongCode(await receiveCode(requestedEmail, createStranger()));
+    await runInParallel(20, () => verifyCode(email, wrongCode, createStranger()));
+  }
+
+  test.each([
+    ['plain@example.com', 'plain@example.com'],
+    ['variant@example.com', 'variant+other@example.com'],
+    ['tagged+own@example.com', 'tagged+own@example.com'],
+  ])(
+    '%s signs in at once with the long code, after requests for %s',
+    async (email, requestedEmail) => {
+      await exhaustLimits(email, requestedEmail);
+      const code = await receiveCode(email);
+      expect((await verifyCode(email, code)).code).toBe('email_attempt_limit_reached');
+      expect(await verifyCode(email, getLongCode())).toMatchObject({ profile: { email } });
+    },
+  );
+
+  test('a second device waits at most 10 minutes', async () => {
+    const email = 'two-devices@example.com';
+    await exhaustLimits(email);
+    expect((await verifyCode(email, getLongCode())).statusCode).toBe(200);
+    expect(await sendCode(email)).toMatchObject({ statusCode: 429, retryAfterS: 600 });
+    clock.advanceTime(10 * MINUTE_MS);
+    await sendCode(email, createStranger());
+    await receiveCode(email);
+    expect((await verifyCode(email, getLongCode())).statusCode).toBe(200);
+  });
+
+  test('it gets one message in 10 minutes, and so do its variants together', async () => {
+    await exhaustLimits('volume@example.com');
+    const previousMessageCount = messages.length;
+    for (let elapsedMs = 0; elapsedMs < 30 * MINUTE_MS; elapsedMs += 5 * MINUTE_MS) {
+      clock.advanceTime(5 * MINUTE_MS);
+      await runInParallel(6, (index) =>
+        sendCode(
+          index % 2 ? `volume+${index}@example.com` : 'volume@example.com',
+          createStranger(),
+        ),
+      );
+    }
+    const recipients = messages.slice(previousMessageCount).map(({ to }) => to.text);
+    expect(recipients).toHaveLength(6);
+    expect(recipients.filter((email) => email === 'volume@example.com')).toHaveLength(3);
   });
 });
 

@@ -69,6 +69,11 @@ describe('the transport options of a remote host', () => {
 test('a relay on loopback needs no trusted certificate', async () => {
   const { url, events } = await startSmtpServer();
   const mailer = createSmtpMailer({ url, from: SENDER });
-  await mailer.sendSignInCode({ email: RECIPIENT, code: '123456', language: 'en' });
+  await mailer.sendSignInCode({
+    email: RECIPIENT,
+    code: '123456',
+    longCode: '1234567890123456',
+    language: 'en',
+  });
   expect(events).toMatchObject([{ command: 'AUTH' }, { command: 'DATA' }]);
 });

@@ -6,6 +6,8 @@ import { z } from 'zod';
 import type { ErrorCode } from './errors.ts';
 
 export const EMAIL_CODE_LENGTH = 6;
+/** The long code is in the same email and starts with the code. It works after too many wrong codes. */
+export const LONG_EMAIL_CODE_LENGTH = 16;
 export const REFERRAL_CODE_LENGTH = 6;
 const MIN_DISPLAY_NAME_LENGTH = 2;
 const MAX_DISPLAY_NAME_LENGTH = 20;
@@ -51,7 +53,10 @@ export const emailSchema = createRawTextSchema('invalid_email')
 
 export const emailCodeSchema = createRawTextSchema('invalid_email_code')
   .overwrite(normalizeCode)
-  .regex(new RegExp(`^[0-9]{${EMAIL_CODE_LENGTH}}$`), failWith('invalid_email_code'));
+  .regex(
+    new RegExp(`^([0-9]{${EMAIL_CODE_LENGTH}}|[0-9]{${LONG_EMAIL_CODE_LENGTH}})$`),
+    failWith('invalid_email_code'),
+  );
 
 export const referralCodeSchema = createRawTextSchema('referral_code_not_found')
   .overwrite(normalizeCode)
