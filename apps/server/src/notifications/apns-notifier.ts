@@ -9,11 +9,14 @@ export function createApnsNotifier(
   { teamId, bundleId, keyId, privateKey }: AppleCredentials,
   connection: Pick<apn.ProviderOptions, 'production' | 'address' | 'port' | 'ca'>,
 ): Notifier {
-  const provider = new apn.Provider({
-    ...connection,
-    token: { teamId, keyId, key: privateKey.export({ type: 'pkcs8', format: 'pem' }) },
-    connectionRetryLimit: 0,
-  });
+  const createProvider = () =>
+    new apn.Provider({
+      ...connection,
+      token: { teamId, keyId, key: privateKey.export({ type: 'pkcs8', format: 'pem' }) },
+      connectionRetryLimit: 0,
+    });
+  let currentProvider = createProvider();
+
   return {
     async sendNotification({ token }, { title, body, incidentId }) {
       const notification = new apn.Notification({
@@ -27,15 +30,21 @@ export function createApnsNotifier(
         // On iOS, expo-notifications exposes only this key as the notification's data.
         payload: { body: { incidentId } },
       });
+      const provider = currentProvider;
       const [failure] = (await provider.send(notification, token)).failed;
       if (!failure) return 'sent';
       if (failure.status === STATUS_UNREGISTERED) return 'unregistered';
+      // After a timeout node-apn cancels only the stream, and it ignores an unanswered ping, so it
+      // would use an unresponsive connection until the TCP timeout.
+      if (typeof failure.status !== 'number' && provider === currentProvider) {
+        currentProvider = createProvider();
+        void provider.shutdown();
+      }
       throw (
         failure.error ??
         new Error(`APNs returned status ${failure.status}: ${failure.response?.reason}`)
       );
     },
-    // `shutdown` is typed as returning a promise, but only calls its callback.
-    close: () => new Promise((resolve) => void provider.shutdown(resolve)),
+    close: () => void currentProvider.shutdown(),
   };
 }

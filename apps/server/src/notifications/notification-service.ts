@@ -45,7 +45,7 @@ export function createNotificationService(
 
     async close() {
       await Promise.all(pendingSends);
-      for (const notifier of Object.values(notifiers)) await notifier.close?.();
+      for (const notifier of Object.values(notifiers)) notifier.close?.();
     },
   };
 }

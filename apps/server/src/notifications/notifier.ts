@@ -17,7 +17,8 @@ export interface Notifier {
     notification: PushNotification,
     signal: AbortSignal,
   ): Promise<'sent' | 'unregistered'>;
-  close?(): Promise<void>;
+  /** Does not wait for the connection to end, because its peer may be unresponsive. */
+  close?(): void;
 }
 
 /** A platform without an entry receives no notifications. */

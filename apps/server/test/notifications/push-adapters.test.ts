@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createSecureServer } from 'node:http2';
 import { jwtVerify } from 'jose';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApnsNotifier } from '../../src/notifications/apns-notifier.ts';
 import { createFcmNotifier } from '../../src/notifications/fcm-notifier.ts';
 import { createAppleCredentials } from '../auth/fake-apple-server.ts';
@@ -11,7 +11,10 @@ import {
   createRequestListener,
   startLoopbackServer,
 } from '../community/loopback-server.ts';
+import { createTestCommunity } from '../community/test-community.ts';
+import { startTcpProxy } from '../faults/tcp-proxy.ts';
 
+const community = await createTestCommunity();
 const ALERT = { title: '有駕駛感謝你的回報', body: '內文' };
 let requests;
 let nextResponse;
@@ -42,7 +45,10 @@ describe('APNs', async () => {
   await once(server, 'listening');
   const connection = { address: '127.0.0.1', port: server.address().port, ca: [certificate.cert] };
   const notifier = createApnsNotifier(credentials, connection);
-  afterAll(() => notifier.close().then(() => void server.close()));
+  afterAll(() => {
+    notifier.close();
+    server.close();
+  });
 
   test('posts an alert with a signed provider token', async () => {
     expect(await sendAlert(notifier)).toBe('sent');
@@ -73,6 +79,34 @@ describe('APNs', async () => {
     nextResponse = [503, { reason: 'ServiceUnavailable' }];
     await expect(sendAlert(notifier)).rejects.toThrow('status 503: ServiceUnavailable');
     expect(requests).toHaveLength(1);
+  });
+
+  test('an unresponsive connection loses one notification, and does not delay shutdown', async () => {
+    const proxy = await startTcpProxy({ host: connection.address, port: connection.port });
+    onTestFinished(() => proxy.close());
+    const ios = createApnsNotifier(credentials, { ...connection, port: proxy.port });
+    const node = await community.createNode({ notifiers: { ios } });
+    const poster = await node.createUser();
+    await poster.registerPushDevice({ platform: 'ios', token: 'a'.repeat(64), language: 'en' });
+    const reportId = await poster.postReport();
+    const sendNotification = vi.spyOn(ios, 'sendNotification');
+    async function castThank() {
+      sendNotification.mockClear();
+      await node.castVotes(reportId, 'thank', 1);
+      const send = await vi.waitUntil(() => sendNotification.mock.results[0], 30_000);
+      await Promise.allSettled([send.value]);
+    }
+
+    await castThank();
+    proxy.freezeConnections();
+    await castThank();
+    await castThank();
+    expect(requests.map(({ body }) => body.aps.alert.body)).toEqual([
+      'Your accident report has helped 1 driver.',
+      'Your accident report has helped 3 drivers.',
+    ]);
+    proxy.freezeConnections();
+    await node.http.close();
   });
 });
 
