@@ -18,8 +18,14 @@ const client = new S3({ ...options, forcePathStyle: true });
 await vi.waitFor(() => client.listBuckets(), { timeout: 60_000, interval: 500 });
 await client.createBucket({ Bucket: bucket });
 afterAll(() => client.deleteBucket({ Bucket: bucket }));
+const photoStore = createS3PhotoStore({ ...options, bucket });
+// SeaweedFS 4.18 accepts one write, and delays the next until 15 s after its start.
+const warmUpId = randomUUID();
+for (const content of ['first', 'second'])
+  await photoStore.putPhoto(warmUpId, Buffer.from(content));
+await photoStore.deletePhoto(warmUpId);
 
-testPhotoStoreContract(createS3PhotoStore({ ...options, bucket }));
+testPhotoStoreContract(photoStore);
 
 test('a refused read is an error, not a missing photo', async () => {
   const wrongCredentials = { ...credentials, secretAccessKey: 'wrong' };

@@ -1,5 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['apps/server/test/s3/*.test.ts'], testTimeout: 120_000, hookTimeout: 120_000 },
+  // The server abandons a call to the photo store after 8 s.
+  test: { include: ['apps/server/test/s3/*.test.ts'], testTimeout: 8000, hookTimeout: 120_000 },
 });
