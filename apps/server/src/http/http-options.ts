@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export interface HttpOptions {
-  /** Addresses and CIDR ranges whose `X-Forwarded-For` header is believed. */
+  /** Addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   /** Origins of web apps, other than the server's own, that may call the API. */
   corsOrigins: string[];

@@ -81,6 +81,22 @@ test('allows only the configured origins', async () => {
   expect(await getAllowedOrigin(http, 'https://app.example')).toBeUndefined();
 });
 
+test.each([
+  undefined,
+  'text/plain; application/json',
+  'application/x-www-form-urlencoded',
+  'multipart/form-data; boundary=a',
+])('refuses the content type %s, which needs no CORS preflight', async (contentType) => {
+  const headers = contentType === undefined ? {} : { 'content-type': contentType };
+  const response = await http.inject({
+    method: 'POST',
+    url: '/echo',
+    headers,
+    body: '{"text":""}',
+  });
+  expect(response.statusCode).toBe(415);
+});
+
 test('finishes a request during shutdown, then closes its keep-alive connection', async () => {
   const server = await createExampleServer();
   let shutdown;
