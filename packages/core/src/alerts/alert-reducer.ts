@@ -15,7 +15,7 @@ import { resetNewApproaches } from './new-approaches.ts';
 import { recordPassedIncidents } from './passed-incidents.ts';
 import { updateSpeech } from './speech.ts';
 import { updateSurroundings } from './surroundings.ts';
-import { recordKnownTrafficQueues } from './traffic-queues.ts';
+import { getMaxTunnelSpeedMps, recordKnownTrafficQueues } from './traffic-queues.ts';
 
 function applyEvent(state: AlertState, event: AlertEvent): AlertState {
   const { speech } = state;
@@ -55,7 +55,9 @@ function applyEvent(state: AlertState, event: AlertEvent): AlertState {
 }
 
 function advanceTime(state: AlertState, nowMs: number): AlertState {
-  const track = state.track && advanceTrack(getRoadNetwork(state), state.track, nowMs);
+  const track =
+    state.track &&
+    advanceTrack(getRoadNetwork(state), state.track, nowMs, getMaxTunnelSpeedMps(state));
   const announcedLog = purgeAnnouncedLog(state.announcedLog, nowMs);
   const isUnchanged = track === state.track && announcedLog === state.announcedLog;
   return isUnchanged ? state : { ...state, track, announcedLog };
@@ -71,16 +73,16 @@ export function reduceAlertState(previous: AlertState, event: AlertEvent): Alert
   let state = advanceTime(applyEvent(beforeEvent, event), nowMs);
 
   const effects: AlertEffect[] = [];
-  const commit = (transition: AlertTransition): void => {
+  const applyTransition = (transition: AlertTransition): void => {
     state = transition.state;
     effects.push(...transition.effects);
   };
-  commit(updateSurroundings(state, nowMs));
-  commit(recordPassedIncidents(state, previous.surroundings, nowMs));
+  applyTransition(updateSurroundings(state, nowMs));
+  applyTransition(recordPassedIncidents(state, previous.surroundings, nowMs));
   state = recordKnownTrafficQueues(resetNewApproaches(state, previous), nowMs);
-  commit(updateDrivingSession(state, previous.surroundings, wasInTunnel, nowMs));
-  commit(updateSpeech(state, nowMs));
-  commit(updateLiveActivity(state, nowMs));
+  applyTransition(updateDrivingSession(state, previous.surroundings, wasInTunnel, nowMs));
+  applyTransition(updateSpeech(state, nowMs));
+  applyTransition(updateLiveActivity(state, nowMs));
   if (state.announcedLog !== previous.announcedLog) {
     effects.push({ type: 'persist_announced_log', announcedLog: state.announcedLog });
   }

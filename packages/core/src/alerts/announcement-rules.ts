@@ -139,8 +139,11 @@ function findAnnouncement(
   context: AnnouncementContext,
 ): Announcement | null {
   if (alert.type === 'camera') return findCameraAnnouncement(alert, context);
-  const sharedQueue = trafficQueues.find((item) => item.isShared && item.members.includes(alert));
-  if (sharedQueue !== undefined) return findTrafficQueueAnnouncement(sharedQueue, context);
+  const sharedTrafficQueue = trafficQueues.find(
+    (item) => item.isShared && item.members.includes(alert),
+  );
+  if (sharedTrafficQueue !== undefined)
+    return findTrafficQueueAnnouncement(sharedTrafficQueue, context);
   if (alert.type !== 'incident') return null;
   return isCriticalIncident(alert.incident)
     ? findCriticalAnnouncement(alert, context)
@@ -173,14 +176,14 @@ export function findNextAnnouncement(state: AlertState, nowMs: number): Announce
   };
 
   const trafficQueues = listTrafficQueues(alerts);
-  const findFirst = (ruleContext: AnnouncementContext): Announcement | null => {
+  const findFirstAnnouncement = (ruleContext: AnnouncementContext): Announcement | null => {
     for (const alert of alerts) {
       const announcement = findAnnouncement(alert, trafficQueues, ruleContext);
       if (announcement !== null) return announcement;
     }
     return null;
   };
-  const first = findFirst(context);
+  const first = findFirstAnnouncement(context);
   if (first?.alert.type === 'incident') return first;
   const [lastExit] = listLastExitAnnouncements(
     roadAhead,
@@ -191,7 +194,7 @@ export function findNextAnnouncement(state: AlertState, nowMs: number): Announce
   if (lastExit !== undefined) return lastExit;
   if (first?.alert.type !== 'camera') return first;
   // A camera waits if an incident would become due while it is spoken.
-  const upcoming = findFirst({
+  const upcoming = findFirstAnnouncement({
     ...context,
     leadM: context.leadM + speedMps * UTTERANCE_DURATION_S,
   });

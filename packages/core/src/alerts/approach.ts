@@ -70,7 +70,7 @@ export function getApproach(
   placement: RoadPlacement,
   accuracyM: number,
 ): Approach {
-  const { distanceM, isAhead, isEntered } = sector.locate(placement);
+  const { distanceM, isAhead, isEntered } = sector.locatePlacement(placement);
   const isInRadius = distanceM <= radiusM;
   const location = locateOnPath(roadAhead, placement, accuracyM);
   if (location === null) {

@@ -27,7 +27,7 @@ function isClosure(alert: Alert): boolean {
   );
 }
 
-function isLong({ members }: TrafficQueue): boolean {
+function isLongTrafficQueue({ members }: TrafficQueue): boolean {
   return members.some(
     ({ endDistanceM }) => endDistanceM - members[0].distanceM >= MIN_LONG_TRAFFIC_QUEUE_M,
   );
@@ -61,7 +61,7 @@ export function listLastExitAnnouncements(
   trafficQueues: readonly TrafficQueue[],
   context: AnnouncementContext,
 ): Announcement[] {
-  const announce = (alert: Alert, trafficQueueLogIds: string[]): Announcement[] => {
+  const announceLastExit = (alert: Alert, trafficQueueLogIds: string[]): Announcement[] => {
     const lastExit = findLastExit(roadAhead, exits, alert);
     if (lastExit === null) return [];
     // An exit named for a traffic queue is named again for a closure, but not the reverse.
@@ -77,12 +77,14 @@ export function listLastExitAnnouncements(
       ? [{ alert, distanceStepM: LAST_EXIT_STEP_M, logIds: [logId], sharedLogIds, lastExit }]
       : [];
   };
-  const longQueues = isVehicleQueueing(context) ? [] : trafficQueues.filter(isLong);
+  const longTrafficQueues = isVehicleQueueing(context)
+    ? []
+    : trafficQueues.filter(isLongTrafficQueue);
   return [
-    ...context.alerts.filter(isClosure).flatMap((alert) => announce(alert, [])),
+    ...context.alerts.filter(isClosure).flatMap((alert) => announceLastExit(alert, [])),
     // Section speeds locate no tail, so a second announcement would add nothing.
-    ...longQueues.flatMap(({ members: [tail], logIds }) =>
-      announce(tail, tail.type === 'sections' ? logIds : []),
+    ...longTrafficQueues.flatMap(({ members: [tail], logIds }) =>
+      announceLastExit(tail, tail.type === 'sections' ? logIds : []),
     ),
   ];
 }

@@ -37,7 +37,7 @@ function buildContent({ view, inputs, session }: AlertState, nowMs: number): Liv
     return { status: 'alert', kind, title, distance, roadLine, detail, staleAt };
   }
   const road = outageReason === 'location' ? null : view.currentRoad;
-  const describe = (
+  const describeStatus = (
     status: LiveActivityContent['status'],
     title: BilingualName,
   ): LiveActivityContent => ({
@@ -49,14 +49,14 @@ function buildContent({ view, inputs, session }: AlertState, nowMs: number): Liv
     detail: '',
     staleAt,
   });
-  if (outageReason !== undefined) return describe('stale', TITLES[outageReason]);
+  if (outageReason !== undefined) return describeStatus('stale', TITLES[outageReason]);
   if (view.vehicle === null || inputs.lastDataAt === null)
-    return describe('waiting', TITLES.starting);
-  if (view.vehicle.heading === null) return describe('waiting', TITLES.parked);
+    return describeStatus('waiting', TITLES.starting);
+  if (view.vehicle.heading === null) return describeStatus('waiting', TITLES.parked);
   // The voice may just have named the last exit before a closure beyond the radius.
   const { value, unit } = formatDistance(inputs.settings.radiusKm * 1000, inputs.settings);
   const radius = `${Number(value)} ${unit}`;
-  return describe('clear', { zh: `${radius}內無事件`, en: `Clear for ${radius}` });
+  return describeStatus('clear', { zh: `${radius}內無事件`, en: `Clear for ${radius}` });
 }
 
 export function updateLiveActivity(state: AlertState, nowMs: number): AlertTransition {

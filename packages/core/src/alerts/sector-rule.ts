@@ -19,7 +19,7 @@ interface SectorLocation {
 
 export interface Sector {
   isAhead(position: Position, heading: number | null): boolean;
-  locate(placement: RoadPlacement): SectorLocation;
+  locatePlacement(placement: RoadPlacement): SectorLocation;
 }
 
 const MAX_HEADING_DEGREES = 60;
@@ -59,12 +59,12 @@ export function createSector(vehicle: Vehicle): Sector {
       : { distanceM, isAhead: isAhead(position, heading), isEntered: false };
   }
 
-  function locate(placement: RoadPlacement): SectorLocation {
+  function locatePlacement(placement: RoadPlacement): SectorLocation {
     const { extent, heading } = placement;
     if (extent !== null) return locateExtent(extent, heading === null);
     const distanceM = getDistanceM(vehicle, placement);
     return { distanceM, isAhead: isAhead(placement, heading), isEntered: false };
   }
 
-  return { isAhead, locate };
+  return { isAhead, locatePlacement };
 }

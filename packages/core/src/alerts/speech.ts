@@ -36,7 +36,7 @@ function withStatus(state: AlertState, status: Speech['status']): AlertState {
   return { ...state, speech: { ...state.speech, status } };
 }
 
-function speak(
+function speakText(
   state: AlertState,
   text: string,
   announcement: Utterance['announcement'],
@@ -65,7 +65,7 @@ function speakAnnouncement(
     Math.max(...settings.alertDistancesM),
     nowMs,
   );
-  return speak(
+  return speakText(
     { ...state, announcedLog },
     formatAnnouncement(announcement, settings),
     { incidentId: alert.id, distanceStepM, distanceM: alert.distanceM },
@@ -94,7 +94,7 @@ function startNextUtterance(state: AlertState, nowMs: number): AlertTransition {
   }
   if (speech.status === 'acquiring') return { state, effects: [] };
   if (announcement !== null) return speakAnnouncement(state, announcement, nowMs);
-  return speak(
+  return speakText(
     { ...state, session: { ...session!, outage: { ...outage!, isAnnounced: true } } },
     localizeName(OUTAGE_WARNINGS[outage!.reason], language),
     null,

@@ -1,6 +1,7 @@
 /** A traffic queue may be known from section speeds, the police feed and reports at once. */
 import type { LocatedIncident } from '../api/incident.ts';
 import { isCriticalIncident } from '../incidents/severity.ts';
+import type { VehicleTrack } from '../roads/vehicle-track.ts';
 import type { Alert, IncidentAlert, SectionAlert } from './alert.ts';
 import type { AlertState } from './alert-state.ts';
 import { appendToAnnouncedLog, isAnnounced, type AnnouncedLog } from './announced-log.ts';
@@ -55,6 +56,30 @@ export function listTrafficQueues(alerts: readonly Alert[]): TrafficQueue[] {
 /** A driver who is already this slow needs no warning of slow traffic. */
 export function isVehicleQueueing({ speedMps }: { speedMps: number }): boolean {
   return speedMps * 3.6 < TRAFFIC_QUEUE_SPEED_KMH;
+}
+
+/** False too when the last location fix showed free flow inside that traffic queue. */
+function isInStatedTrafficQueue(alert: Alert, { motion, estimate }: VehicleTrack): boolean {
+  if (alert.type !== 'incident' || alert.relation !== 'path' || !alert.isEntered) return false;
+  const { kind, summary } = alert.incident;
+  if (kind !== 'congestion' || summary.trafficQueueLengthM === undefined) return false;
+  const beyondTailM = summary.trafficQueueLengthM - alert.endDistanceM;
+  return beyondTailM <= estimate.reckonedM || isVehicleQueueing(motion);
+}
+
+/**
+ * Limits dead reckoning inside a traffic queue of stated length. A slow section alone sets no
+ * limit: its mean speed does not say where the delay is, and an estimate that lags would announce
+ * an incident after the vehicle has reached it.
+ */
+export function getMaxTunnelSpeedMps({ track, surroundings }: AlertState): number {
+  if (!track?.estimate.isInTunnel || surroundings === null) return Infinity;
+  const { alerts } = surroundings;
+  if (!alerts.some((alert) => isInStatedTrafficQueue(alert, track))) return Infinity;
+  const sectionAlert = alerts
+    .filter((alert) => alert.type === 'sections')
+    .find(({ isEntered }) => isEntered);
+  return (sectionAlert?.speedKmh ?? TRAFFIC_QUEUE_SPEED_KMH) / 3.6;
 }
 
 export function isTrafficQueueAnnounced({ logIds }: TrafficQueue, log: AnnouncedLog): boolean {

@@ -76,14 +76,17 @@ export function formatLandmarks(
 /** What the title and the road line leave out: 內側車道 · 回堵 2.0 公里 · 桃園交流道. May be empty. */
 export function formatSummaryLine({ summary }: Pick<Incident, 'summary'>, locale: Locale): string {
   const { language } = locale;
-  const queueLength =
+  const trafficQueueLength =
     summary.trafficQueueLengthM && formatDistance(summary.trafficQueueLengthM, locale).text;
   const line = [
     summary.isClosure && summary.subject && localizeName(SUBJECT_LABELS[summary.subject], language),
     formatLanes(summary, language),
     summary.hasAlternatingTraffic && localizeName(ALTERNATING_TRAFFIC_LABEL, language),
-    queueLength &&
-      localizeName({ zh: `回堵 ${queueLength}`, en: `${queueLength} queue` }, language),
+    trafficQueueLength &&
+      localizeName(
+        { zh: `回堵 ${trafficQueueLength}`, en: `${trafficQueueLength} queue` },
+        language,
+      ),
     formatLandmarks(summary, language),
   ]
     .filter(Boolean)

@@ -60,11 +60,12 @@ function stepEstimate(
   motion: Motion,
   estimate: PositionEstimate,
   timeMs: number,
+  maxTunnelSpeedMps: number,
 ): PositionEstimate {
   let { isInTunnel } = estimate;
   const gapMs = timeMs - motion.fix.timeMs;
   const speedMps = isInTunnel
-    ? getTunnelSpeedMps(motion, estimate.hypotheses[0]!, gapMs)
+    ? Math.min(maxTunnelSpeedMps, getTunnelSpeedMps(motion, estimate.hypotheses[0]!, gapMs))
     : motion.speedMps;
   const distanceM = (speedMps * (timeMs - estimate.timeMs)) / SECOND_MS;
   let hypotheses = estimate.hypotheses.map((item) => advanceHypothesis(network, item, distanceM));
@@ -91,6 +92,7 @@ export function advanceEstimate(
   motion: Motion,
   estimate: PositionEstimate,
   nowMs: number,
+  maxTunnelSpeedMps: number,
 ): PositionEstimate {
   if (nowMs - motion.fix.timeMs < MIN_FIX_GAP_MS) return estimate;
   const canAdvance = ({ timeMs, isInTunnel, overshootM, speedMps }: PositionEstimate): boolean =>
@@ -100,7 +102,8 @@ export function advanceEstimate(
   while (current.timeMs < nowMs && canAdvance(current)) {
     // In a tunnel, a long interval takes a bounded number of steps.
     const stepMs = Math.max(SECOND_MS, current.isInTunnel ? (nowMs - estimate.timeMs) / 500 : 0);
-    current = stepEstimate(network, motion, current, Math.min(nowMs, current.timeMs + stepMs));
+    const timeMs = Math.min(nowMs, current.timeMs + stepMs);
+    current = stepEstimate(network, motion, current, timeMs, maxTunnelSpeedMps);
   }
   return current;
 }

@@ -76,14 +76,14 @@ export function snapPlacement(
 /** Returns the whole extent, measured from the start of `edge`, if it covers a part of `edge`. */
 function measureExtent(edge: Edge, { path, lengthM }: Extent, isTwoWay: boolean): Span | null {
   const { ruler } = edge;
-  const project = (edgePoint: LonLat): Projection & { alongExtentM: number } => {
+  const projectPoint = (edgePoint: LonLat): Projection & { alongExtentM: number } => {
     const { point, index } = ruler.pointOnLine(path, edgePoint);
     const alongExtentM = ruler.lineDistance([...path.slice(0, index + 1), point]);
     return { ...projectOntoEdge(edge, point), alongExtentM };
   };
-  const first = project(edge.points[0]!);
+  const first = projectPoint(edge.points[0]!);
   if (first.distanceM > EXTENT_TOLERANCE_M) return null;
-  const last = project(getEndPoint(edge));
+  const last = projectPoint(getEndPoint(edge));
   if (last.distanceM > EXTENT_TOLERANCE_M || last.offsetM <= first.offsetM) return null;
   const isForward = last.alongExtentM > first.alongExtentM;
   if (!isForward && !isTwoWay) return null;

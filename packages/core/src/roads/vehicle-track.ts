@@ -102,8 +102,9 @@ export function advanceTrack(
   network: RoadNetwork,
   track: VehicleTrack,
   nowMs: number,
+  maxTunnelSpeedMps: number,
 ): VehicleTrack {
-  const estimate = advanceEstimate(network, track.motion, track.estimate, nowMs);
+  const estimate = advanceEstimate(network, track.motion, track.estimate, nowMs, maxTunnelSpeedMps);
   return estimate === track.estimate ? track : { ...track, estimate };
 }
 

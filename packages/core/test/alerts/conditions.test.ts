@@ -170,6 +170,23 @@ describe('the last exit', () => {
     expect(drive.listTexts()).toEqual(expected);
   });
 
+  test('leaves a distant accident and its traffic queue their two announcements', async () => {
+    const incidents = [
+      buildIncidentOnWay('accident', road, 12000),
+      buildIncidentOnWay('tail', road, [8000, 12000], {
+        kind: 'congestion',
+        causeIncidentId: 'accident',
+      }),
+    ];
+    const drive = await startDrive(ways, { routes, incidents });
+    await drive.followLine('10,0 10,12500', 100);
+    expect(drive.listTexts()).toEqual([
+      '前方壅塞，最後出口桃園交流道，2公里',
+      '前方事故回堵，1公里，中山路',
+      '前方事故，300公尺，中山路',
+    ]);
+  });
+
   test('is never on another branch of a fork than the closure', async () => {
     const before = buildWay(1, '0,0 0,3000', FREEWAY);
     const ground = buildWay(2, '0,3000 0,9000', FREEWAY);

@@ -1,8 +1,16 @@
 import { describe, expect, test } from 'vitest';
+import type { RoadSection } from '../../src/api/conditions.ts';
 import { movePosition } from '../../src/geo/geometry.ts';
 import type { LocationFix } from '../../src/roads/location-fix.ts';
-import { buildIncidentOnWay, buildWay, FREEWAY, parsePosition } from '../support/road-map.ts';
-import { startDrive, type Receiver } from '../support/test-drive.ts';
+import { MINUTE_MS } from '../../src/time/clock.ts';
+import {
+  buildIncidentOnWay,
+  buildWay,
+  FREEWAY,
+  parsePosition,
+  placeOnWay,
+} from '../support/road-map.ts';
+import { START_MS, startDrive, type Receiver } from '../support/test-drive.ts';
 
 describe('poor GPS', () => {
   const [road, neighbour] = [buildWay(1, '0,0 0,4000'), buildWay(2, '120,0 120,4000')];
@@ -119,6 +127,58 @@ describe('a 12.9 km tunnel', () => {
     await drive.followLine('3000,12900 3000,15000', 90);
     expect(drive.listAnnouncements().slice(2)).toEqual(['beyond@1000', 'beyond@300']);
   });
+
+  const slowSectionInputs = {
+    sections: [
+      {
+        ...placeOnWay(tunnel, [0, 12_900]),
+        id: 'tunnel',
+        route: FREEWAY.routeName,
+        direction: 'north',
+        startName: { zh: '頭城', en: 'Toucheng' },
+        endName: { zh: '坪林', en: 'Pinglin' },
+      },
+    ] as RoadSection[],
+    sectionSpeeds: { measuredAt: START_MS + 5 * MINUTE_MS, speedsKmh: { tunnel: 25 } },
+  };
+
+  test.each([
+    ['a stated traffic queue', 3000, {}, 40],
+    ['a stated traffic queue in a slow section', 3000, slowSectionInputs, 25],
+    ['congestion of unstated length in a slow section', undefined, slowSectionInputs, 90],
+  ])('dead reckoning through %s', async (_, trafficQueueLengthM, inputs, expectedSpeedKmh) => {
+    const congestion = buildIncidentOnWay('congestion', tunnel, [6000, 9000], {
+      kind: 'congestion',
+      summary: { trafficQueueLengthM },
+    });
+    const drive = await startDrive(ways, { ...inputs, incidents: [...incidents, congestion] });
+    await drive.followLine('0,0 0,1000', 90);
+    // The last distance step is 2,700 m beyond the tail.
+    await drive.waitSeconds(6000 / 25 + 2550 / (expectedSpeedKmh / 3.6));
+    expect(drive.listAnnouncements()).not.toContain('inside@300');
+    await drive.waitSeconds(200 / (expectedSpeedKmh / 3.6));
+    expect(drive.listAnnouncements()).toContain('inside@300');
+    await drive.waitSeconds(60);
+    expect(drive.getView().vehicle?.speedMps).toBeCloseTo(25);
+  });
+
+  test.each([
+    [90, 90],
+    [20, 40],
+  ])(
+    'an entry at %i km/h inside a stated traffic queue is reckoned at %i km/h',
+    async (entrySpeedKmh, expectedSpeedKmh) => {
+      const congestion = buildIncidentOnWay('congestion', buildWay(1, '0,0 0,6000'), [200, 5200], {
+        kind: 'congestion',
+        summary: { trafficQueueLengthM: 5000 },
+      });
+      congestion.extent!.osmWayIds.push(tunnel.osmWayId);
+      const drive = await startDrive(ways.slice(0, 3), { incidents: [congestion] });
+      await drive.followLine('0,0 0,1000', entrySpeedKmh);
+      await drive.waitSeconds(120);
+      expect(drive.getView().vehicle?.speedMps).toBeCloseTo(expectedSpeedKmh / 3.6);
+    },
+  );
 
   test('cell tower fixes inside it are ignored', async () => {
     const drive = await startDrive(ways, { incidents });
