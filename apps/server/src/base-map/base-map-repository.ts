@@ -46,7 +46,7 @@ export async function renderBaseMapTile(
       : sql`SELECT county AS name, ST_Centroid(ST_Collect(geometry)) AS geometry FROM townships
           GROUP BY county`;
 
-  const { rows } = await sql<{ tile: Buffer }>`
+  const tileQuery = sql<{ tile: Buffer }>`
     WITH counties AS (
       SELECT ST_Union(geometry) AS geometry FROM townships WHERE geometry && ${bounds}
       GROUP BY county
@@ -68,6 +68,11 @@ export async function renderBaseMapTile(
       (SELECT ST_AsMVT(feature, 'localities') FROM (
         SELECT name, ${tileGeometry} FROM localities
       ) feature) AS tile
-  `.execute(database);
-  return rows[0]!.tile;
+  `;
+  return database.transaction().execute(async (transaction) => {
+    // Below zoom 9 the cost estimates of PostGIS functions trigger JIT compilation, which takes
+    // three times as long as the query.
+    await sql`SET LOCAL jit = off`.execute(transaction);
+    return (await tileQuery.execute(transaction)).rows[0]!.tile;
+  });
 }

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@traffic/core/time/clock';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { compressBody, sendCompressedBody } from '../roads/compressed-response.ts';
@@ -26,7 +25,6 @@ export function registerBaseMap({ http, database }: ServerContext): void {
   const tiles = new LRUCache<string, Uint8Array, TileCoordinates>({
     maxSize: MAX_CACHE_SIZE_BYTES,
     sizeCalculation: (tile) => tile.length + CACHE_ENTRY_OVERHEAD_BYTES,
-    ttl: HOUR_MS,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleTile, { context }) =>
       compressBody(await renderBaseMapTile(database, context)),
@@ -62,7 +60,7 @@ export function registerBaseMap({ http, database }: ServerContext): void {
       },
     },
     async ({ params }, reply) => {
-      const key = `${params.z}/${params.x}/${params.y}`;
+      const key = `${await findDatasetVersion(database)}/${params.z}/${params.x}/${params.y}`;
       const tile = await tiles.forceFetch(key, { context: params });
       reply.type('application/vnd.mapbox-vector-tile').header('cache-control', CACHE_CONTROL);
       return sendCompressedBody(reply, tile);

@@ -2,6 +2,8 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { afterAll, expect, test } from 'vitest';
 import { registerBaseMap } from '../../src/base-map/register-base-map.ts';
+import { importDataset } from '../../src/reference-data/import-dataset.ts';
+import { createFreewayMap } from '../roads/small-map.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const context = await createTestContext({ hasDemoNetwork: true });
@@ -43,4 +45,10 @@ test('the world tile has land, and an ocean tile is empty', async () => {
 
 test.each(['15/0/0', '2/4/0', '2/0/-1'])('tile %s is refused', async (coordinates) => {
   expect((await fetchTile(coordinates)).status).toBe(400);
+});
+
+test('a cached tile is replaced after an import', async () => {
+  expect(listNames((await fetchLayers('6/53/27')).roads)).toContain('國道5號');
+  await importDataset(context.pool, createFreewayMap());
+  expect(listNames((await fetchLayers('6/53/27')).roads)).not.toContain('國道5號');
 });
