@@ -5,7 +5,12 @@ import { parseRouteDesignation } from '../roads/route-names.ts';
 import { calibrateRoutes } from './calibration/calibrate-routes.ts';
 import { indexRoute, type IndexedRoute } from './calibration/indexed-route.ts';
 import { listReferenceFacilities, placeInterchanges } from './facilities/interchanges.ts';
-import { listRamps, nameRampWays, type RouteRamp } from './facilities/ramps.ts';
+import {
+  createExitClassifier,
+  listRamps,
+  nameRampWays,
+  type RouteRamp,
+} from './facilities/ramps.ts';
 import { listStructures } from './facilities/structures.ts';
 import type { ReferenceData, ReferenceWay } from './reference-data.ts';
 
@@ -25,11 +30,12 @@ export function buildRoadNetwork(data: ReferenceData): RoadNetwork {
   const majorWays = Iterator.from(data.ways).filter(isMajorWay).toArray();
   const waysById = new Map(majorWays.map((way) => [way.osmWayId, way]));
   const routes = calibrateRoutes(majorWays, data.mileposts).map(indexRoute);
+  const classifyExit = createExitClassifier(majorWays, routes);
   const facilities: Facility[] = [];
   const routeRamps: RouteRamp[] = [];
   for (const route of routes) {
     const hasRamps = parseRouteDesignation(route.name)?.routeClass !== 'provincial_highway';
-    const ramps = hasRamps ? listRamps(route, majorWays) : [];
+    const ramps = hasRamps ? listRamps(route, majorWays, classifyExit) : [];
     const references = listReferenceFacilities(route.name, data);
     const interchanges = placeInterchanges(route, references, ramps);
     facilities.push(...interchanges, ...listStructures(route, waysById));

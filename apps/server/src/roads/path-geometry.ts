@@ -38,6 +38,19 @@ export function roundKm(km: number): number {
   return Math.round(km * 1000) / 1000;
 }
 
+/** Joins the two numbers of 86K+900. */
+export function toKm(kilometres: string | undefined, metres = '0'): number {
+  return roundKm(Number(kilometres) + Number(metres) / 1000);
+}
+
+export function getMeanPosition(positions: readonly Position[]): Position {
+  const getMean = (axis: keyof Position): number =>
+    roundCoordinate(
+      positions.reduce((sum, position) => sum + position[axis], 0) / positions.length,
+    );
+  return { lat: getMean('lat'), lon: getMean('lon') };
+}
+
 export function interpolateNumber(start: number, end: number, fraction: number): number {
   return start + fraction * (end - start);
 }

@@ -45,6 +45,10 @@ export interface Ramp extends Position {
   km: number;
   /** The ramp's own way. */
   osmWayId: number;
+  /** That way's name, which may start with the name of its facility. */
+  name?: string;
+  /** For an exit that leads only back to its route, or only between a freeway and its viaduct. */
+  leadsTo?: 'same_route' | 'other_level';
 }
 
 export interface Facility extends Position {

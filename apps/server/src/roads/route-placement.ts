@@ -34,12 +34,12 @@ function findSegmentIndex(part: RouteVertex[], km: number): number {
 function interpolateVertex(part: RouteVertex[], index: number, km: number): RouteVertex {
   const [start, end] = [part[index]!, part[index + 1]!];
   const fraction = Math.min(1, Math.max(0, (km - start[2]) / (end[2] - start[2]) || 0));
-  const interpolate = (axis: 0 | 1 | 2): number =>
+  const interpolateAxis = (axis: 0 | 1 | 2): number =>
     interpolateNumber(start[axis], end[axis], fraction);
   return [
-    roundCoordinate(interpolate(0)),
-    roundCoordinate(interpolate(1)),
-    interpolate(2),
+    roundCoordinate(interpolateAxis(0)),
+    roundCoordinate(interpolateAxis(1)),
+    interpolateAxis(2),
     start[3],
   ];
 }

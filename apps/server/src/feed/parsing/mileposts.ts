@@ -1,4 +1,5 @@
 /** Kilometre references: `在27.6公里`, `86K+900`, `13~15K`. */
+import { toKm } from '../../roads/path-geometry.ts';
 import { parseRouteName } from '../../roads/route-names.ts';
 import type { CommentParts } from './notes.ts';
 
@@ -48,16 +49,14 @@ export function findRouteNames(text: string): string[] {
     .flatMap(([match]) => toRouteName(match) ?? []);
 }
 
-function toKm(kilometres: string | undefined, metres = '0'): number | null {
-  return kilometres === undefined
-    ? null
-    : Math.round(Number(kilometres) * 1000 + Number(metres)) / 1000;
+function toOptionalKm(kilometres: string | undefined, metres?: string): number | null {
+  return kilometres === undefined ? null : toKm(kilometres, metres);
 }
 
 function findHeaderRange({ header, body }: CommentParts): KilometreRange | null {
   // An operator's note sometimes displaces the header into the body.
   const match = HEADER_RANGE.exec(header) ?? HEADER_RANGE.exec(/^\.?在.*/.exec(body)?.[0] ?? '');
-  return match && { km: Number(match[1]), endKm: toKm(match[2]) };
+  return match && { km: Number(match[1]), endKm: toOptionalKm(match[2]) };
 }
 
 function findBodyRange(
@@ -69,8 +68,8 @@ function findBodyRange(
     if (NOT_A_MILEPOST_PREFIX.test(prefix)) continue;
     const route = findRouteNames(prefix).at(-1);
     return {
-      km: toKm(match[1], match[2]) ?? 0,
-      endKm: toKm(match[3], match[4]),
+      km: toKm(match[1], match[2]),
+      endKm: toOptionalKm(match[3], match[4]),
       route,
       isFormal: route !== undefined || match[0].includes('+'),
     };
@@ -106,7 +105,7 @@ export function parseMileposts(
       references.push({ route: name, km: range.km, endKm: range.endKm });
   }
 
-  const correctedKm = toKm(CORRECTION.exec(parts.leadingNotes.join('*'))?.[1]);
+  const correctedKm = toOptionalKm(CORRECTION.exec(parts.leadingNotes.join('*'))?.[1]);
   if (correctedKm !== null) addReference({ km: correctedKm, endKm: null });
   if (body !== null) {
     // 國道1號高架 starts with 國道1號.

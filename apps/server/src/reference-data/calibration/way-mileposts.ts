@@ -2,7 +2,7 @@ import { toPosition } from '@traffic/core/geo/geometry';
 import type { WayTable } from '../../roads/road-tables.ts';
 import type { ReferenceWay } from '../reference-data.ts';
 import type { IndexedRoute } from './indexed-route.ts';
-import { listTaggedRoutes } from './way-routes.ts';
+import { listWayRoutes } from './way-routes.ts';
 
 export type WayMileposts = Pick<WayTable, 'routes' | 'direction' | 'milepostsKm'>;
 
@@ -14,12 +14,7 @@ export function getWayMileposts(
   way: ReferenceWay,
   routes: Map<string, IndexedRoute>,
 ): WayMileposts {
-  const isUntaggedMainLine = way.roadClass === 'motorway' && !way.isLink && way.ref === undefined;
-  const routeNames = isUntaggedMainLine
-    ? [...routes.values()]
-        .filter(({ osmWayIds }) => osmWayIds.has(way.osmWayId))
-        .map(({ name }) => name)
-    : listTaggedRoutes(way);
+  const routeNames = listWayRoutes(way, routes.values());
   for (const route of routeNames.flatMap((name) => routes.get(name) ?? [])) {
     const milepostsKm = way.path.map((point) =>
       route.findKm(toPosition(point), MAX_CARRIAGEWAY_DISTANCE_M),

@@ -1,6 +1,6 @@
 /** Parses the `Address` column of the camera list. */
 import { normalizeName } from '../../roads/names.ts';
-import { roundKm } from '../../roads/path-geometry.ts';
+import { toKm } from '../../roads/path-geometry.ts';
 import { findRouteName } from '../../roads/route-names.ts';
 
 export interface CameraAddress {
@@ -20,10 +20,6 @@ const RANGE_PATTERN = new RegExp(
   `${KILOMETRE}(?:${UNIT})?(?:主線|處)?[至到~-](?:\\D{0,8}\\d{1,2}\\D?線)?${KILOMETRE}(?:${UNIT})?`,
   'gi',
 );
-
-function toKm(kilometres: string | undefined, metres = '0'): number {
-  return roundKm(Number(kilometres) + Number(metres) / 1000);
-}
 
 export function parseCameraAddress(address: string): CameraAddress {
   const text = normalizeName(address);

@@ -20,7 +20,8 @@ const MAX_RAMP_DISTANCE_KM = 1.6;
 const MAX_SPLIT_RAMP_DISTANCE_KM = 3.5;
 /** A service area and an interchange beside it often have one exit between them. */
 const MAX_SHARED_EXIT_DISTANCE_KM = 2;
-const MAX_ROUTE_END_DISTANCE_KM = 0.6;
+/** A facility with no ramps has only its published kilometre, which is this imprecise. */
+const MAX_ROUTE_END_DISTANCE_KM = 1;
 
 export function createFacility(
   route: Route,
@@ -94,6 +95,40 @@ function estimateCentreKm(route: Route, ramp: Ramp): number {
   return ramp.km + (isBelowCentre(route, ramp) ? RAMP_OFFSET_KM : -RAMP_OFFSET_KM);
 }
 
+function isLoneExit({ name }: Pick<Draft, 'name'>): boolean {
+  return name.endsWith('出口匝道');
+}
+
+/** A connector (轉接道) or a viaduct's end (端) has the exits between the two levels of a freeway. */
+function canHaveRamp({ name }: Draft, { type, leadsTo }: Ramp): boolean {
+  if (isLoneExit({ name })) return false;
+  if (type === 'entrance' || name.endsWith('端')) return true;
+  return name.endsWith('轉接道') ? leadsTo !== undefined : leadsTo !== 'other_level';
+}
+
+/** A ramp may carry its facility's name, and a lone exit (出口匝道) is listed at its own kilometre. */
+function listPossibleOwners(drafts: Draft[], ramp: Ramp): Draft[] {
+  const rules = [
+    ({ name }: Draft) => ramp.name?.startsWith(name),
+    ({ name, km }: Draft) =>
+      isLoneExit({ name }) && ramp.type === 'exit' && Math.floor(km) === Math.floor(ramp.km),
+    (draft: Draft) => canHaveRamp(draft, ramp),
+  ];
+  return rules.map((rule) => drafts.filter(rule)).find((owners) => owners.length > 0) ?? [];
+}
+
+/** A weigh station or a lay-by beside an interchange has an exit that only rejoins the route. */
+function removeLayByExits({ kind }: Draft, ramps: Ramp[]): Ramp[] {
+  const hasRealExit = ({ direction }: Ramp): boolean =>
+    ramps.some(
+      (ramp) =>
+        ramp.type === 'exit' && ramp.direction === direction && ramp.leadsTo !== 'same_route',
+    );
+  return ramps.filter(
+    (ramp) => kind === 'service_area' || ramp.leadsTo !== 'same_route' || !hasRealExit(ramp),
+  );
+}
+
 /** The key `undefined` holds the ramps with no candidate within `maxDistanceKm`. */
 function assignRamps(
   route: Route,
@@ -117,7 +152,7 @@ function findSharedExit(
 ): Ramp[] {
   const { direction, isIncreasing } = carriageway;
   const isExit = (ramp: Ramp): boolean => ramp.type === 'exit' && ramp.direction === direction;
-  if (facility.ramps.some(isExit) || facility.name.endsWith('出口匝道')) return [];
+  if (facility.ramps.some(isExit) || isLoneExit(facility)) return [];
   const vertices = carriageway.parts.flat();
   const [lon = 0, lat = 0, endKm = Infinity] = vertices.at(isIncreasing ? -1 : 0) ?? [];
   const osmWayId = vertices.at(isIncreasing ? -2 : 0)?.[3];
@@ -132,7 +167,10 @@ function findSharedExit(
   const [exit] = ramps
     .filter(
       (ramp) =>
-        isExit(ramp) && getLeadKm(ramp) > 0 && getLeadKm(ramp) <= MAX_SHARED_EXIT_DISTANCE_KM,
+        isExit(ramp) &&
+        canHaveRamp(facility, ramp) &&
+        getLeadKm(ramp) > 0 &&
+        getLeadKm(ramp) <= MAX_SHARED_EXIT_DISTANCE_KM,
     )
     .sort((first, second) => getLeadKm(first) - getLeadKm(second));
   // A copy, because the ramp keeps the name of the facility that holds the original.
@@ -146,12 +184,17 @@ export function placeInterchanges(
   ramps: Ramp[],
 ): Facility[] {
   const drafts = listDrafts(route, references);
-  const nearRamps = assignRamps(route, ramps, () => drafts, MAX_RAMP_DISTANCE_KM);
+  const nearRamps = assignRamps(
+    route,
+    ramps,
+    (ramp) => listPossibleOwners(drafts, ramp),
+    MAX_RAMP_DISTANCE_KM,
+  );
   const farRamps = assignRamps(
     route,
     nearRamps.get(undefined) ?? [],
     (ramp) =>
-      drafts.filter(
+      listPossibleOwners(drafts, ramp).filter(
         (draft) =>
           draft.kind === 'interchange' &&
           isBelowCentre(route, ramp) === ramp.km < draft.km &&
@@ -162,9 +205,15 @@ export function placeInterchanges(
     MAX_SPLIT_RAMP_DISTANCE_KM,
   );
   return drafts.flatMap((draft) => {
-    const ownRamps = [nearRamps, farRamps].flatMap((assigned) => assigned.get(draft) ?? []);
+    const ownRamps = removeLayByExits(
+      draft,
+      [nearRamps, farRamps].flatMap((assigned) => assigned.get(draft) ?? []),
+    );
     const meanKm =
-      ownRamps.reduce((sum, ramp) => sum + estimateCentreKm(route, ramp), 0) / ownRamps.length;
+      ownRamps.reduce(
+        (sum, ramp) => sum + (isLoneExit(draft) ? ramp.km : estimateCentreKm(route, ramp)),
+        0,
+      ) / ownRamps.length;
     const km =
       ownRamps.length === 0 || farRamps.has(draft)
         ? draft.km

@@ -1,6 +1,7 @@
 /** Field types that the reference files share. */
 import { isPositionInBox, TAIWAN_BOX, type Position } from '@traffic/core/geo/geometry';
 import { z } from 'zod';
+import { toKm } from '../../roads/path-geometry.ts';
 import { parseRouteName } from '../../roads/route-names.ts';
 
 /** No value in these files reaches 1,000, so a comma is always a decimal separator. */
@@ -33,8 +34,8 @@ export const routeField = z
 export const milepostField = z
   .string()
   .transform((text) => {
-    const [, km, metres = 0] = /(\d{1,3}(?:\.\d{1,3})?) ?k(?: ?\+ ?(\d{1,3}))?/i.exec(text) ?? [];
-    return Math.round(Number(km) * 1000 + Number(metres)) / 1000;
+    const [, km, metres] = /(\d{1,3}(?:\.\d{1,3})?) ?k(?: ?\+ ?(\d{1,3}))?/i.exec(text) ?? [];
+    return toKm(km, metres);
   })
   .pipe(z.number('expected a kilometre such as 158K+600'));
 
