@@ -27,8 +27,15 @@ const MASKED_PLATE = compileTerms(
 /** Four digits after a vehicle, unless they are a time: `廂型車9278`, `小貨車(9569)`. */
 const PLATE_DIGITS =
   /(?<=(?:[貨客型旅轎程覽結石櫃色機板卡公]車|自小|[大小][貨客]) ?)[(:]?\d{4}\?{0,3}\)?(?![\d~-]| ?(?:已?排除|公尺|[時年K]))/g;
-const PERSONAL_NAME =
-  /(?![老位名個的有])\p{Script=Han}(?:先生|小姐|女士|姓(?:駕駛|民眾|騎士|聽眾|司機|[男女]子))/gu;
+/** Common surnames, but for those that start frequent traffic terms: 高, 施, 方. */
+const SURNAME =
+  '[陳林黃張李王吳劉蔡楊許鄭謝洪郭邱曾廖賴徐周葉蘇莊呂江何蕭羅潘簡朱鍾游彭詹胡沈余盧梁趙顏柯翁魏孫戴]';
+/** The character before a title, or a whole name that starts with a common surname. */
+const PERSONAL_NAME = new RegExp(
+  `(?:${SURNAME}\\p{Script=Han}?(?!${SURNAME}))?(?![老位名個的有])\\p{Script=Han}` +
+    '(?:先生|小姐|女士|姓(?:駕駛|民眾|騎士|聽眾|司機|[男女]子))',
+  'gu',
+);
 const CONTACT = /(?:[聯連]絡人|承辦人|報案人|姓名)[ :]{1,3}\p{Script=Han}{2,3}/gu;
 const PHONE_NUMBER =
   /(?<![\d+])(?:(?:\+886[ -]?|0)(?:9\d{2}|80\d)[ -]?\d{3}[ -]?\d{3}|09\d{2}-\d{6}|(?:\(0[2-8]\d?\) ?|0[2-8]\d?-)\d{3,4}[ -]?\d{3,4}|0[2-8]\d{7,8}|(?<![/:])0[2-8] (?:2[5-9]|[3-9]\d)\d\d? \d{4})(?!\d)/g;
