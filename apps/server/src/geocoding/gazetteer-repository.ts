@@ -24,7 +24,7 @@ export interface StreetWay extends Pick<
   path: LonLat[];
 }
 
-/** The point of a street's way that is nearest to a way of the cross street. */
+/** A point where a street's way meets a way of the cross street, or comes nearest to it. */
 export interface CrossingPoint extends Position {
   osmWayId: number;
   name: string | null;
@@ -161,7 +161,9 @@ export async function listCrossingPoints(
     FROM street
     JOIN cross_street ON street.geometry && cross_street.box
       AND street.osm_way_id <> cross_street.osm_way_id
-    CROSS JOIN ST_ClosestPoint(street.geometry, cross_street.geometry) AS point
+    CROSS JOIN ST_DumpPoints(CASE WHEN ST_Intersects(street.geometry, cross_street.geometry)
+      THEN ST_Intersection(street.geometry, cross_street.geometry)
+      ELSE ST_ClosestPoint(street.geometry, cross_street.geometry) END) AS points(path, point)
     WHERE ST_DWithin(point, cross_street.geometry, ${maxGapM * DEGREES_PER_METRE})
     ORDER BY gap_m, street.osm_way_id, cross_street.osm_way_id`.execute(database);
   return rows;

@@ -23,9 +23,9 @@ export interface Gazetteer {
 /** Above the number of Taiwan's freeways and provincial highways. */
 const MAX_CACHED_VALUE_COUNT = 200;
 const STREET_NAME = /(?<=..)(?:[路街道段]|(?<!\d)巷|高架)$|.橋$/;
-/** Ways that are named after their type. */
+/** Ways that are named after their type or their destination. */
 const GENERIC_NAME =
-  /^(?:(?:產業|平面|高架|快速|聯絡|替代|外環|防汛|施工)道?路|[快慢機汽側]{1,2}車(?:專用)?道|(?:車行|人行)?地下道|人行道|自行車道|迴轉道|交流道|聯絡道|(?:[出入]口)?匝道|[陸便天吊大]橋|高架橋|高速公路)$/;
+  /^(?:(?:產業|平面|高架|快速|聯絡|替代|外環|防汛|施工)道?路|[快慢機汽側]{1,2}車(?:專用)?道|(?:車行|人行)?地下道|人行道|自行車道|迴轉道|交流道|聯絡道|(?:[出入]口)?匝道|[陸便天吊大]橋|高架橋|高速公路|往.*)$/;
 
 /** Keeps each result; a rejection is not kept. */
 function memoizeLoader<Value>(

@@ -24,13 +24,13 @@ export interface Geocoder {
 
 const SECTION_NUMERALS = '〇一二三四五六七八九十';
 
-function isControlledAccess(route: string | null): boolean {
+function isControlledAccessRoute(route: string | null): boolean {
   const routeClass = parseRouteDesignation(route ?? '')?.routeClass;
   return routeClass === 'freeway' || routeClass === 'expressway';
 }
 
 function hasInterchanges({ route, isFiledUnderRoute }: LocationDescription): boolean {
-  return isFiledUnderRoute && isControlledAccess(route);
+  return isFiledUnderRoute && isControlledAccessRoute(route);
 }
 
 /** Classifies a text whose position was not found. */
@@ -109,7 +109,7 @@ export function createGeocoder(database: Database): Geocoder {
           : ((await geocodeOnRoute(description)) ?? (await geocodeOnStreet(description)));
       // A provincial highway that is also a street has both names, as on its signs: 台1線中山路.
       const names = [
-        ...(route === null || (match.roadName !== undefined && isControlledAccess(route))
+        ...(route === null || (match.roadName !== undefined && isControlledAccessRoute(route))
           ? []
           : [{ zh: route, en: getEnglishName(route) }]),
         ...(match.roadName === undefined

@@ -5,9 +5,15 @@ import {
   getBoxAround,
   getDistanceM,
   getHeadingDifference,
+  toPosition,
   type Position,
 } from '@traffic/core/geo/geometry';
-import { findCrossing, type Crossing, type StreetSearch } from './crossings.ts';
+import {
+  findCrossing,
+  MAX_HEADING_DIFFERENCE,
+  type Crossing,
+  type StreetSearch,
+} from './crossings.ts';
 import { listStreetWays } from './gazetteer-repository.ts';
 import { mergeBoxes } from './gazetteer.ts';
 import type { LocationMatch } from './incident-location.ts';
@@ -33,6 +39,7 @@ const MAX_CROSS_STREET_COUNT = 3;
 const MAX_JUNCTION_RADIUS_M = 60;
 const NEAR_CROSSING_ACCURACY_M = 150;
 const DESTINATION_ACCURACY_M = 500;
+const MAX_DESTINATION_DISTANCE_M = 2000;
 const OWN_POSITION_ACCURACY_M = 60;
 const MIN_EXTENT_M = 50;
 const MAX_EXTENT_M = 10_000;
@@ -40,7 +47,8 @@ const MAX_EXTENT_M = 10_000;
 const MAX_VAGUE_EXTENT_M = 2000;
 const MAX_STRUCTURE_LENGTH_M = 3000;
 const MAX_COVERED_EXTENT_M = 7000;
-const MAX_HEADING_DIFFERENCE = 75;
+/** Where a viaduct ends, one of its carriageways may stop this far short of the other. */
+const MAX_CARRIAGEWAY_OFFSET_M = 400;
 
 function toRoadName(
   name: BilingualName | undefined,
@@ -69,12 +77,18 @@ function placeAt(
   const directed = heading === null ? null : geometry.placePoint(position, heading);
   if (directed !== null) return { placement: directed, oppositePlacement: null };
   const placement = geometry.placePoint(position, null);
-  return (
-    placement && {
-      placement,
-      oppositePlacement: geometry.placePoint(position, (placement.heading ?? 0) + 180),
-    }
+  if (placement === null) return null;
+  const oppositeHeading = (placement.heading ?? 0) + 180;
+  const oppositePlacement = geometry.placePoint(
+    position,
+    oppositeHeading,
+    MAX_CARRIAGEWAY_OFFSET_M,
   );
+  const isOppositeStated =
+    heading !== null && getHeadingDifference(heading, oppositeHeading) <= MAX_HEADING_DIFFERENCE;
+  return oppositePlacement !== null && isOppositeStated
+    ? { placement: oppositePlacement, oppositePlacement: null }
+    : { placement, oppositePlacement };
 }
 
 /** `isTravelOrder`: traffic runs from `start` to `end`, unless the stated heading says otherwise. */
@@ -97,14 +111,26 @@ function placeBetween(
 
 async function geocodeRange(query: StreetQuery): Promise<LocationMatch | null> {
   if (query.range === null) return null;
-  const start = await findCrossing(query, query.street, query.range[0]);
-  const end = start && (await findCrossing(query, query.street, query.range[1]));
+  const [startStreet, endStreet] = query.range;
+  const findEnd = (crossStreet: StreetSelector, otherEnd: Crossing | null, turnDegrees: number) => {
+    const heading = otherEnd && query.getHeading(otherEnd);
+    const origin = otherEnd && {
+      ...otherEnd,
+      heading: heading === null ? null : heading + turnDegrees,
+    };
+    return findCrossing(query, query.street, crossStreet, origin);
+  };
+  const uniqueStart = await findCrossing(query, query.street, startStreet);
+  const end = await findEnd(endStreet, uniqueStart, 0);
+  const start = uniqueStart ?? (end && (await findEnd(startStreet, end, 180)));
   if (!start || !end) return null;
   const distanceM = getDistanceM(start, end);
   if (distanceM < MIN_EXTENT_M || distanceM > MAX_EXTENT_M) return null;
+  const isNamedByStart = start.roadName?.zh === end.roadName?.zh || start.street !== query.street;
+  const street = start.street === query.street ? end.street : start.street;
   const placements = placeBetween(
     query,
-    await loadGeometry(query, start, end),
+    await loadGeometry({ ...query, street }, start, end),
     [start, end],
     query.isOneDirection,
   );
@@ -112,17 +138,32 @@ async function geocodeRange(query: StreetQuery): Promise<LocationMatch | null> {
     placements && {
       type: 'intersection',
       ...placements,
-      ...(start.roadName?.zh === end.roadName?.zh && toRoadName(start.roadName)),
+      ...(isNamedByStart && toRoadName(start.roadName)),
       landmark: start.crossName,
       endLandmark: end.crossName,
     }
   );
 }
 
+/** A bridge or a slip road often leads to its destination without meeting it. */
+async function findNearestVertex(
+  { database, area }: StreetQuery,
+  street: StreetSelector,
+  position: Position,
+): Promise<Position | null> {
+  const box = getBoxAround(position, MAX_DESTINATION_DISTANCE_M);
+  const [vertex] = (await listStreetWays(database, street, { ...area, box }))
+    .flatMap(({ path }) => path.map(toPosition))
+    .sort((first, second) => getDistanceM(position, first) - getDistanceM(position, second));
+  return vertex ?? null;
+}
+
 async function findHeading(query: StreetQuery, position: Position): Promise<number | null> {
   const heading = query.getHeading(position);
-  if (heading !== null || query.destination === null) return heading;
-  const destination = await findCrossing(query, query.street, query.destination);
+  if (heading !== null || !query.isOneDirection || query.destination === null) return heading;
+  const destination =
+    (await findCrossing(query, query.street, query.destination)) ??
+    (await findNearestVertex(query, query.destination, position));
   const isDistinct =
     destination !== null && getDistanceM(position, destination) > NEAR_CROSSING_ACCURACY_M;
   return isDistinct ? getBearing(position, destination) : null;
@@ -146,13 +187,13 @@ async function placeCrossing(
   crossing: Crossing,
   minAccuracyM: number,
 ): Promise<LocationMatch> {
-  const { lat, lon } = crossing;
+  const { lat, lon, street } = crossing;
   const heading = await findHeading(query, crossing);
   const isInJunction =
     heading === null && minAccuracyM === 0 && crossing.radiusM <= MAX_JUNCTION_RADIUS_M;
   const placements = isInJunction
     ? null
-    : placeAt(await loadGeometry(query, crossing), crossing, heading);
+    : placeAt(await loadGeometry({ ...query, street }, crossing), crossing, heading);
   const placement = placements?.placement ?? {
     lat,
     lon,

@@ -29,9 +29,11 @@ type StreetMention = NameMention<StreetSelector>;
 const LANE = /^(\d{1,4}巷)(\d{1,4}弄)?(口)?/;
 const UNKNOWN_STREET = /\p{Script=Han}(?:(?<![道公叉過馬線])路(?![段口肩面燈況])|街|大道|聯絡道)/u;
 /** Streets after these words are affected by the event, and do not locate it. */
-const CONSEQUENCE = /事故|造成|導致|尾端|後方|管制|火警|車多(?!回堵)/;
-/** The ends of a range often lack their 路 or 街: 泉州至師大. */
-const SHORT_NAME_CONTEXT = /^(?:[~至]_[.,)車]?|[.(東西南北]_[~至])$/;
+const CONSEQUENCE = /事故|拋錨|故障|造成|導致|尾端|後方|管制|火警|車多(?!回堵)/;
+/** The ends of a range, and ramps, often lack their 路 or 街: 泉州至師大, 下民權匝道. */
+const SHORT_NAME_CONTEXT = /^(?:[~至]_[.,)車]?|[.(東西南北]_[~至]|[.下過近]_[匝出])$/;
+/** A direction belongs to the road before it, so the first known street is not the event's own. */
+const UNKNOWN_ROAD_DIRECTION = /\p{Script=Han}(?<![區鄉鎮市縣])往[^,。]*$|往$/u;
 /** The bounds of a controlled area, or the route of a procession. */
 const STREET_LIST = /[路街道段]以[東西南北]|(?:行經|[遶繞]境|遊行)路[線段][(:]/;
 const RANGE_GAP = /^(?:路?口|上方|[.()]){0,2}[~至到][過近]?$/;
@@ -42,22 +44,29 @@ function findSelector(
   [previousCharacter, nextCharacter]: [string, string],
 ): StreetSelector | undefined {
   if (streetNames.has(name)) return { name };
+  if (name.endsWith('地下道')) {
+    // 林森地下道 is 林森南路車行地下道.
+    const fullName = ['', ...'東西南北']
+      .map((part) => name.replace(/路?(?:車行)?地下道$/, `${part}路車行地下道`))
+      .find((candidate) => streetNames.has(candidate));
+    return fullName === undefined ? undefined : { name: fullName };
+  }
   if (name.endsWith('橋')) {
     const otherName = name.endsWith('大橋')
       ? name.replace(/大橋$/, '橋')
       : name.replace(/橋$/, '大橋');
     return otherName.length > 2 && streetNames.has(otherName) ? { name: otherName } : undefined;
   }
-  if (name.length === 2 && SHORT_NAME_CONTEXT.test(`${previousCharacter}_${nextCharacter}`)) {
+  if (/\d/.test(nextCharacter) && /[\d道]$/.test(name)) return undefined;
+  if (['國道', '高速公路', '交流道'].includes(name))
+    return nextCharacter === '客' ? undefined : { isFreeway: true };
+  if (name.length <= 3 && SHORT_NAME_CONTEXT.test(`${previousCharacter}_${nextCharacter}`)) {
     const [fullName, ...otherNames] = [`${name}路`, `${name}街`].filter((candidate) =>
       streetNames.has(candidate),
     );
     if (fullName !== undefined)
       return { name: fullName, ...(otherNames.length > 0 && { otherNames }) };
   }
-  if (/\d/.test(nextCharacter) && /[\d道]$/.test(name)) return undefined;
-  if (['國道', '高速公路', '交流道'].includes(name))
-    return nextCharacter === '客' ? undefined : { isFreeway: true };
   const route =
     /^(?:國道?|台)(?:\d\d?|[一三十])[甲乙丙丁]?[號線]?$/.test(name) && parseRouteName(name);
   if (route) return { route };
@@ -120,7 +129,7 @@ export function describeStreets(
   if (
     first === undefined ||
     UNKNOWN_STREET.test(first.textBefore) ||
-    first.textBefore.endsWith('往')
+    UNKNOWN_ROAD_DIRECTION.test(first.textBefore)
   )
     return null;
   const laneEntrance = findLaneEntrance(first);
@@ -138,13 +147,17 @@ export function describeStreets(
   const crossMentions = mentions.filter(
     (mention) => mention === rangeEnd || !isDestination(mention),
   );
+  // After 往潭子, a second destination belongs to another street.
+  const destination = mentions.find(
+    (mention) => isDestination(mention) || /往(?![東西南北])/.test(mention.textBefore),
+  );
   const [crossMention] = crossMentions;
   const hasHouseNumber = /\d號/.test(first.textAfter);
   return {
     street: (laneEntrance === null ? appendLane(first) : first).value,
     crossStreets: [laneEntrance ?? [], crossMentions.map(({ value }) => value)].flat(),
     range: rangeStart && rangeEnd ? [rangeStart.value, rangeEnd.value] : findLaneRange(first),
-    destination: mentions.find(isDestination)?.value ?? null,
+    destination: destination && isDestination(destination) ? destination.value : null,
     isApproximate:
       laneEntrance === null &&
       (hasHouseNumber ||

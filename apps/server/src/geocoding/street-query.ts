@@ -2,48 +2,45 @@
 import { getBearing, getDistanceM, type Position } from '@traffic/core/geo/geometry';
 import type { Database } from '../database/database.ts';
 import type { RecordDescription } from '../feed/parsing/parse-record.ts';
+import { getMeanPosition } from '../roads/path-geometry.ts';
 import { COMPASS_HEADING } from '../roads/route.ts';
 import type { SearchArea, Township } from './gazetteer-repository.ts';
 import type { Gazetteer } from './gazetteer.ts';
 import { findOwnPosition } from './search-area.ts';
 import type { StreetQuery } from './street-geocoder.ts';
 import { describeStreets, findStreetMentions } from './street-mentions.ts';
+import { CITY_CENTRES } from './street-vocabulary.ts';
 
 /** Nearer than the first, a township's centroid gives no direction; beyond the second, it is a namesake. */
 const MIN_DESTINATION_DISTANCE_M = 1500;
 const MAX_DESTINATION_DISTANCE_M = 30_000;
+/** Further out, 市區 means the centre of the local town. */
+const MAX_CITY_CENTRE_DISTANCE_M = 7500;
 
-const CITY_CENTRE = /^中西?區$/;
+const DESTINATION = /往(\p{Script=Han}{2})(?![路街橋]|[東西南北中一二三四大][路街橋道]|交流道)/u;
 
 /** `往豐原`, `往台北方向`, `往市區`. */
-function findDestinationHeading(
+function findDestination(
   phrase: string,
+  { county }: SearchArea,
   townships: readonly Township[],
   position: Position,
-): number | null {
-  const name = /往(\p{Script=Han}{2})(?![路街橋]|[東西南北中一二三四大][路街橋道]|交流道)/u.exec(
-    phrase,
-  )?.[1];
+): Position | null {
+  const name = DESTINATION.exec(phrase)?.[1]?.replace('北市', '台北');
   if (name === undefined) return null;
-  // Further out, 市區 means the centre of the local town.
-  const maxDistanceM = MAX_DESTINATION_DISTANCE_M / (name === '市區' ? 4 : 1);
+  if (name === '市區') {
+    const centre = CITY_CENTRES[county];
+    return centre && getDistanceM(position, centre) <= MAX_CITY_CENTRE_DISTANCE_M ? centre : null;
+  }
   const nearTownships = townships.filter(
-    (township) => getDistanceM(position, township) <= maxDistanceM,
+    (township) => getDistanceM(position, township) <= MAX_DESTINATION_DISTANCE_M,
   );
-  const namesakes = nearTownships.filter((township) =>
-    name === '市區' ? CITY_CENTRE.test(township.name) : township.name.startsWith(name),
-  );
+  const namesakes = nearTownships.filter((township) => township.name.startsWith(name));
   const parts =
     namesakes.length > 0
       ? namesakes
-      : nearTownships.filter(({ county }) => county.startsWith(name));
-  if (parts.length === 0 || namesakes.length > 1) return null;
-  const getMean = (axis: keyof Position): number =>
-    parts.reduce((sum, part) => sum + part[axis], 0) / parts.length;
-  const destination = { lat: getMean('lat'), lon: getMean('lon') };
-  return getDistanceM(position, destination) < MIN_DESTINATION_DISTANCE_M
-    ? null
-    : getBearing(position, destination);
+      : nearTownships.filter((township) => township.county.startsWith(name));
+  return parts.length === 0 || namesakes.length > 1 ? null : getMeanPosition(parts);
 }
 
 /** Returns null when the text names no street of the area's county. */
@@ -67,11 +64,16 @@ export async function createStreetQuery(
     ownPosition: findOwnPosition(location, townships),
     getHeading(position) {
       if (direction === 'both') return null;
-      return direction === null
-        ? findDestinationHeading(phrase, townships, position)
-        : COMPASS_HEADING[direction];
+      if (direction !== null) return COMPASS_HEADING[direction];
+      const destination = findDestination(phrase, area, townships, position);
+      return destination && getDistanceM(position, destination) >= MIN_DESTINATION_DISTANCE_M
+        ? getBearing(position, destination)
+        : null;
     },
-    isOneDirection: direction === null ? phrase.includes('往') : direction !== 'both',
+    isOneDirection:
+      direction === null
+        ? phrase.includes('往') || streets.destination !== null
+        : direction !== 'both',
     coversStreet:
       /全線(?!封|車道)/.test(phrase) ||
       (kind === 'congestion' &&

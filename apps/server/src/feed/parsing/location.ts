@@ -28,11 +28,15 @@ export const DIRECTIONS: [Incident['direction'], RegExp][] = [
     'both',
     /(?<!單線|供|管制)雙向(?!通[行車]|受|機動|輪)|南下[及與、]北上|北上[及與、]南下|南北向|東西向(?!快)/,
   ],
-  ['north', /北上|北[向行]|往北(?![屯投門港斗區埔])/],
+  ['north', /北上|北[向行]|往北(?![屯投門港斗區埔]|市(?![民府政]))/],
   ['south', /南下|南[向行]|往南(?![屯港投崁寮州澳區庄京])/],
   ['east', /東[向行]|往東(?![勢海湖港石區山澳])/],
   ['west', /西[向行]|往西(?![屯螺港濱湖區門])/],
 ];
+
+/** 往東興路 and 往南陽大橋 state no compass direction. */
+const DESTINATION_STREET =
+  /往[東西南北](?![上下過近接內中外向])\p{Script=Han}[一二三]?(?:路(?![段肩口面燈])|街|大橋)/gu;
 
 const DISTRICT =
   /(?:^|[).])((?:[台新][北中南東竹]|基隆|桃園|苗栗|彰化|南投|雲林|嘉義|高雄|屏東|宜蘭|花蓮|澎湖|金門|連江)[縣市])?~?(\p{Script=Han}{1,3}?(?<!往.{0,3}|[市園業地校廠]|服務)[區鄉鎮](?![路街道區])|(?<=縣~?)\p{Script=Han}{2}市)?/u;
@@ -50,7 +54,8 @@ const SURFACE_ROAD = /(?<![及與和、含+])(?:平面(?!及|、)|側車道|橋�
 const MAX_PHRASE_LENGTH = 200;
 
 /** Returns the first direction that `text` states. */
-function parseDirection(text: string): Incident['direction'] {
+function parseDirection(wholeText: string): Incident['direction'] {
+  const text = wholeText.replace(DESTINATION_STREET, '');
   const matches = DIRECTIONS.map(([direction, pattern]) => ({
     direction,
     index: text.search(pattern),
