@@ -30,7 +30,7 @@ test("settings reach the browser's voice, survive a reload, and are accessible",
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.reload();
-  await expect(page.getByRole('switch', { name: '只提醒我的道路' })).not.toBeChecked();
+  await expect(page.getByRole('switch', { name: '只提醒目前道路' })).not.toBeChecked();
   await page.getByRole('button', { name: '試聽語音' }).click();
   await expect
     .poll(() => page.evaluate(() => window.utterances))

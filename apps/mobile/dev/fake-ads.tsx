@@ -18,7 +18,9 @@ function FakeBanner(): ReactNode {
         backgroundColor,
       }}
     >
-      <Text variant="caption">示範廣告 · Demo ad</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1}>
+        示範廣告 · Demo ad
+      </Text>
     </View>
   );
 }

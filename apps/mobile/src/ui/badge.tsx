@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon, testID }: BadgeProps): Re
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]} testID={testID}>
       {icon && <Icon glyph={icon} size={14} />}
-      <Text variant="captionStrong" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text variant="captionStrong" style={styles.label}>
         {label}
       </Text>
     </View>

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslations } from '../i18n/language-context';
 import { IconButton } from './button';
+import { useLimitedFontScale } from './font-scale-limit';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
-import { CONTROL_SIZE, RADIUS, SPACING, useTheme } from './theme';
+import { CONTROL_SIZE, MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from './theme';
 import { Touchable } from './touchable';
 import { translations } from './translations';
 
@@ -18,8 +19,8 @@ export interface BannerProps {
   testID?: string;
 }
 
-/** Banners share the screen with the map, which larger text would cover. */
-const MAX_BANNER_FONT_SCALE = 1.4;
+/** At a font scale of 1. An action that would leave the message less moves under it. */
+const MIN_MESSAGE_WIDTH = 136;
 
 /** A lasting condition, shown in the layout. Use a toast for the result of an action. */
 export function Banner({
@@ -32,31 +33,25 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const t = useTranslations(translations);
+  const flexBasis = MIN_MESSAGE_WIDTH * useLimitedFontScale();
   const toneStyle = { backgroundColor: colors[`${tone}Fill`], borderColor: colors.outline };
   return (
     <View role="status" style={[styles.banner, toneStyle]} testID={testID}>
-      <View style={styles.content}>
-        {icon && <Icon glyph={icon} size={18} />}
-        <Text
-          variant="captionStrong"
-          maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
-          style={styles.message}
-        >
-          {message}
-        </Text>
-      </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text
-            variant="captionStrong"
-            color="link"
-            maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
-            style={styles.actionLabel}
-          >
-            {action.label}
+      <View style={styles.body}>
+        <View style={[styles.content, { flexBasis }]}>
+          {icon && <Icon glyph={icon} size={18} />}
+          <Text variant="captionStrong" style={styles.message}>
+            {message}
           </Text>
-        </Touchable>
-      )}
+        </View>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="captionStrong" color="link" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
       {onDismiss && <IconButton icon={X} label={t('dismiss')} onPress={onDismiss} />}
     </View>
   );
@@ -66,11 +61,20 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
+    maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: RADIUS.control,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  content: {
+  body: {
     flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

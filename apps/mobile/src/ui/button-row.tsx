@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFontScale } from './font-scale';
 import { SPACING } from './theme';
 
-const MIN_BUTTON_WIDTH = 120;
+const MIN_BUTTON_WIDTH = 132;
 
 /** Buttons of equal width, which stack when large text leaves them too little room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {

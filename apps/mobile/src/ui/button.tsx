@@ -76,12 +76,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon glyph={icon} color={color} size={isLarge ? 24 : 20} />}
-      <Text
-        variant={isLarge ? 'heading' : 'bodyStrong'}
-        color={color}
-        maxFontSizeMultiplier={isLarge ? 1.2 : undefined}
-        style={styles.label}
-      >
+      <Text variant={isLarge ? 'heading' : 'bodyStrong'} color={color} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,10 +1,12 @@
 /** Confirmations and short choices. `Alert.alert` does nothing on the web and holds only three buttons on Android. */
 import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslations } from '../i18n/language-context';
 import { Button } from './button';
+import { useFontScale } from './font-scale';
 import { Text } from './text';
-import { RADIUS, SPACING, useTheme } from './theme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from './theme';
 import { translations } from './translations';
 
 interface DialogText {
@@ -35,6 +37,8 @@ interface OpenDialog extends DialogText {
   close: (choiceIndex: number) => void;
 }
 
+const DIALOG_WIDTH = 360;
+
 const DialogContext = createContext<Dialogs | null>(null);
 
 export function useDialogs(): Dialogs {
@@ -46,6 +50,14 @@ export function useDialogs(): Dialogs {
 function Dialog({ title, message, cancelLabel, choices, close }: OpenDialog): ReactNode {
   const { colors } = useTheme();
   const t = useTranslations(translations);
+  const insets = useSafeAreaInsets();
+  const frameStyle = {
+    maxWidth: Math.min(DIALOG_WIDTH * useFontScale(), MAX_CONTENT_WIDTH),
+    marginTop: insets.top,
+    marginBottom: insets.bottom,
+    backgroundColor: colors.surface,
+    borderColor: colors.rule,
+  };
   return (
     <Modal
       transparent
@@ -56,10 +68,7 @@ function Dialog({ title, message, cancelLabel, choices, close }: OpenDialog): Re
       onRequestClose={() => close(-1)}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centered}>
-        <View
-          style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.rule }]}
-          testID="dialog"
-        >
+        <View style={[styles.dialog, frameStyle]} testID="dialog">
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -110,10 +119,9 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.6)' },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   dialog: {
     width: '100%',
-    maxWidth: 360,
     gap: SPACING.sm,
     padding: SPACING.xl,
     paddingBottom: SPACING.md,

@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import type { LucideProps } from 'lucide-react-native';
+import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
 /** The default export of `lucide-react-native/icons/NAME`. The package root bundles every icon. */
-export type IconGlyph = LucideIcon;
+export type IconGlyph = ComponentType<LucideProps>;
 
 interface IconProps {
   glyph: IconGlyph;

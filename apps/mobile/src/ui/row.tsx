@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { useIsLargeText } from './font-scale-limit';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
@@ -16,14 +17,20 @@ interface RowContentProps {
   testID?: string;
 }
 
-function RowContent(props: RowContentProps): ReactNode {
+function RowContent(props: RowContentProps & { value?: string }): ReactNode {
   const color = props.isDestructive ? 'danger' : 'text';
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {props.icon && <Icon glyph={props.icon} color={color} />}
+      {props.icon && !isLargeText && <Icon glyph={props.icon} color={color} />}
       {props.leading}
       <View style={styles.texts}>
-        <Text color={color}>{props.title}</Text>
+        <View style={styles.titleLine}>
+          <Text color={color} style={styles.title}>
+            {props.title}
+          </Text>
+          {props.value !== undefined && <Text color="secondaryText">{props.value}</Text>}
+        </View>
         {props.description ? (
           <Text variant="caption" color="secondaryText">
             {props.description}
@@ -41,17 +48,13 @@ interface RowProps extends RowContentProps {
   onPress?: () => void;
 }
 
-export function Row({ value, trailing, onPress, testID, ...content }: RowProps): ReactNode {
+export function Row({ trailing, onPress, testID, ...content }: RowProps): ReactNode {
   const Container = onPress ? Touchable : View;
   const hasChevron = onPress && !content.isDestructive;
   return (
     <Container {...(onPress && { onPress })} style={styles.row} testID={testID}>
       <RowContent {...content} />
-      {value !== undefined && (
-        <Text color="secondaryText" style={styles.value}>
-          {value}
-        </Text>
-      )}
+
       {trailing ?? (hasChevron && <Icon glyph={ChevronRight} size={20} color="secondaryText" />)}
     </Container>
   );
@@ -101,5 +104,6 @@ const styles = StyleSheet.create({
   },
   switchRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
   texts: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -32,7 +32,7 @@ function Header({ title, onBack, headerAction }: HeaderProps): ReactNode {
   return (
     <View style={[styles.column, styles.header]}>
       <IconButton icon={ArrowLeft} label={t('back')} onPress={onBack ?? goBack} testID="back" />
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.fill}>
+      <Text role="heading" variant="title" style={styles.fill}>
         {title}
       </Text>
       {headerAction}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from './font-scale';
+import { Option } from './option';
 import { Digits, Text } from './text';
 import { CONTROL_SIZE, RADIUS, SPACING, useTheme } from './theme';
-import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -25,45 +26,32 @@ export function SegmentedControl<Value extends string | number>({
   testID,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  // Enlarged labels no longer fit in equal widths.
+  const isEnlarged = useFontScale() > 1;
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.group, { backgroundColor: colors.surface, borderColor: colors.rule }]}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'amber' : 'text';
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.accessibilityLabel}
-            onPress={() => onChange(option.value)}
-            testID={testID && `${testID}-${option.value}`}
-            style={[
-              styles.segment,
-              isSelected && { backgroundColor: colors.panel, borderColor: colors.selectedFrame },
-            ]}
-          >
-            {isNumeric ? (
-              <Digits size={22} color={color} maxFontSizeMultiplier={1.5}>
-                {option.label}
-              </Digits>
-            ) : (
-              <Text
-                variant="bodyStrong"
-                color={color}
-                maxFontSizeMultiplier={1.5}
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Option
+          key={option.value}
+          role="radio"
+          isSegment
+          isSelected={option.value === value}
+          aria-label={option.accessibilityLabel}
+          onPress={() => onChange(option.value)}
+          testID={testID && `${testID}-${option.value}`}
+          style={[styles.segment, isEnlarged && styles.enlargedSegment]}
+        >
+          {isNumeric ? (
+            <Digits size={22}>{option.label}</Digits>
+          ) : (
+            <Text variant="bodyStrong">{option.label}</Text>
+          )}
+        </Option>
+      ))}
     </View>
   );
 }
@@ -71,18 +59,15 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS.control,
     borderWidth: StyleSheet.hairlineWidth,
   },
   segment: {
-    flex: 1,
-    alignItems: 'center',
     justifyContent: 'center',
+    minWidth: CONTROL_SIZE.regular,
     minHeight: CONTROL_SIZE.regular + SPACING.xs,
     padding: SPACING.xs,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
   },
-  label: { textAlign: 'center' },
+  enlargedSegment: { flexBasis: 'auto', paddingHorizontal: SPACING.sm },
 });

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.xl,
+    paddingVertical: SPACING.xl,
   },
   sign: { marginBottom: SPACING.sm, padding: SPACING.lg },
   centered: { textAlign: 'center' },

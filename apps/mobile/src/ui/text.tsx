@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { getManualFontScale } from './font-scale';
+import { FontScaleLimit } from './font-scale-limit';
 import { DIGITS_FONT_FAMILY, useTheme, type ColorName } from './theme';
 
-export const MAX_FONT_SCALE = 2;
+/** As on iOS and Android, large text grows less: a title stops just above body text at 200%. */
+const MAX_SCALED_FONT_SIZE = 36;
 
 const TEXT_VARIANTS = {
   title: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
@@ -27,7 +29,10 @@ function ScaledText({
   ...props
 }: ColoredTextProps & { fontSize: number; lineHeight: number }): ReactNode {
   const { colors } = useTheme();
-  const maxScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const maxScale = Math.min(
+    maxFontSizeMultiplier ?? Math.max(MAX_SCALED_FONT_SIZE / fontSize, 1),
+    use(FontScaleLimit),
+  );
   const scale = Math.min(getManualFontScale(), maxScale);
   return (
     <NativeText
@@ -47,7 +52,14 @@ export function Text({
   ...props
 }: ColoredTextProps & { variant?: keyof typeof TEXT_VARIANTS }): ReactNode {
   const { fontWeight, ...metrics } = TEXT_VARIANTS[variant];
-  return <ScaledText {...metrics} style={[{ fontWeight }, style]} {...props} />;
+  return (
+    <ScaledText
+      {...metrics}
+
+      style={[{ fontWeight }, style]}
+      {...props}
+    />
+  );
 }
 
 /** A distance, kilometre, speed, count or code, in the sign typeface. */

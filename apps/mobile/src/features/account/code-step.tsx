@@ -9,6 +9,7 @@ import { useFailureFormatters } from '../../api/failure-reason';
 import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
+import { NoticeFontScaleLimit } from '../../ui/font-scale-limit';
 import { FormField } from '../../ui/forms/form-field';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -48,12 +49,12 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
   return (
     <>
       <Section variant="plain">
-        <Text variant="heading" maxFontSizeMultiplier={1.4}>
-          {t('codeHeading')}
-        </Text>
-        <Text color="secondaryText" maxFontSizeMultiplier={1.4}>
-          {t('codeSent', { email, minuteCount: EMAIL_CODE_LIFETIME_MS / MINUTE_MS })}
-        </Text>
+        <NoticeFontScaleLimit>
+          <Text variant="heading">{t('codeHeading')}</Text>
+          <Text color="secondaryText">
+            {t('codeSent', { email, minuteCount: EMAIL_CODE_LIFETIME_MS / MINUTE_MS })}
+          </Text>
+        </NoticeFontScaleLimit>
         <FormField
           control={form.control}
           name="code"

@@ -9,6 +9,7 @@ import { useFailureFormatters } from '../../api/failure-reason';
 import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
+import { NoticeFontScaleLimit } from '../../ui/font-scale-limit';
 import { FormField } from '../../ui/forms/form-field';
 import { KindIcon } from '../../ui/kind-icon';
 import { Panel } from '../../ui/panel';
@@ -50,12 +51,14 @@ export function EmailStep({ initialEmail, onCodeSent, children }: EmailStepProps
             <KindIcon key={kind} kind={kind} size={32} />
           ))}
         </View>
-        <Text variant="heading" color="amber" maxFontSizeMultiplier={1.4}>
-          {t('headline')}
-        </Text>
-        <Text variant="caption" color="panelSecondaryText" maxFontSizeMultiplier={1.4}>
-          {t('benefit')}
-        </Text>
+        <NoticeFontScaleLimit>
+          <Text variant="heading" color="amber">
+            {t('headline')}
+          </Text>
+          <Text variant="caption" color="panelSecondaryText">
+            {t('benefit')}
+          </Text>
+        </NoticeFontScaleLimit>
       </Panel>
       <Section variant="plain">
         <FormField

@@ -72,8 +72,8 @@ function IncidentDetail(props: { incident: Incident; photoUrl: string | null }):
             />
           </View>
         </Section>
-        {photoUrl !== null && <IncidentPhoto url={photoUrl} />}
         <IncidentActions incident={incident} />
+        {photoUrl !== null && <IncidentPhoto url={photoUrl} />}
       </Section>
       {incident.lat === null ? (
         <Banner icon={MapPinOff} message={t('textOnly')} />

@@ -9,6 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { localizeCounty } from '../../i18n/county-names';
 import { useTranslations } from '../../i18n/language-context';
 import { Icon } from '../../ui/icon';
 import { KindIcon } from '../../ui/kind-icon';
@@ -31,31 +32,25 @@ export function IncidentSign({ incident }: { incident: Incident }): ReactNode {
     .filter(Boolean)
     .join(' · ');
 
+  // Without a map, a street name such as 中山路 does not identify a location.
+  const county = incident.lat === null && incident.county;
+
   return (
     <Panel>
       <View style={styles.body}>
         <View style={[styles.line, styles.headline]}>
           <KindIcon kind={incident.kind} size={56} />
           <View style={styles.fill}>
-            <Text
-              role="heading"
-              aria-level={2}
-              variant="title"
-              color="amber"
-              maxFontSizeMultiplier={1.3}
-            >
+            <Text role="heading" aria-level={2} variant="title" color="amber">
               {title}
             </Text>
-            {subtitle !== '' && (
-              <Text color="panelText" maxFontSizeMultiplier={1.6}>
-                {subtitle}
-              </Text>
-            )}
+            {subtitle !== '' && <Text color="panelText">{subtitle}</Text>}
           </View>
         </View>
         <View style={styles.line}>
           <RouteShield roadName={incident.roadName} size={32} />
-          <Text variant="heading" color="panelText" maxFontSizeMultiplier={1.6} style={styles.fill}>
+          <Text variant="heading" color="panelText" style={styles.fill}>
+            {county ? `${localizeCounty(county, settings.language)} · ` : null}
             {formatRoadLine(incident, settings.language)}
           </Text>
         </View>

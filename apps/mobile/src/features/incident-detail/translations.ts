@@ -35,7 +35,7 @@ export const translations = defineTranslations({
     hoursAgo: '{{count}} 小時前',
     daysAgo: '{{count}} 天前',
     thanks: '感謝',
-    clearedMarks: '回報已排除',
+    clearedMarks: '標示排除',
     photo: '現場照片',
     photoFailed: '無法載入照片。',
     approximate: '此為概略位置，誤差約 {{radius}}。',

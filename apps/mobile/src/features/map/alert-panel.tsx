@@ -1,6 +1,7 @@
 import type { AlertContent } from '@traffic/core/alerts/alert-view';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { bindNumbersToUnits } from '../../i18n/line-breaks';
 import { KindIcon } from '../../ui/kind-icon';
 import { Panel } from '../../ui/panel';
 import { RouteShield } from '../../ui/route-shield';
@@ -11,8 +12,6 @@ import { useAlertView } from '../driving/use-alert-view';
 import { useOpenIncident } from '../incident-detail/use-open-incident';
 
 const DISTANCE_FONT_SIZE = 56;
-/** The panel's text is already large, and must leave room for the map. */
-const MAX_PANEL_FONT_SCALE = 1.25;
 
 /** Each digit has a cell of the same width, so that the number stays still as it counts down. */
 function Countdown({ value, unit }: NonNullable<AlertContent['distance']>): ReactNode {
@@ -23,13 +22,12 @@ function Countdown({ value, unit }: NonNullable<AlertContent['distance']>): Reac
           key={index}
           size={DISTANCE_FONT_SIZE}
           color="amber"
-          maxFontSizeMultiplier={1}
           style={character !== '.' && styles.digitCell}
         >
           {character}
         </Digits>
       ))}
-      <Text variant="heading" color="amber" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+      <Text variant="heading" color="amber">
         {` ${unit}`}
       </Text>
     </View>
@@ -46,26 +44,23 @@ export function AlertPanel({ style }: { style?: ViewStyle }): ReactNode {
   const { incidentId, kind, title, distance, roadName, roadLine, detail } = alert;
   const footerTexts = [roadLine, distance ? detail : ''].filter((text) => text !== '');
   const panel = (
-    <Panel>
+    <Panel
+      accessible={incidentId === null}
+      role="img"
+      aria-label={[title, distance?.text, roadLine, detail].filter(Boolean).join(', ')}
+      style={style}
+      testID="alert-panel"
+    >
       <View style={styles.main}>
         <KindIcon kind={kind} size={72} />
         <View style={styles.fill}>
-          <Text
-            variant={distance ? 'heading' : 'title'}
-            color={distance ? 'panelText' : 'amber'}
-            maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-          >
+          <Text variant={distance ? 'heading' : 'title'} color={distance ? 'panelText' : 'amber'}>
             {title}
           </Text>
           {distance && <Countdown {...distance} />}
           {!distance && detail !== '' && (
-            <Text
-              variant="heading"
-              color="panelText"
-              maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-              numberOfLines={2}
-            >
-              {detail}
+            <Text variant="heading" color="panelText" numberOfLines={2}>
+              {bindNumbersToUnits(detail)}
             </Text>
           )}
         </View>
@@ -79,8 +74,8 @@ export function AlertPanel({ style }: { style?: ViewStyle }): ReactNode {
                 key={text}
                 variant="bodyStrong"
                 color="panelText"
-                maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-                numberOfLines={1}
+                numberOfLines={2}
+                style={styles.footerText}
               >
                 {text}
               </Text>
@@ -91,14 +86,8 @@ export function AlertPanel({ style }: { style?: ViewStyle }): ReactNode {
     </Panel>
   );
 
-  const containerProps = {
-    'aria-label': [title, distance?.text, roadLine, detail].filter(Boolean).join(', '),
-    testID: 'alert-panel',
-    style,
-    children: panel,
-  };
-  if (incidentId === null) return <View accessible role="img" {...containerProps} />;
-  return <Touchable onPress={() => openIncident(incidentId)} {...containerProps} />;
+  if (incidentId === null) return panel;
+  return <Touchable onPress={() => openIncident(incidentId)}>{panel}</Touchable>;
 }
 
 const styles = StyleSheet.create({
@@ -106,6 +95,7 @@ const styles = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.md },
   countdown: { flexDirection: 'row', alignItems: 'baseline', marginTop: -6, marginBottom: -12 },
   digitCell: { width: DISTANCE_FONT_SIZE * 0.66, textAlign: 'center' },
+  footerText: { flexShrink: 1 },
   footerTexts: {
     flex: 1,
     flexDirection: 'row',

@@ -26,11 +26,11 @@ export function CurrentRoadSign(): ReactNode {
       testID="current-road"
     >
       <RouteShield roadName={road.roadName} size={26} />
-      <Text variant="bodyStrong" color="panelText" maxFontSizeMultiplier={1.2} style={styles.name}>
+      <Text variant="bodyStrong" color="panelText" style={styles.name}>
         {formatRoadLine({ ...road, milepostKm: null }, language)}
         {road.milepostKm !== null && (
           // The fixed decimal keeps the sign's width steady at each whole kilometre.
-          <Digits size={20} color="amber" maxFontSizeMultiplier={1.2} style={styles.milepost}>
+          <Digits size={20} color="amber" style={styles.milepost}>
             {` ${road.milepostKm.toFixed(1)}K`}
           </Digits>
         )}
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 36,
     pointerEvents: 'none',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
   name: { flexShrink: 1 },

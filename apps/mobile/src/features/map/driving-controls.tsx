@@ -10,9 +10,13 @@ import { useStore } from 'zustand';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Button, IconButton } from '../../ui/button';
+import type { IconGlyph } from '../../ui/icon';
 import { SPACING } from '../../ui/theme';
 import { useSettings } from '../settings/use-settings';
 import { translations } from './translations';
+
+/** An outlined square reads as an empty checkbox. */
+const StopGlyph: IconGlyph = (props) => <Square {...props} fill={props.color} strokeWidth={0} />;
 
 export function DrivingControls(): ReactNode {
   const t = useTranslations(translations);
@@ -32,7 +36,7 @@ export function DrivingControls(): ReactNode {
         testID="voice-toggle"
       />
       <Button
-        icon={isSessionActive ? Square : Play}
+        icon={isSessionActive ? StopGlyph : Play}
         label={t(isSessionActive ? 'stop' : 'start')}
         accessibilityLabel={t(isSessionActive ? 'stopDriving' : 'startDriving')}
         variant={isSessionActive ? 'secondary' : 'panel'}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { NoticeFontScaleLimit } from '../../ui/font-scale-limit';
 import { SPACING } from '../../ui/theme';
 import { DrivingNotices } from '../driving/driving-notices';
 import { PendingWritesBar } from '../offline-queue/pending-writes-bar';
@@ -14,6 +15,8 @@ export interface MapPanelsProps {
   onFrameLayout: (event: LayoutChangeEvent) => void;
   /** The clear area, relative to that container. */
   onClearAreaLayout: (event: LayoutChangeEvent) => void;
+  /** That container's height below the toolbar and the notices. */
+  availableHeight: number;
 }
 
 /** The toolbar, notices and signs around the map's clear area. */
@@ -24,9 +27,11 @@ export function MapFrame({
   return (
     <View style={styles.frame}>
       <MapToolbar />
-      <DataNotice />
-      <DrivingNotices />
-      <PendingWritesBar />
+      <NoticeFontScaleLimit>
+        <DataNotice />
+        <DrivingNotices />
+        <PendingWritesBar />
+      </NoticeFontScaleLimit>
       <View style={styles.clearArea} onLayout={onClearAreaLayout} />
       <CurrentRoadSign />
       {prompt}

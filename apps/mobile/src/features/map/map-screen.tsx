@@ -6,6 +6,7 @@ import {
   type LayoutChangeEvent,
   type LayoutRectangle,
 } from 'react-native';
+import { DrivingFontScaleLimit, NoticeFontScaleLimit } from '../../ui/font-scale-limit';
 import { IncidentMap } from './incident-map';
 import { LandscapePanels } from './landscape-panels';
 import type { MapLayout } from './map-camera';
@@ -46,8 +47,16 @@ export function MapScreen(): ReactNode {
   const Panels = width >= MIN_LANDSCAPE_WIDTH ? LandscapePanels : PortraitPanels;
   return (
     <View style={styles.screen} onLayout={onScreenLayout} testID="map-screen">
-      <IncidentMap layout={layout} />
-      <Panels onFrameLayout={onFrameLayout} onClearAreaLayout={onClearAreaLayout} />
+      <NoticeFontScaleLimit>
+        <IncidentMap layout={layout} />
+      </NoticeFontScaleLimit>
+      <DrivingFontScaleLimit>
+        <Panels
+          availableHeight={frame && clearArea ? frame.height - clearArea.y : 0}
+          onFrameLayout={onFrameLayout}
+          onClearAreaLayout={onClearAreaLayout}
+        />
+      </DrivingFontScaleLimit>
     </View>
   );
 }

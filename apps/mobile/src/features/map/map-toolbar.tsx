@@ -40,13 +40,7 @@ export function MapToolbar(): ReactNode {
       >
         <Panel style={styles.chip}>
           <Icon glyph={SlidersHorizontal} size={18} color="amber" />
-          <Text
-            variant="bodyStrong"
-            color="panelText"
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={1}
-            style={styles.summary}
-          >
+          <Text variant="bodyStrong" color="panelText" numberOfLines={1} style={styles.summary}>
             {summary}
           </Text>
         </Panel>
@@ -72,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    height: CONTROL_SIZE.regular,
+    minHeight: CONTROL_SIZE.regular,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },

@@ -6,22 +6,24 @@ import { AdBanner } from '../ads/ad-banner';
 import { StillTherePrompt } from '../votes/still-there-prompt';
 import { AlertPanel } from './alert-panel';
 import { DrivingControls } from './driving-controls';
-import { INCIDENT_ROW_HEIGHT } from './list/incident-row';
 import { IncidentSheet, SHEET_HANDLE_HEIGHT } from './list/incident-sheet';
 import { MapFrame, type MapPanelsProps } from './map-frame';
 
-/** The resting sheet gives up rows until this much of the map is clear. */
-const MIN_CLEAR_HEIGHT = 170;
+/** What the resting sheet leaves for the vehicle, the road ahead of it and the current road sign. */
+const MIN_MAP_HEIGHT = 230;
 
 /** The alert at the top, and the sheet above the controls. The sheet covers neither. */
-export function PortraitPanels({ onFrameLayout, onClearAreaLayout }: MapPanelsProps): ReactNode {
+export function PortraitPanels({
+  availableHeight,
+  onFrameLayout,
+  onClearAreaLayout,
+}: MapPanelsProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [summaryHeight, setSummaryHeight] = useState(INCIDENT_ROW_HEIGHT);
-  // The height that the clear area and the resting sheet's list divide between them.
-  const [sharedHeight, setSharedHeight] = useState(0);
-  const rowCount = Math.floor((sharedHeight - MIN_CLEAR_HEIGHT) / INCIDENT_ROW_HEIGHT);
-  const listHeight = Math.min(summaryHeight, Math.max(rowCount, 0) * INCIDENT_ROW_HEIGHT);
+  const [listHeights, setListHeights] = useState({ summary: 0, nearest: 0 });
+  const maxListHeight = availableHeight - MIN_MAP_HEIGHT - SHEET_HANDLE_HEIGHT;
+  const listHeight =
+    [listHeights.summary, listHeights.nearest].find((height) => height <= maxListHeight) ?? 0;
   const restingHeight = SHEET_HANDLE_HEIGHT + listHeight;
 
   return (
@@ -29,15 +31,14 @@ export function PortraitPanels({ onFrameLayout, onClearAreaLayout }: MapPanelsPr
       <AlertPanel style={styles.alert} />
       <View style={styles.frame} onLayout={onFrameLayout}>
         <View style={[styles.panels, { marginBottom: restingHeight }]}>
-          <MapFrame
-            onClearAreaLayout={(event) => {
-              const { width, height } = event.nativeEvent.layout;
-              if (width > 0) setSharedHeight(Math.round(height + listHeight));
-              onClearAreaLayout(event);
-            }}
-          />
+          <MapFrame onClearAreaLayout={onClearAreaLayout} />
         </View>
-        <IncidentSheet restingHeight={restingHeight} onSummaryHeightChange={setSummaryHeight} />
+        <IncidentSheet
+          restingHeight={restingHeight}
+          onHeightChange={(part, height) =>
+            setListHeights((heights) => ({ ...heights, [part]: height }))
+          }
+        />
       </View>
       <View
         style={[

@@ -51,7 +51,7 @@ export const translations = defineTranslations({
     chipAhead: '前方',
     chipAround: '周圍',
     filters: '篩選：{{summary}}',
-    slow: '低速中，顯示周圍路況',
+    slow: '車速較低，顯示周圍路況',
     browsing: '瀏覽全台路況',
     demoData: '示範資料',
     overview: '路況總覽',

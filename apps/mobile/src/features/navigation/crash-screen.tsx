@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslations } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
+import { DrivingFontScaleLimit } from '../../ui/font-scale-limit';
 import { Screen } from '../../ui/screen';
 import { ErrorState } from '../../ui/states';
 import { DrivingControls } from '../map/driving-controls';
@@ -34,7 +35,9 @@ export function ScreenErrorBoundary(props: ErrorBoundaryProps): ReactNode {
   const router = useRouter();
   const footer =
     usePathname() === '/' ? (
-      <DrivingControls />
+      <DrivingFontScaleLimit>
+        <DrivingControls />
+      </DrivingFontScaleLimit>
     ) : (
       <Button label={t('openMap')} variant="secondary" onPress={() => router.dismissTo('/')} />
     );

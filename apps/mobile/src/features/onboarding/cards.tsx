@@ -1,28 +1,29 @@
 import { useRouter } from 'expo-router';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { useIsLargeText } from '../../ui/font-scale-limit';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useHeightClass } from '../../ui/use-height-class';
 import { Disclaimer } from '../about/disclaimer';
 import { VoiceTestButton } from '../voice/voice-test-button';
 import { GantryPicture, IslandPicture, VoicePicture } from './pictures';
 import { translations } from './translations';
 
-/** In a shorter window, as on a phone in landscape, the picture goes beside the text. */
-const MIN_STACKED_HEIGHT = 500;
-
 function Card(props: { picture: ReactNode; title: string; children: ReactNode }): ReactNode {
-  const isSideBySide = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const heightClass = useHeightClass();
+  const hasPicture = !useIsLargeText() || heightClass === 'tall';
+  const isSideBySide = heightClass === 'compact';
   return (
     <View style={[styles.card, isSideBySide && styles.sideBySideCard]}>
-      {props.picture}
+      {hasPicture && props.picture}
       <View style={[styles.texts, isSideBySide && styles.sideBySideTexts]}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="title">
           {props.title}
         </Text>
         {props.children}
@@ -67,7 +68,7 @@ export function VoiceCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.xl },
+  card: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
   texts: { gap: SPACING.md },
   sideBySideCard: { flexDirection: 'row' },
   sideBySideTexts: { flex: 4, justifyContent: 'center' },

@@ -5,6 +5,8 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
+import { bindNumbersToUnits } from '../../i18n/line-breaks';
+import { FontScaleLimit } from '../../ui/font-scale-limit';
 import { Icon } from '../../ui/icon';
 import { Panel } from '../../ui/panel';
 import { Digits, Text } from '../../ui/text';
@@ -16,7 +18,8 @@ import { getLengthKm, getTravelMinutes, type Segment } from './carriageway-profi
 import { translations } from './translations';
 import { useTripFormats } from './use-trip-formats';
 
-const NO_BREAK_SPACE = '\u00A0';
+/** The milepost and the track leave a card too narrow for words at a larger scale. */
+const MAX_CARD_FONT_SCALE = 1.4;
 
 interface DiagramRowProps extends ViewProps {
   milepostKm?: number;
@@ -73,11 +76,11 @@ export const FacilityRow = memo(function FacilityRow(props: {
       }
       testID="facility-row"
     >
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.6} style={styles.name}>
+      <Text variant="bodyStrong" style={styles.name}>
         {facility ? localizeName(facility.name, language) : t(isLast ? 'routeEnd' : 'routeStart')}
       </Text>
       {arrivalMinutes !== null && (
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.6}>
+        <Text variant="caption" color="secondaryText">
           {t('arrival', { duration: formatDuration(arrivalMinutes) })}
         </Text>
       )}
@@ -102,9 +105,9 @@ export const SpeedRow = memo(function SpeedRow(props: {
   ];
   return (
     <DiagramRow accessible line={[segment, segment]} testID="speed-row">
-      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.6} style={styles.name}>
-        {speed && <Digits size={20} maxFontSizeMultiplier={1.6}>{`${speed.value} `}</Digits>}
-        {details.flatMap((text) => (text ? text.replaceAll(' ', NO_BREAK_SPACE) : [])).join(' · ')}
+      <Text variant="caption" color="secondaryText" style={styles.name}>
+        {speed && <Digits size={20}>{`${speed.value} `}</Digits>}
+        {bindNumbersToUnits(details.filter(Boolean).join(' · '))}
       </Text>
     </DiagramRow>
   );
@@ -117,11 +120,13 @@ export const DiagramIncidentRow = memo(function DiagramIncidentRow(props: {
   const { colors } = useTheme();
   return (
     <DiagramRow line={[props.segment, props.segment]}>
-      <IncidentRow
-        incident={props.incident}
-        isRoadImplied
-        style={[styles.card, { backgroundColor: colors.surface }]}
-      />
+      <FontScaleLimit value={MAX_CARD_FONT_SCALE}>
+        <IncidentRow
+          incident={props.incident}
+          isRoadImplied
+          style={[styles.card, { backgroundColor: colors.surface }]}
+        />
+      </FontScaleLimit>
     </DiagramRow>
   );
 });
@@ -140,7 +145,7 @@ export function VehicleRow({
       {...props}
     >
       <Panel style={styles.vehicleLabel}>
-        <Text variant="bodyStrong" color="amber" maxFontSizeMultiplier={1.6}>
+        <Text variant="bodyStrong" color="amber">
           {t('youAreHere')}
         </Text>
       </Panel>

@@ -54,12 +54,12 @@ function SummaryStrip(props: RouteSelection & { milepostKm: number }): ReactNode
       testID="road-ahead"
     >
       <View style={styles.line}>
-        <Text variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.fill}>
-          {title}
-        </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
-          {speedText}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="captionStrong">{title}</Text>
+          <Text variant="caption" color="secondaryText">
+            {speedText}
+          </Text>
+        </View>
         <Icon glyph={ChevronRight} size={16} color="secondaryText" />
       </View>
       <View style={[styles.line, styles.strip]}>
@@ -103,7 +103,13 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  fill: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   strip: { height: ICON_SIZE },
   iconTrack: { position: 'absolute', top: 0, left: 0, right: ICON_SIZE },
   icon: { position: 'absolute' },

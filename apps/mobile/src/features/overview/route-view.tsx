@@ -8,12 +8,14 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
+import { DrivingFontScaleLimit } from '../../ui/font-scale-limit';
 import { Icon } from '../../ui/icon';
 import { RouteShield } from '../../ui/route-shield';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { CONTROL_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHeightClass } from '../../ui/use-height-class';
 import { DataNotice } from '../map/data-notice';
 import { RouteDiagram } from './route-diagram';
 import { translations } from './translations';
@@ -52,33 +54,40 @@ export function RouteView({
   const t = useTranslations(translations);
   const language = useLanguage();
   const { incidentSync } = useApplication();
+  const isCompact = useHeightClass() === 'compact';
   useFocusEffect(
     useCallback(() => incidentSync.setBrowsedBox(getRouteBox(route)), [incidentSync, route]),
   );
 
   return (
     <View style={styles.view}>
-      <Touchable onPress={onChangeRoute} style={styles.route} testID="change-route">
-        <RouteShield roadName={route.name.zh} size={40} />
-        <Text variant="heading" maxFontSizeMultiplier={1.3} style={styles.name}>
-          {localizeName(route.name, language)}
-        </Text>
-        <Text variant="captionStrong" color="link" maxFontSizeMultiplier={1.3}>
-          {t('changeRoute')}
-        </Text>
-        <Icon glyph={ChevronDown} size={18} color="link" />
-      </Touchable>
-      <SegmentedControl
-        label={t('direction')}
-        options={route.carriageways.map(({ direction }) => {
-          const label = localizeName(DIRECTION_LABELS[direction], language);
-          return { value: direction, label: label.charAt(0).toUpperCase() + label.slice(1) };
-        })}
-        value={carriageway.direction}
-        onChange={onSelectDirection}
-        testID="direction"
-      />
-      <DataNotice />
+      <DrivingFontScaleLimit>
+        <View style={[styles.controls, isCompact && styles.inlineControls]}>
+          <Touchable onPress={onChangeRoute} style={styles.route} testID="change-route">
+            <RouteShield roadName={route.name.zh} size={40} />
+            <Text variant="heading" style={styles.name}>
+              {localizeName(route.name, language)}
+            </Text>
+            <Text variant="captionStrong" color="link">
+              {t('changeRoute')}
+            </Text>
+            <Icon glyph={ChevronDown} size={18} color="link" />
+          </Touchable>
+          <View style={styles.direction}>
+            <SegmentedControl
+              label={t('direction')}
+              options={route.carriageways.map(({ direction }) => {
+                const label = localizeName(DIRECTION_LABELS[direction], language);
+                return { value: direction, label: label.charAt(0).toUpperCase() + label.slice(1) };
+              })}
+              value={carriageway.direction}
+              onChange={onSelectDirection}
+              testID="direction"
+            />
+          </View>
+        </View>
+        <DataNotice />
+      </DrivingFontScaleLimit>
       <RouteDiagram key={carriageway.direction} route={route} carriageway={carriageway} />
     </View>
   );
@@ -86,7 +95,12 @@ export function RouteView({
 
 const styles = StyleSheet.create({
   view: { flex: 1, gap: SPACING.sm, marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
+  controls: { gap: SPACING.sm },
+  inlineControls: { flexDirection: 'row' },
+  direction: { minWidth: 232 },
   route: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -23,11 +23,11 @@ export function IdentitySection({ profile }: { profile: Profile }): ReactNode {
     <Panel>
       <View style={[styles.row, styles.identity]}>
         <View style={styles.fill}>
-          <Text variant="heading" color="panelText" maxFontSizeMultiplier={1.6}>
+          <Text variant="heading" color="panelText">
             {profile.displayName}
           </Text>
           {profile.email !== null && (
-            <Text variant="caption" color="panelSecondaryText" maxFontSizeMultiplier={1.6}>
+            <Text variant="caption" color="panelSecondaryText">
               {profile.email}
             </Text>
           )}
@@ -42,10 +42,10 @@ export function IdentitySection({ profile }: { profile: Profile }): ReactNode {
       </View>
       <View style={[styles.row, styles.thanks, { borderColor: colors.panelFrame }]}>
         <Icon glyph={ThumbsUp} color="amber" />
-        <Text color="panelText" maxFontSizeMultiplier={1.6} style={styles.fill}>
+        <Text color="panelText" style={styles.fill}>
           {t('thanksReceived')}
         </Text>
-        <Digits size={32} color="amber" maxFontSizeMultiplier={1.4} testID="thanks-received">
+        <Digits size={32} color="amber" testID="thanks-received">
           {profile.thankCount}
         </Digits>
       </View>

@@ -37,7 +37,7 @@ export function ReferralSection({ code }: { code: string }): ReactNode {
       >
         {characters.map((character, index) => (
           <Panel key={index} style={styles.cell}>
-            <Digits size={34} color="amber" maxFontSizeMultiplier={1.2}>
+            <Digits size={34} color="amber">
               {character}
             </Digits>
           </Panel>

@@ -113,7 +113,7 @@ export const translations = defineTranslations({
     moderation: '內容審核',
     signOut: '登出',
     signOutTitle: '要登出嗎？',
-    signOutMessage: '登出後仍會收到路況警示。',
+    signOutMessage: '登出後仍會收到路況提醒。',
     signOutPendingMessage: '還有內容尚未送出，需在 24 小時內重新登入這個帳號才會送出。',
     deleteAccount: '刪除帳號',
     deleteTitle: '要刪除帳號嗎？',

@@ -1,39 +1,27 @@
 import { INCIDENT_KINDS, type IncidentKind } from '@traffic/core/api/incident';
 import { KIND_LABELS, localizeName } from '@traffic/core/incidents/vocabulary';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/language-context';
 import { KindIcon } from '../../ui/kind-icon';
 import { Text } from '../../ui/text';
 import { CONTROL_SIZE, RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHeightClass } from '../../ui/use-height-class';
 
-/** `compact` is for a phone in landscape. */
 const LAYOUTS = {
   compact: { columnCount: 3, iconSize: 40, labelVariant: 'bodyStrong', maxFontScale: 1 },
   regular: { columnCount: 2, iconSize: 64, labelVariant: 'bodyStrong', maxFontScale: 1.15 },
   tall: { columnCount: 2, iconSize: 80, labelVariant: 'heading', maxFontScale: 1.3 },
 } as const;
-type LayoutName = keyof typeof LAYOUTS;
-
-const MAX_COMPACT_HEIGHT = 500;
-const MIN_TALL_HEIGHT = 800;
-
-export function useKindGridLayout(): LayoutName {
-  const { width, height } = useWindowDimensions();
-  if (width > height && height < MAX_COMPACT_HEIGHT) return 'compact';
-  return height < MIN_TALL_HEIGHT ? 'regular' : 'tall';
-}
-
 interface KindGridProps {
   selectedKind: IncidentKind | null;
   onSelect: (kind: IncidentKind) => void;
-  layout: LayoutName;
 }
 
 function KindButton(props: KindGridProps & { kind: IncidentKind }): ReactNode {
-  const { kind, selectedKind, onSelect, layout } = props;
-  const { iconSize, labelVariant, maxFontScale } = LAYOUTS[layout];
+  const { kind, selectedKind, onSelect } = props;
+  const { iconSize, labelVariant, maxFontScale } = LAYOUTS[useHeightClass()];
   const { colors } = useTheme();
   const label = localizeName(KIND_LABELS[kind], useLanguage());
   const isSelected = kind === selectedKind;
@@ -61,7 +49,7 @@ function KindButton(props: KindGridProps & { kind: IncidentKind }): ReactNode {
 
 /** Fills the free height, so that each button is as large as the screen allows. */
 export function KindGrid(props: KindGridProps & { label: string }): ReactNode {
-  const { columnCount } = LAYOUTS[props.layout];
+  const { columnCount } = LAYOUTS[useHeightClass()];
   const rows = Array.from({ length: INCIDENT_KINDS.length / columnCount }, (_, rowIndex) =>
     INCIDENT_KINDS.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

@@ -61,7 +61,7 @@ export function ReportControls(props: ReportControlsProps): ReactNode {
         {kind ? (
           <SendButton kind={kind} isBusy={isBusy} isPaused={isPaused} onSend={props.onSend} />
         ) : (
-          <Text color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.hint}>
+          <Text color="secondaryText" style={styles.hint}>
             {t('chooseKind')}
           </Text>
         )}

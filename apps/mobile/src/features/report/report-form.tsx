@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { logFailure } from '../../application/log-failure';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
+import { DrivingFontScaleLimit } from '../../ui/font-scale-limit';
 import { useDiscardGuard } from '../../ui/forms/use-discard-guard';
 import { Icon } from '../../ui/icon';
 import { RouteShield } from '../../ui/route-shield';
@@ -15,7 +16,8 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useGoBack } from '../../ui/use-go-back';
-import { KindGrid, useKindGridLayout } from './kind-grid';
+import { useHeightClass } from '../../ui/use-height-class';
+import { KindGrid } from './kind-grid';
 import { NoteField, showNoteRefusal, useNoteForm } from './note-field';
 import { PhotoAttachment } from './photo-attachment';
 import { ReportControls } from './report-controls';
@@ -50,7 +52,7 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
   const navigation = useNavigation();
   const goBack = useGoBack();
   const submitWrite = useSubmitWrite();
-  const layout = useKindGridLayout();
+  const isCompact = useHeightClass() === 'compact';
 
   const [kind, setKind] = useState<IncidentKind | null>(null);
   const [noteState, setNoteState] = useState<'hidden' | 'editing' | 'finished'>('hidden');
@@ -60,7 +62,7 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
   const hasAttachment = form.formState.isDirty || photo.uri !== null;
   const { releaseGuard } = useDiscardGuard(hasAttachment && !isSending);
   // In landscape, the keyboard and the controls together leave no room for the note.
-  const areControlsHidden = useIsKeyboardOpen() && layout === 'compact';
+  const areControlsHidden = useIsKeyboardOpen() && isCompact;
 
   function selectKind(newKind: IncidentKind): void {
     if (isSending) return;
@@ -106,19 +108,21 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
       testID="report-screen"
       footer={
         !areControlsHidden && (
-          <ReportControls
-            kind={kind}
-            isPaused={noteState === 'editing'}
-            isSending={isSending}
-            photo={photo}
-            isCompact={layout === 'compact'}
-            onAddNote={() => {
-              setNoteState('editing');
-              form.setFocus('note');
-            }}
-            onCancel={kind ? () => setKind(null) : goBack}
-            onSend={() => void sendReport()}
-          />
+          <DrivingFontScaleLimit>
+            <ReportControls
+              kind={kind}
+              isPaused={noteState === 'editing'}
+              isSending={isSending}
+              photo={photo}
+              isCompact={isCompact}
+              onAddNote={() => {
+                setNoteState('editing');
+                form.setFocus('note');
+              }}
+              onCancel={kind ? () => setKind(null) : goBack}
+              onSend={() => void sendReport()}
+            />
+          </DrivingFontScaleLimit>
         )
       }
     >
@@ -127,7 +131,7 @@ export function ReportForm({ position }: { position: ReportPosition }): ReactNod
           <NoteField form={form} onFocus={() => setNoteState('editing')} />
         )}
         <PhotoAttachment photo={photo} />
-        <KindGrid label={t('title')} selectedKind={kind} onSelect={selectKind} layout={layout} />
+        <KindGrid label={t('title')} selectedKind={kind} onSelect={selectKind} />
       </View>
     </Screen>
   );

@@ -21,7 +21,7 @@ interface SendButtonProps {
 
 function Countdown({ onFinish }: { onFinish: () => void }): ReactNode {
   return (
-    <Digits size={34} color="amber" maxFontSizeMultiplier={1} testID="countdown">
+    <Digits size={34} color="amber" testID="countdown">
       {useCountdown(onFinish)}
     </Digits>
   );
@@ -47,7 +47,7 @@ export function SendButton({ kind, isBusy, isPaused, onSend }: SendButtonProps):
       testID="send-report"
     >
       <View style={styles.cell}>{renderCell()}</View>
-      <Text variant="heading" color="ink" maxFontSizeMultiplier={1.2} style={styles.label}>
+      <Text variant="heading" color="ink" style={styles.label}>
         {label}
       </Text>
     </Touchable>

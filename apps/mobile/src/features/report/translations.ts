@@ -4,7 +4,7 @@ export const translations = defineTranslations({
   en: {
     title: 'Report',
     currentPosition: 'Position saved',
-    chooseKind: 'One tap sends it',
+    chooseKind: 'Tap a kind to send',
     send: 'Send',
     sendNow: 'Send now',
     countdown: '{{kind}}. Sending in {{count}} seconds.',
@@ -41,7 +41,7 @@ export const translations = defineTranslations({
   'zh-TW': {
     title: '回報',
     currentPosition: '已記下目前位置',
-    chooseKind: '點一下就自動送出',
+    chooseKind: '點選類型即可送出',
     send: '送出',
     sendNow: '立即送出',
     countdown: '{{kind}}，{{count}} 秒後送出。',

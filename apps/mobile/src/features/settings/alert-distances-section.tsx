@@ -3,53 +3,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
+import { useIsLargeText } from '../../ui/font-scale-limit';
+import { Option } from '../../ui/option';
 import { Section } from '../../ui/section';
 import { Digits, Text } from '../../ui/text';
-import { RADIUS, SPACING, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { SPACING } from '../../ui/theme';
 import { translations } from './translations';
 import { useSettings } from './use-settings';
 
 /** In descending order, like `Settings.alertDistancesM`. */
 const DISTANCE_CHOICES_M = [2000, 1000, 500, 300];
 
-interface DistanceOptionProps {
-  distanceM: number;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function DistanceOption({ distanceM, isSelected, onPress }: DistanceOptionProps): ReactNode {
-  const { colors } = useTheme();
-  const { value, unit, text } = formatDistance(distanceM, useSettings());
-  const frameStyle = isSelected
-    ? { backgroundColor: colors.panel, borderColor: colors.selectedFrame }
-    : { backgroundColor: colors.surface, borderColor: colors.rule };
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      aria-label={text}
-      onPress={onPress}
-      style={[styles.option, frameStyle]}
-    >
-      <Digits color={isSelected ? 'amber' : 'text'} maxFontSizeMultiplier={1.5}>
-        {value}
-      </Digits>
-      <Text
-        variant="caption"
-        color={isSelected ? 'amber' : 'secondaryText'}
-        maxFontSizeMultiplier={1.5}
-      >
-        {unit}
-      </Text>
-    </Touchable>
-  );
-}
-
 export function AlertDistancesSection(): ReactNode {
   const { settings, toasts } = useApplication();
-  const { alertDistancesM } = useSettings();
+  const { alertDistancesM, language, units } = useSettings();
+  const flexBasis = useIsLargeText() ? '40%' : 0;
   const t = useTranslations(translations);
 
   function toggleDistance(toggledDistanceM: number): void {
@@ -63,26 +31,27 @@ export function AlertDistancesSection(): ReactNode {
   return (
     <Section title={t('alertDistances')} footer={t('alertDistancesFooter')} variant="plain">
       <View style={styles.options}>
-        {DISTANCE_CHOICES_M.map((distanceM) => (
-          <DistanceOption
-            key={distanceM}
-            distanceM={distanceM}
-            isSelected={alertDistancesM.includes(distanceM)}
-            onPress={() => toggleDistance(distanceM)}
-          />
-        ))}
+        {DISTANCE_CHOICES_M.map((distanceM) => {
+          const { value, unit, text } = formatDistance(distanceM, { language, units });
+          return (
+            <Option
+              key={distanceM}
+              role="checkbox"
+              aria-label={text}
+              isSelected={alertDistancesM.includes(distanceM)}
+              onPress={() => toggleDistance(distanceM)}
+              style={{ flexBasis, paddingVertical: SPACING.sm }}
+            >
+              <Digits>{value}</Digits>
+              <Text variant="caption">{unit}</Text>
+            </Option>
+          );
+        })}
       </View>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: SPACING.sm },
-  option: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-  },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -38,9 +38,7 @@ export function VoiceSection(): ReactNode {
       <View style={styles.volume}>
         <View style={styles.row}>
           <Text style={styles.fill}>{t('volume')}</Text>
-          <Digits size={20} maxFontSizeMultiplier={1.5}>
-            {volumePercent}%
-          </Digits>
+          <Digits size={20}>{volumePercent}%</Digits>
         </View>
         <View style={styles.row}>
           <IconButton

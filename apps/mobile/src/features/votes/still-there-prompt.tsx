@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { KindIcon } from '../../ui/kind-icon';
 import { Panel } from '../../ui/panel';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { translations } from './translations';
 import { useVote } from './use-vote';
 
@@ -31,15 +31,10 @@ function Prompt({ incident }: { incident: Incident }): ReactNode {
     <Panel style={styles.panel} testID="still-there-prompt">
       <View role="status" style={styles.row}>
         <KindIcon kind={incident.kind} size={32} />
-        <Text variant="heading" color="amber" maxFontSizeMultiplier={1.2}>
+        <Text variant="heading" color="amber">
           {t('stillThere')}
         </Text>
-        <Text
-          color="panelText"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          style={[styles.fill, styles.kind]}
-        >
+        <Text color="panelText" numberOfLines={1} style={[styles.fill, styles.kind]}>
           {formatIncidentTitle(incident, language)}
         </Text>
       </View>
@@ -57,7 +52,13 @@ export function StillTherePrompt(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm, padding: SPACING.sm },
+  panel: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
   kind: { paddingRight: SPACING.xs, textAlign: 'right' },

@@ -45,7 +45,7 @@ export function VoteButton({ type, isCast, ...props }: VoteButtonProps): ReactNo
   return (
     <View style={[styles.fill, styles.status, frame]}>
       <Icon glyph={Check} />
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text variant="bodyStrong" style={styles.label}>
         {t(`${type}Cast`)}
       </Text>
     </View>

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { getManualFontScale } from '../font-scale';
-import { MAX_FONT_SCALE, Text } from '../text';
+import { MAX_FONT_SCALE } from '../font-scale-limit';
+import { Text } from '../text';
 import { CONTROL_SIZE, DIGITS_FONT_FAMILY, RADIUS, SPACING, useTheme } from '../theme';
 
 interface TextFieldProps extends ComponentProps<typeof TextInput> {

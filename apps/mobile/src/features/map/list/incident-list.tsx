@@ -1,12 +1,18 @@
 import type { TextOnlyIncident } from '@traffic/core/api/incident';
 import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View, type FlatListProps } from 'react-native';
+import { StyleSheet, View, type FlatListProps, type LayoutChangeEvent } from 'react-native';
 import { useTranslations } from '../../../i18n/language-context';
+import {
+  FontScaleLimit,
+  MAX_FONT_SCALE,
+  MAX_INLINE_FONT_SCALE,
+} from '../../../ui/font-scale-limit';
 import { Text } from '../../../ui/text';
 import { SPACING, useTheme } from '../../../ui/theme';
+import { useHeightClass } from '../../../ui/use-height-class';
 import { RoadAheadSummary } from '../../overview/road-ahead-summary';
 import { translations } from '../translations';
-import { IncidentRow, MAX_LIST_FONT_SCALE } from './incident-row';
+import { IncidentRow } from './incident-row';
 import { NearestIncidents } from './nearest-incidents';
 import { useLocalFirstOrder, useTextOnlyIncidents } from './use-text-only-incidents';
 
@@ -15,28 +21,32 @@ type ListProps = Pick<
   'data' | 'renderItem' | 'ListHeaderComponent' | 'windowSize' | 'testID'
 >;
 
-interface IncidentListProps {
+export interface IncidentListProps {
   /** `FlatList`, or the variant that cooperates with the bottom sheet's gestures. */
   List: ComponentType<ListProps>;
   title?: ReactNode;
-  /** Reports the height of the part above the text-only section. */
-  onSummaryHeightChange?: (height: number) => void;
+  /** `summary` is everything above the text-only section, and starts with `nearest`. */
+  onHeightChange?: (part: 'summary' | 'nearest', height: number) => void;
 }
 
 /** The nearest three incidents, the next 20 km of the freeway, and the text-only section. */
-export function IncidentList({ List, title, onSummaryHeightChange }: IncidentListProps): ReactNode {
+export function IncidentList({ List, title, onHeightChange }: IncidentListProps): ReactNode {
   const t = useTranslations(translations);
   const { colors } = useTheme();
   const textOnlyIncidents = useLocalFirstOrder(useTextOnlyIncidents());
+  const maxFontScale = useHeightClass() === 'compact' ? MAX_INLINE_FONT_SCALE : MAX_FONT_SCALE;
+
+  function reportHeight(part: 'summary' | 'nearest', { nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > 0) onHeightChange?.(part, nativeEvent.layout.height);
+  }
+
   const header = (
     <>
       {title}
-      <View
-        onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.height > 0) onSummaryHeightChange?.(layout.height);
-        }}
-      >
-        <NearestIncidents />
+      <View onLayout={(event) => reportHeight('summary', event)}>
+        <View onLayout={(event) => reportHeight('nearest', event)}>
+          <NearestIncidents />
+        </View>
         <RoadAheadSummary />
       </View>
       {textOnlyIncidents.length > 0 && (
@@ -44,7 +54,6 @@ export function IncidentList({ List, title, onSummaryHeightChange }: IncidentLis
           role="heading"
           variant="captionStrong"
           color="secondaryText"
-          maxFontSizeMultiplier={MAX_LIST_FONT_SCALE}
           style={[styles.heading, { backgroundColor: colors.background }]}
         >
           {t('textOnly')}
@@ -53,13 +62,15 @@ export function IncidentList({ List, title, onSummaryHeightChange }: IncidentLis
     </>
   );
   return (
-    <List
-      data={textOnlyIncidents}
-      renderItem={({ item }) => <IncidentRow incident={item} />}
-      ListHeaderComponent={header}
-      windowSize={5}
-      testID="incident-list"
-    />
+    <FontScaleLimit value={maxFontScale}>
+      <List
+        data={textOnlyIncidents}
+        renderItem={({ item }) => <IncidentRow incident={item} />}
+        ListHeaderComponent={header}
+        windowSize={5}
+        testID="incident-list"
+      />
+    </FontScaleLimit>
   );
 }
 

@@ -1,5 +1,4 @@
 import { UNKNOWN_ROAD_NAME, type Incident } from '@traffic/core/api/incident';
-import { formatDistance } from '@traffic/core/incidents/distance-text';
 import {
   formatIncidentTitle,
   formatRoadLine,
@@ -12,18 +11,18 @@ import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { localizeCounty } from '../../../i18n/county-names';
 import { useTranslations } from '../../../i18n/language-context';
+import { useIsLargeText } from '../../../ui/font-scale-limit';
 import { Icon } from '../../../ui/icon';
 import { KindIcon } from '../../../ui/kind-icon';
-import { Digits, Text } from '../../../ui/text';
+import { Text } from '../../../ui/text';
 import { SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useOpenIncident } from '../../incident-detail/use-open-incident';
 import { useSettings } from '../../settings/use-settings';
 import { translations } from '../translations';
+import { IncidentDistance, useDistanceFormatter } from './incident-distance';
 
 export const INCIDENT_ROW_HEIGHT = 56;
-/** Incident Detail shows the same text at any size. */
-export const MAX_LIST_FONT_SCALE = 1.4;
 
 interface IncidentRowProps {
   incident: Incident;
@@ -44,6 +43,8 @@ export const IncidentRow = memo(function IncidentRow({
   const { colors } = useTheme();
   const settings = useSettings();
   const openIncident = useOpenIncident();
+  const formatDistance = useDistanceFormatter();
+  const isStacked = useIsLargeText();
 
   const { language } = settings;
   const title = formatIncidentTitle(incident, language);
@@ -60,12 +61,11 @@ export const IncidentRow = memo(function IncidentRow({
   ]
     .filter(Boolean)
     .join(' · ');
-  const distance = distanceM ? formatDistance(distanceM, settings) : null;
-  const distanceText = distanceM === 0 ? t('here') : distance?.text;
+  const distance = distanceM === undefined ? null : formatDistance(distanceM);
 
   return (
     <Touchable
-      aria-label={[title, distanceText, description, isOfficial && t('official')]
+      aria-label={[title, distance?.text, description, isOfficial && t('official')]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openIncident(incident.id)}
@@ -75,33 +75,21 @@ export const IncidentRow = memo(function IncidentRow({
       <KindIcon kind={incident.kind} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text
-            variant="bodyStrong"
-            maxFontSizeMultiplier={MAX_LIST_FONT_SCALE}
-            numberOfLines={2}
-            style={styles.title}
-          >
+          <Text variant="bodyStrong" style={styles.title}>
             {title}
           </Text>
           {isOfficial && <Icon glyph={ShieldCheck} size={16} color="secondaryText" />}
         </View>
+        {distance && isStacked && <IncidentDistance {...distance} />}
         <Text
           variant="caption"
           color="secondaryText"
-          maxFontSizeMultiplier={MAX_LIST_FONT_SCALE}
-          numberOfLines={distanceM === undefined ? 2 : 1}
+          numberOfLines={isStacked ? 4 : distance ? 1 : 2}
         >
           {description}
         </Text>
       </View>
-      {distanceText !== undefined && (
-        <View style={styles.distance}>
-          {distance && <Digits maxFontSizeMultiplier={1.2}>{distance.value}</Digits>}
-          <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
-            {distance ? ` ${distance.unit}` : distanceText}
-          </Text>
-        </View>
-      )}
+      {distance && !isStacked && <IncidentDistance {...distance} />}
     </Touchable>
   );
 });
@@ -119,5 +107,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flexShrink: 1 },
-  distance: { flexDirection: 'row', alignItems: 'baseline' },
 });

@@ -5,53 +5,54 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslations } from '../../../i18n/language-context';
 import { Icon } from '../../../ui/icon';
-import { Text } from '../../../ui/text';
 import { CONTROL_SIZE, RADIUS, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { translations } from '../translations';
-import { IncidentList } from './incident-list';
+import { IncidentList, type IncidentListProps } from './incident-list';
 import { ListTitle } from './list-title';
 import { useTextOnlyIncidents } from './use-text-only-incidents';
 
 export const SHEET_HANDLE_HEIGHT = CONTROL_SIZE.regular;
 
-function SheetHandle(props: { isExpanded: boolean; onPress: () => void }): ReactNode {
+function SheetHandle(props: {
+  isExpanded: boolean;
+  isListHidden: boolean;
+  onPress: () => void;
+}): ReactNode {
   const t = useTranslations(translations);
   const { colors } = useTheme();
   const textOnlyCount = useTextOnlyIncidents().length;
   return (
     <Touchable aria-expanded={props.isExpanded} onPress={props.onPress} testID="sheet-handle">
       <View style={[styles.grip, { backgroundColor: colors.outline }]} />
-      <ListTitle>
-        {textOnlyCount > 0 && (
-          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
-            {t('textOnlyCount', { count: textOnlyCount })}
-          </Text>
-        )}
-        <Icon glyph={props.isExpanded ? ChevronDown : ChevronUp} color="secondaryText" />
-      </ListTitle>
+      <ListTitle
+        isListHidden={props.isListHidden}
+        caption={textOnlyCount > 0 ? t('textOnlyCount', { count: textOnlyCount }) : undefined}
+        trailing={<Icon glyph={props.isExpanded ? ChevronDown : ChevronUp} color="secondaryText" />}
+      />
     </Touchable>
   );
 }
 
-interface IncidentSheetProps {
+interface IncidentSheetProps extends Pick<IncidentListProps, 'onHeightChange'> {
   restingHeight: number;
-  onSummaryHeightChange: (height: number) => void;
 }
 
 /** Rests at `restingHeight`. A drag or a tap on its handle expands it over its parent. */
-export function IncidentSheet({
-  restingHeight,
-  onSummaryHeightChange,
-}: IncidentSheetProps): ReactNode {
+export function IncidentSheet({ restingHeight, onHeightChange }: IncidentSheetProps): ReactNode {
   const { colors } = useTheme();
   const [snapIndex, setSnapIndex] = useState(0);
+  // As a key, this resets the scroll position, so that the sheet rests on the nearest incidents.
+  const [collapseCount, setCollapseCount] = useState(0);
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   return (
     <BottomSheet
       index={snapIndex}
       snapPoints={snapPoints}
-      onChange={(index) => setSnapIndex(Math.max(index, 0))}
+      onChange={(index) => {
+        setSnapIndex(Math.max(index, 0));
+        if (index === 0) setCollapseCount((count) => count + 1);
+      }}
       animateOnMount={false}
       enableDynamicSizing={false}
       handleComponent={null}
@@ -62,8 +63,16 @@ export function IncidentSheet({
       accessibilityLabel={null}
       style={[styles.sheet, { backgroundColor: colors.surface, borderColor: colors.rule }]}
     >
-      <SheetHandle isExpanded={snapIndex === 1} onPress={() => setSnapIndex(1 - snapIndex)} />
-      <IncidentList List={BottomSheetFlatList} onSummaryHeightChange={onSummaryHeightChange} />
+      <SheetHandle
+        isExpanded={snapIndex === 1}
+        isListHidden={snapIndex === 0 && restingHeight === SHEET_HANDLE_HEIGHT}
+        onPress={() => setSnapIndex(1 - snapIndex)}
+      />
+      <IncidentList
+        key={collapseCount}
+        List={BottomSheetFlatList}
+        onHeightChange={onHeightChange}
+      />
     </BottomSheet>
   );
 }
@@ -74,5 +83,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.panel,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  grip: { position: 'absolute', top: 6, alignSelf: 'center', width: 32, height: 3 },
+  grip: { position: 'absolute', top: 3, alignSelf: 'center', width: 32, height: 3 },
 });

@@ -3,19 +3,36 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslations } from '../../../i18n/language-context';
 import { Text } from '../../../ui/text';
 import { CONTROL_SIZE, SPACING } from '../../../ui/theme';
-import { useIsShowingAhead } from '../../driving/use-alert-view';
+import { useAlertView, useIsShowingAhead } from '../../driving/use-alert-view';
 import { translations } from '../translations';
+import { NearestIncidentsStrip } from './nearest-incidents-strip';
 
-/** `children` go at the trailing edge. */
-export function ListTitle({ children }: { children?: ReactNode }): ReactNode {
+interface ListTitleProps {
+  /** The list's rows are out of view, so the nearest incidents replace the title and the caption. */
+  isListHidden?: boolean;
+  caption?: string;
+  trailing?: ReactNode;
+}
+
+export function ListTitle({ isListHidden = false, caption, trailing }: ListTitleProps): ReactNode {
   const t = useTranslations(translations);
   const isShowingAhead = useIsShowingAhead();
+  const hasIncidents = useAlertView((view) => view.nearestIncidents.length > 0);
   return (
     <View style={styles.line}>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={1.2} style={styles.title}>
-        {t(isShowingAhead ? 'listAhead' : 'listAround')}
-      </Text>
-      {children}
+      {isListHidden && hasIncidents ? (
+        <NearestIncidentsStrip />
+      ) : (
+        <>
+          <Text variant="bodyStrong" style={styles.title}>
+            {t(isShowingAhead ? 'listAhead' : 'listAround')}
+          </Text>
+          <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.caption}>
+            {caption}
+          </Text>
+        </>
+      )}
+      {trailing}
     </View>
   );
 }
@@ -25,8 +42,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    height: CONTROL_SIZE.regular,
+    minHeight: CONTROL_SIZE.regular,
     paddingHorizontal: SPACING.lg,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
+  caption: { flexShrink: 1 },
 });

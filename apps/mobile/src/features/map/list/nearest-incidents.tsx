@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApplication } from '../../../application/application-provider';
 import { useTranslations } from '../../../i18n/language-context';
+import { bindNumbersToUnits } from '../../../i18n/line-breaks';
 import { Text } from '../../../ui/text';
 import { SPACING, useTheme } from '../../../ui/theme';
 import { useAlertView, useIsShowingAhead } from '../../driving/use-alert-view';
 import { formatRadius } from '../../filters/radius-text';
 import { useSettings } from '../../settings/use-settings';
 import { translations } from '../translations';
-import { INCIDENT_ROW_HEIGHT, IncidentRow, MAX_LIST_FONT_SCALE } from './incident-row';
+import { INCIDENT_ROW_HEIGHT, IncidentRow } from './incident-row';
 
 /** An empty list claims a clear road only when the app has a position and current data. */
 function useEmptyMessage(): string {
@@ -33,17 +34,25 @@ function useEmptyMessage(): string {
 export function NearestIncidents(): ReactNode {
   const { colors } = useTheme();
   const nearestIncidents = useAlertView((view) => view.nearestIncidents);
+  const road = useAlertView((view) => view.currentRoad);
   const emptyMessage = useEmptyMessage();
   return (
     <View testID="nearest-incidents">
       {nearestIncidents.map(({ incident, distanceM }) => (
-        <IncidentRow key={incident.id} incident={incident} distanceM={distanceM} />
+        <IncidentRow
+          key={incident.id}
+          incident={incident}
+          distanceM={distanceM}
+          isRoadImplied={
+            incident.milepostKm !== null &&
+            incident.roadName === road?.roadName &&
+            incident.direction === road.direction
+          }
+        />
       ))}
       {nearestIncidents.length === 0 && (
         <View style={[styles.empty, { borderColor: colors.rule }]}>
-          <Text color="secondaryText" maxFontSizeMultiplier={MAX_LIST_FONT_SCALE}>
-            {emptyMessage}
-          </Text>
+          <Text color="secondaryText">{bindNumbersToUnits(emptyMessage)}</Text>
         </View>
       )}
     </View>
@@ -55,6 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: INCIDENT_ROW_HEIGHT,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -1,0 +1,60 @@
+import { formatIncidentTitle } from '@traffic/core/incidents/incident-text';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLanguage } from '../../../i18n/language-context';
+import { FontScaleLimit } from '../../../ui/font-scale-limit';
+import { KindIcon } from '../../../ui/kind-icon';
+import { CONTROL_SIZE, SPACING } from '../../../ui/theme';
+import { useAlertView } from '../../driving/use-alert-view';
+import { IncidentDistance, useDistanceFormatter } from './incident-distance';
+
+/** The window width in which three incidents fit at a font scale of 1. */
+const MIN_WINDOW_WIDTH = 350;
+
+/** The kind and distance of each of the nearest incidents, on one line. */
+export function NearestIncidentsStrip(): ReactNode {
+  const language = useLanguage();
+  const formatDistance = useDistanceFormatter();
+  const nearestIncidents = useAlertView((view) => view.nearestIncidents);
+  const { width, height } = useWindowDimensions();
+  return (
+    <FontScaleLimit value={Math.max(Math.min(width, height) / MIN_WINDOW_WIDTH, 1)}>
+      <View style={styles.strip} testID="nearest-strip">
+        {nearestIncidents.map(({ incident, distanceM }) => {
+          const distance = formatDistance(distanceM);
+          return (
+            <View
+              key={incident.id}
+              accessible
+              role="img"
+              aria-label={`${formatIncidentTitle(incident, language)}, ${distance.text}`}
+              style={styles.item}
+            >
+              <KindIcon kind={incident.kind} size={26} />
+              <IncidentDistance {...distance} size={20} />
+            </View>
+          );
+        })}
+      </View>
+    </FontScaleLimit>
+  );
+}
+
+const styles = StyleSheet.create({
+  // An item that does not fit wraps out of view, so that no distance is cut short.
+  strip: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    height: CONTROL_SIZE.regular,
+    overflow: 'hidden',
+  },
+  item: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    height: CONTROL_SIZE.regular,
+  },
+});
