@@ -90,6 +90,23 @@ export async function listSearchNames(database: Database, box: BoundingBox): Pro
   return rows[0]?.names ?? [];
 }
 
+/** Returns the counties in which `route` runs along a street or a bridge that `text` names. */
+export async function listRouteStreetCounties(
+  database: Database,
+  route: string,
+  text: string,
+): Promise<string[]> {
+  const { rows } = await sql<{ county: string }>`
+    WITH ways AS MATERIALIZED (
+      SELECT geometry FROM road_ways
+      WHERE routes @> ARRAY[${route}] AND EXISTS (
+        SELECT FROM unnest(search_names) AS search_name WHERE strpos(${text}, search_name) > 0))
+    SELECT DISTINCT county FROM ways
+    JOIN townships ON ST_Intersects(townships.geometry, ST_StartPoint(ways.geometry))
+  `.execute(database);
+  return rows.map(({ county }) => county);
+}
+
 function selectStreetWays(database: Database) {
   return database
     .selectFrom('roadWays')

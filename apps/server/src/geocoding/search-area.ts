@@ -7,8 +7,9 @@ import {
 } from '@traffic/core/geo/geometry';
 import type { Database } from '../database/database.ts';
 import type { LocationDescription } from '../feed/parsing/location.ts';
+import { normalizeName } from '../roads/names.ts';
 import { findCounty } from '../roads/road-repository.ts';
-import type { SearchArea, Township } from './gazetteer-repository.ts';
+import { listRouteStreetCounties, type SearchArea, type Township } from './gazetteer-repository.ts';
 import { mergeBoxes } from './gazetteer.ts';
 import { COUNTY_DEFAULT_POINTS } from './street-vocabulary.ts';
 
@@ -45,16 +46,27 @@ export async function findCountyAt(
 
 async function selectCounty(
   database: Database,
-  { county, township, isFiledUnderRoute, positionHint }: LocationDescription,
+  {
+    county,
+    township,
+    route,
+    phrase,
+    mileposts,
+    isFiledUnderRoute,
+    positionHint,
+  }: LocationDescription,
   townships: readonly Township[],
 ): Promise<string | null> {
   if (county !== null) return county;
   const namesakes = townships.filter(({ name }) => name === township);
   if (namesakes.length === 1) return namesakes[0]?.county ?? null;
   // The default point of a route is its kilometre 0, which may lie in any county.
-  return positionHint === null || isFiledUnderRoute
-    ? null
-    : findCountyAt(database, townships, positionHint);
+  if (!isFiledUnderRoute || route === null)
+    return positionHint && findCountyAt(database, townships, positionHint);
+  // A rejected kilometre casts doubt on the route, and a name beside the route's may be its alias.
+  if (mileposts.length > 0 || phrase.includes(route)) return null;
+  const counties = await listRouteStreetCounties(database, route, normalizeName(phrase));
+  return counties.length === 1 ? (counties[0] ?? null) : null;
 }
 
 export async function findSearchArea(

@@ -1,4 +1,4 @@
-/** Positions on named streets: a junction, a range between two, or the whole of a short street. */
+/** Positions on named streets: a junction, a range between two, an address, or the whole of a short street. */
 import type { BilingualName, RoadPlacement } from '@traffic/core/api/incident';
 import {
   getBearing,
@@ -16,6 +16,7 @@ import {
 } from './crossings.ts';
 import { listStreetWays } from './gazetteer-repository.ts';
 import { mergeBoxes } from './gazetteer.ts';
+import { locateHouseNumber } from './house-numbers.ts';
 import type { LocationMatch } from './incident-location.ts';
 import type { StreetDescription, StreetSelector } from './street-mentions.ts';
 import { createStreetGeometry, findStreetEnds, type StreetGeometry } from './street-placement.ts';
@@ -221,6 +222,20 @@ async function geocodeCrossing(query: StreetQuery): Promise<LocationMatch | null
   return null;
 }
 
+async function geocodeAddress(
+  query: StreetQuery,
+  streetName: string,
+  geometry: StreetGeometry,
+): Promise<LocationMatch | null> {
+  if (query.houseNumber === null) return null;
+  const address = await locateHouseNumber(query, streetName, query.houseNumber);
+  // Between two lanes, the street may bend away from the straight line.
+  const position = address && geometry.placePoint(address, null, address.accuracyM);
+  if (address === null || position === null) return null;
+  const placements = placeAt(geometry, position, await findHeading(query, position));
+  return placements && { type: 'street', ...placements, accuracyM: address.accuracyM };
+}
+
 async function geocodeWholeStreet(query: StreetQuery): Promise<LocationMatch | null> {
   const { database, street, area, ownPosition, coversStreet } = query;
   if (!('name' in street)) return null;
@@ -239,7 +254,11 @@ async function geocodeWholeStreet(query: StreetQuery): Promise<LocationMatch | n
   if (ownPlacements)
     return { type: 'street', ...ownPlacements, accuracyM: OWN_POSITION_ACCURACY_M };
   const distanceM = getDistanceM(...ends);
-  const isCovered = coversStreet && query.crossStreets.length === 0 && !query.hasHouseNumber;
+  // Each town of a county may have a street of that name, with numbers of its own.
+  const isOneStreet = area.township !== null || distanceM <= MAX_COVERED_EXTENT_M;
+  const addressMatch = isOneStreet ? await geocodeAddress(query, street.name, geometry) : null;
+  if (addressMatch !== null) return addressMatch;
+  const isCovered = coversStreet && query.crossStreets.length === 0 && query.houseNumber === null;
   if (distanceM > (isCovered ? MAX_COVERED_EXTENT_M : MAX_VAGUE_EXTENT_M)) return null;
   const centre = { lat: (ends[0].lat + ends[1].lat) / 2, lon: (ends[0].lon + ends[1].lon) / 2 };
   // Far from every way, the centre lies between two streets of the same name.

@@ -21,12 +21,16 @@ export interface StreetDescription {
   destination: StreetSelector | null;
   /** The event is near the cross street rather than at it: 近光華路, 過育才街. */
   isApproximate: boolean;
-  hasHouseNumber: boolean;
+  /** Also the number of a lane at whose entrance the event lies. */
+  houseNumber: number | null;
 }
 
 type StreetMention = NameMention<StreetSelector>;
 
 const LANE = /^(\d{1,4}巷)(\d{1,4}弄)?(口)?/;
+/** 98之1號 and 40~60號, but not 2號出口 or 108號燈桿. */
+const HOUSE_NUMBER =
+  /(?<!\d|回堵[至到])(\d{1,4})(?:[~之]\d{1,4})?(?:號(?![誌橋門]|出口|[路燈電][燈桿])|巷口)/;
 const UNKNOWN_STREET = /\p{Script=Han}(?:(?<![道公叉過馬線])路(?![段口肩面燈況])|街|大道|聯絡道)/u;
 /** Streets after these words are affected by the event, and do not locate it. */
 const CONSEQUENCE = /事故|拋錨|故障|造成|導致|尾端|後方|管制|火警|車多(?!回堵)/;
@@ -152,7 +156,7 @@ export function describeStreets(
     (mention) => isDestination(mention) || /往(?![東西南北])/.test(mention.textBefore),
   );
   const [crossMention] = crossMentions;
-  const hasHouseNumber = /\d號/.test(first.textAfter);
+  const houseNumber = HOUSE_NUMBER.exec(first.textAfter)?.[1];
   return {
     street: (laneEntrance === null ? appendLane(first) : first).value,
     crossStreets: [laneEntrance ?? [], crossMentions.map(({ value }) => value)].flat(),
@@ -160,9 +164,9 @@ export function describeStreets(
     destination: destination && isDestination(destination) ? destination.value : null,
     isApproximate:
       laneEntrance === null &&
-      (hasHouseNumber ||
+      (houseNumber !== undefined ||
         /[近過~至到]$/.test(crossMention?.textBefore ?? '') ||
         /^(?:[前~至到]|附近|[出入]口|匝道)/.test(crossMention?.textAfter ?? '')),
-    hasHouseNumber,
+    houseNumber: houseNumber === undefined ? null : Number(houseNumber),
   };
 }

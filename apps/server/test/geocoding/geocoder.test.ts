@@ -219,16 +219,30 @@ describe('streets', () => {
     expect(address).toMatchObject({ roadName: '忠孝路300巷', accuracyM: expect.closeTo(125, -1) });
   });
 
+  test.each([
+    ['忠孝路120號 事故', -1550],
+    ['忠孝路120之3號前 事故', -1550],
+    ['忠孝路140巷口 事故', -1350],
+    ['忠孝路520號 事故', 2250],
+  ])('%s lies by the lanes with the nearest numbers', async (comment, eastM) => {
+    const { placement, accuracyM } = await geocodeComment(comment, TAIPEI);
+    expect(getDistanceM(placement, getCityPosition(eastM, 500))).toBeLessThan(5);
+    expect(accuracyM).toBeCloseTo(250, -1);
+  });
+
   test("the record's coordinates count only on the named street", async () => {
     const { lat, lon } = getCityPosition(1200, 510);
     const overrides = { areaNm: '', y1: String(lat), x1: String(lon) };
-    const { placement } = await geocodeComment('忠孝路88號 事故', overrides);
+    const { placement } = await geocodeComment('忠孝路888號 事故', overrides);
     expect(getDistanceM(placement, getCityPosition(1200, 500))).toBeLessThan(5);
-    expect((await geocodeComment('信義路88號 事故', overrides)).placement).toBeNull();
+    expect((await geocodeComment('信義路888號 事故', overrides)).placement).toBeNull();
   });
 
   test.each([
-    ['忠孝路88號 事故', TAIPEI, '台北市'],
+    ['忠孝路888號 事故', TAIPEI, '台北市'],
+    ['忠孝路 事故 回堵至120號', TAIPEI, '台北市'],
+    ['忠孝路121號 事故', TAIPEI, '台北市'],
+    ['忠孝路120號燈桿 事故', TAIPEI, '台北市'],
     ['忠孝路和信義路 事故', TAIPEI, '台北市'],
     ['無名街和忠孝路300巷 事故', TAIPEI, '台北市'],
     ['管制復興路以西、忠孝路以南', TAIPEI, '台北市'],

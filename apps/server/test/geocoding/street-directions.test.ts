@@ -25,6 +25,7 @@ const ways = STREETS.map(([name, points, isOneWay], index) =>
   createWay(index + 1, points, { name, isOneWay }),
 );
 ways.push(createWay(100, '2900,-2000 2900,-4000', { roadClass: 'motorway', isOneWay: true }));
+Object.assign(ways[0], { roadClass: 'primary', ref: '12' });
 
 const context = await createTestContext();
 afterAll(() => context.close());
@@ -32,8 +33,8 @@ await importDataset(context.pool, createReferenceData({ ways }));
 const geocoder = createGeocoder(context.database);
 
 /** Returns each placement as `START HEADING`, followed by `END` for an extent. */
-async function listPlacements(comment: string): Promise<string[]> {
-  const overrides = { areaNm: '臺中市', direction: '' };
+async function listPlacements(comment: string, areaNm = '臺中市'): Promise<string[]> {
+  const overrides = { areaNm, direction: '' };
   const { placement, oppositePlacement } = await geocoder.geocodeRecord(
     buildRecord(comment, overrides),
     parseComment(comment, overrides),
@@ -73,4 +74,10 @@ test.each([
   '長青路往山區.樂群一路前、樂群一路往東興路方向',
 ])('the destination of a second street selects no carriageway: %s', async (comment) => {
   expect((await listPlacements(comment)).sort()).toEqual(['1000,-3000 270', '1000,-3000 90']);
+});
+
+test('a record filed under a route takes its county from a street of that route', async () => {
+  expect(await listPlacements('長青路往東.過東興路', '台12線')).toEqual(['500,-3000 90']);
+  for (const comment of ['彩虹橋往南', '東向在99公里.長青路過東興路', '台12線-長青路.東興路'])
+    expect(await listPlacements(comment, '台12線')).toEqual([]);
 });
