@@ -26,14 +26,17 @@ export function createGridIndex<Item>(cellsPerDegree: number): GridIndex<Item> {
   );
 
   function listCells(areas: readonly Area[]): Set<Set<Item>> {
-    const cells = areas.flatMap((area) =>
-      area === null
-        ? [unlocatedCell]
-        : rows
-            .slice(toRow(area.south), toRow(area.north) + 1)
-            .flatMap((row) => row.slice(toColumn(area.west), toColumn(area.east) + 1)),
-    );
-    return new Set(cells);
+    const cells = new Set<Set<Item>>();
+    for (const area of areas) {
+      if (area === null) {
+        cells.add(unlocatedCell);
+        continue;
+      }
+      for (const row of rows.slice(toRow(area.south), toRow(area.north) + 1)) {
+        for (const cell of row.slice(toColumn(area.west), toColumn(area.east) + 1)) cells.add(cell);
+      }
+    }
+    return cells;
   }
 
   return {

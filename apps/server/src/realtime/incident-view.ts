@@ -38,10 +38,10 @@ export function listChangedAreas(previousView: IncidentView, nextView: IncidentV
   const [previousBoxes, nextBoxes] = [previousView.boxes, nextView.boxes];
   if (previousView.blockedUserIds !== nextView.blockedUserIds)
     return [...previousBoxes, ...nextBoxes];
-  return [
-    ...previousBoxes.flatMap((box, index) => subtractBox(box, nextBoxes[index])),
-    ...nextBoxes.flatMap((box, index) => subtractBox(box, previousBoxes[index])),
-  ];
+  const areas: Area[] = [];
+  previousBoxes.forEach((box, index) => areas.push(...subtractBox(box, nextBoxes[index])));
+  nextBoxes.forEach((box, index) => areas.push(...subtractBox(box, previousBoxes[index])));
+  return areas;
 }
 
 export function isIncidentInView(
@@ -87,6 +87,15 @@ export function compareViews(
     else difference.removedIds.push(incident.id);
   }
   return difference;
+}
+
+/** Returns a key that is equal for equal results of `filterChanges` on the same changes. */
+export function getDifferenceKey({
+  incidents,
+  revisions = [],
+  removedIds,
+}: ViewDifference): string {
+  return [incidents.map(({ id }) => id), revisions.map(([id]) => id), removedIds].join('|');
 }
 
 export function countChanges({ incidents, revisions, removedIds }: ViewDifference): number {

@@ -1,12 +1,19 @@
 /**
  * Fans changes out to subscribers. Clients snap their boxes to a grid, so many have the same view.
- * They form a group, for which a batch of changes is filtered and encoded once, as one message.
+ * They form a group, for which a batch of changes is filtered once. Groups with the same result
+ * share one payload.
  */
 import { formatBoxes, type Topic } from '@traffic/core/api/realtime';
 import type { WebSocket } from 'ws';
 import type { IncidentChange } from '../incidents/active-incidents.ts';
 import { createGridIndex } from '../incidents/grid-index.ts';
-import { countChanges, filterChanges, listViewAreas, type IncidentView } from './incident-view.ts';
+import {
+  countChanges,
+  filterChanges,
+  getDifferenceKey,
+  listViewAreas,
+  type IncidentView,
+} from './incident-view.ts';
 import { encodeMessage, type OutgoingMessage } from './message-encoding.ts';
 import type { MessageSender } from './message-sender.ts';
 import type { RealtimeMetrics } from './realtime-metrics.ts';
@@ -25,11 +32,13 @@ export interface SubscriptionHub {
 interface SubscriberGroup {
   key: string;
   view: IncidentView;
-  sockets: Set<WebSocket>;
+  subscriberCount: number;
+  /** Set only during `publishChanges`. */
+  payload: Buffer | null;
 }
 
 /** Coarse, because a view of all Taiwan is entered in every cell. */
-const CELLS_PER_DEGREE = 4;
+const CELLS_PER_DEGREE = 8;
 
 export function createSubscriptionHub(
   sender: MessageSender,
@@ -39,17 +48,15 @@ export function createSubscriptionHub(
   const groupIndex = createGridIndex<SubscriberGroup>(CELLS_PER_DEGREE);
   const groupBySocket = new Map<WebSocket, SubscriberGroup>();
 
-  function removeSubscriber(socket: WebSocket): void {
+  function leaveGroup(socket: WebSocket): void {
     const group = groupBySocket.get(socket);
-    groupBySocket.delete(socket);
-    group?.sockets.delete(socket);
-    if (group?.sockets.size !== 0) return;
+    if (group === undefined || --group.subscriberCount > 0) return;
     groupByKey.delete(group.key);
     groupIndex.removeItem(group, listViewAreas(group.view));
   }
 
   function createGroup(key: string, view: IncidentView): SubscriberGroup {
-    const group = { key, view, sockets: new Set<WebSocket>() };
+    const group = { key, view, subscriberCount: 0, payload: null };
     groupByKey.set(key, group);
     groupIndex.addItem(group, listViewAreas(view));
     return group;
@@ -59,26 +66,38 @@ export function createSubscriptionHub(
     getSubscriberCount: () => groupBySocket.size,
     getView: (socket) => groupBySocket.get(socket)?.view,
     setView(socket, view) {
-      removeSubscriber(socket);
+      leaveGroup(socket);
       const key = [formatBoxes(view.boxes), view.topics, view.blockedUserIds].join('|');
       const group = groupByKey.get(key) ?? createGroup(key, view);
-      group.sockets.add(socket);
+      group.subscriberCount++;
       groupBySocket.set(socket, group);
     },
-    removeSubscriber,
+    removeSubscriber(socket) {
+      leaveGroup(socket);
+      groupBySocket.delete(socket);
+    },
     publishChanges(version, changes) {
-      let deliveryCount = 0;
       const areas = changes
         .flatMap(({ previous, current }) => [previous, current])
         .filter((incident) => incident !== undefined)
         .map(({ footprint }) => footprint);
-      for (const { view, sockets } of groupIndex.findCandidates(areas)) {
-        const difference = filterChanges(changes, view);
+      const groups = groupIndex.findCandidates(areas);
+      const payloadByKey = new Map<string, Buffer>();
+      let deliveryCount = 0;
+      for (const group of groups) {
+        const difference = filterChanges(changes, group.view);
         if (countChanges(difference) === 0) continue;
-        const payload = encodeMessage({ type: 'changes', version, ...difference });
-        for (const socket of sockets) sender.sendPayload(socket, payload);
-        deliveryCount += countChanges(difference) * sockets.size;
+        const key = getDifferenceKey(difference);
+        group.payload =
+          payloadByKey.get(key) ?? encodeMessage({ type: 'changes', version, ...difference });
+        payloadByKey.set(key, group.payload);
+        deliveryCount += countChanges(difference) * group.subscriberCount;
       }
+      // Writes take less CPU in the order of subscription than in the order of groups.
+      groupBySocket.forEach(({ payload }, socket) => {
+        if (payload !== null) sender.sendPayload(socket, payload);
+      });
+      for (const group of groups) group.payload = null;
       metrics.deliveries.inc(deliveryCount);
     },
     broadcastMessage(message, topic) {

@@ -43,6 +43,8 @@ interface SubscriptionDependencies {
   viewers: ViewerMonitor;
 }
 
+const compiledMessageSchema = z.compile(clientMessageSchema, { strict: true });
+
 function parseClientMessage(text: string): ClientMessage {
   let json: unknown;
   try {
@@ -50,7 +52,7 @@ function parseClientMessage(text: string): ClientMessage {
   } catch {
     throw new ApiError('invalid_request', 'The message is not valid JSON');
   }
-  const result = clientMessageSchema.safeParse(json);
+  const result = compiledMessageSchema.safeParse(json);
   if (result.success) return result.data;
   const version = protocolVersionSchema.safeParse(json).data?.protocolVersion ?? PROTOCOL_VERSION;
   if (version !== PROTOCOL_VERSION) {
