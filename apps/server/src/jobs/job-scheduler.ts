@@ -17,6 +17,8 @@ export interface JobScheduler {
 }
 
 const JOB_TIMEOUT_S = 300;
+/** Each node queries for each job at this interval. No job runs more than once a minute. */
+const POLL_INTERVAL_S = 10;
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
 export async function startJobScheduler(
@@ -37,7 +39,7 @@ export async function startJobScheduler(
     });
     await boss.schedule(job.name, job.cron, null, { tz: 'Asia/Taipei' });
     if (job.runsAtStartup) await boss.sendThrottled(job.name, null, null, 60);
-    await boss.work(job.name, async () => {
+    await boss.work(job.name, { pollingIntervalSeconds: POLL_INTERVAL_S }, async () => {
       try {
         await job.run();
       } catch (error) {
