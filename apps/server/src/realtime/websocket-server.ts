@@ -27,6 +27,11 @@ interface WebSocketDependencies {
 const HANDSHAKE_COST_BYTES = 32 * 1024;
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 2000;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
+const REFUSAL_BY_STATUS = {
+  400: { reason: 'protocol_error', header: 'Sec-WebSocket-Version: 13' },
+  429: { reason: 'connection_limit', header: 'Retry-After: 10' },
+  503: { reason: 'connection_limit', header: 'Retry-After: 10' },
+};
 
 export function registerWebSocketServer(
   { http, logger }: ServerContext,
@@ -97,10 +102,11 @@ export function registerWebSocketServer(
     metrics.disconnections.inc({ reason: 'protocol_error' });
   }
 
-  function refuseUpgrade(stream: Duplex, status: 429 | 503): void {
-    metrics.disconnections.inc({ reason: 'connection_limit' });
+  function refuseUpgrade(stream: Duplex, status: keyof typeof REFUSAL_BY_STATUS): void {
+    const { reason, header } = REFUSAL_BY_STATUS[status];
+    metrics.disconnections.inc({ reason });
     stream.on('error', () => stream.destroy());
-    const headers = 'Connection: close\r\nContent-Length: 0\r\nRetry-After: 10';
+    const headers = `Connection: close\r\nContent-Length: 0\r\n${header}`;
     stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n`, () =>
       stream.destroy(),
     );
@@ -120,7 +126,10 @@ export function registerWebSocketServer(
     }
   }
 
+  // The default refusals of `ws` are `text/html` without a charset.
+  server.on('wsClientError', (_error, stream) => refuseUpgrade(stream, 400));
   http.server.on('upgrade', (request, stream, head) => {
+    if (server.shouldHandle(request) !== true) return refuseUpgrade(stream, 400);
     const address = http.getClientAddress(request);
     if (connections.size >= limits.maxConnectionCount) return refuseUpgrade(stream, 503);
     const connectionCount = connectionCountByAddress.get(address) ?? 0;

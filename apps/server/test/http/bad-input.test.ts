@@ -167,7 +167,9 @@ test.each([
 ])('closes the connection after %s', async (_name, request, status) => {
   const socket = net.connect(Number(new URL(server.url).port), '127.0.0.1');
   socket.write(request);
-  expect(await readText(socket)).toContain(`HTTP/1.1 ${status}`);
+  const response = await readText(socket);
+  expect(response).toContain(`HTTP/1.1 ${status}`);
+  expect(response).not.toContain('text/html');
 });
 
 test('has logged no error, and is still ready', async () => {
