@@ -8,6 +8,9 @@ import { startRealtimeNode } from './realtime-node.ts';
 const context = await createTestContext();
 afterAll(() => context.close());
 
+const SUBSCRIBER_COUNT = 10;
+const INCIDENT_COUNT = 3;
+
 // Few distinct boxes, so that subscribers often share a group, and groups a payload.
 const column = fc.integer({ min: 0, max: 3 });
 const toLon = (columnIndex: number) => 121 + columnIndex / 4;
@@ -24,8 +27,8 @@ const update = fc.oneof(
   fc.record({ text: fc.constantFrom('內側車道', '外側車道') }),
 );
 const step = fc.record({
-  boxes: fc.array(fc.option(box, { freq: 2 }), { minLength: 6, maxLength: 6 }),
-  updates: fc.array(update, { minLength: 3, maxLength: 3 }),
+  boxes: fc.array(fc.option(box, { freq: 2 }), { minLength: SUBSCRIBER_COUNT }),
+  updates: fc.array(update, { minLength: INCIDENT_COUNT }),
 });
 
 const toState = ({ lon, thankCount, text }) => ({ lon, thankCount, text });
@@ -37,15 +40,18 @@ function applyMessage(stateById, { removedIds = [], incidents, revisions = [] })
 }
 
 test('each moving subscriber holds exactly the incidents of its box after every batch', async () => {
-  const ids = await Array.fromAsync({ length: 3 }, async () => (await insertIncident(context)).id);
+  const ids = await Array.fromAsync(
+    { length: INCIDENT_COUNT },
+    async () => (await insertIncident(context)).id,
+  );
   const node = await startRealtimeNode(context, { limits: { maxMessagesPerWindow: Infinity } });
-  const subscribers = await Array.fromAsync({ length: 6 }, async () => ({
+  const subscribers = await Array.fromAsync({ length: SUBSCRIBER_COUNT }, async () => ({
     client: await node.subscribeClient({ boxes: [] }),
     box: null,
     stateById: new Map(),
   }));
 
-  for (const { boxes, updates } of await fc.sample(step, { seed: 1, numRuns: 60 })) {
+  for (const { boxes, updates } of await fc.sample(step, { seed: 1, numRuns: 150 })) {
     for (const [index, subscriber] of subscribers.entries()) {
       if (boxes[index] === null) continue;
       subscriber.box = boxes[index];
