@@ -178,9 +178,13 @@ export async function listCrossingPoints(
     FROM street
     JOIN cross_street ON street.geometry && cross_street.box
       AND street.osm_way_id <> cross_street.osm_way_id
-    CROSS JOIN ST_DumpPoints(CASE WHEN ST_Intersects(street.geometry, cross_street.geometry)
-      THEN ST_Intersection(street.geometry, cross_street.geometry)
-      ELSE ST_ClosestPoint(street.geometry, cross_street.geometry) END) AS points(path, point)
+    CROSS JOIN LATERAL (
+      SELECT geom AS point FROM ST_DumpPoints(
+        CASE WHEN ST_Intersects(street.geometry, cross_street.geometry)
+          THEN ST_Intersection(street.geometry, cross_street.geometry)
+          ELSE ST_ClosestPoint(street.geometry, cross_street.geometry) END)
+      -- Without a limit, the planner expects 1,000 points per pair and starts JIT compilation.
+      LIMIT 3) AS points
     WHERE ST_DWithin(point, cross_street.geometry, ${maxGapM * DEGREES_PER_METRE})
     ORDER BY gap_m, street.osm_way_id, cross_street.osm_way_id`.execute(database);
   return rows;
