@@ -54,6 +54,11 @@ for (const fontScale of [1, 2]) {
     const { page } = phone;
     await expect(page.getByTestId('current-road')).toBeVisible();
     await driveRoute(phone, DRIVE);
+    // A stopped clock keeps dead reckoning from changing the distances.
+    await page.evaluate(() => {
+      const nowMs = Date.now();
+      Date.now = () => nowMs;
+    });
 
     async function expectDrivingLayout() {
       for (const testId of ['alert-panel', 'fake-ad', 'report-button']) {

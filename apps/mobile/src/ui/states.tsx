@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTranslations } from '../i18n/language-context';
 import { Button } from './button';
+import { useIsLargeText } from './font-scale-limit';
 import { Icon, type IconGlyph } from './icon';
 import { Panel } from './panel';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
 import { translations } from './translations';
+import { useHeightClass } from './use-height-class';
 
 interface EmptyStateProps {
   icon: IconGlyph;
@@ -20,11 +22,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action, testID }: EmptyStateProps): ReactNode {
+  // Large text in landscape needs the icon's height to keep the action on the screen.
+  const isLargeText = useIsLargeText();
+  const hasIcon = useHeightClass() !== 'compact' || !isLargeText;
   return (
     <View style={styles.state} testID={testID}>
-      <Panel style={styles.sign}>
-        <Icon glyph={icon} size={32} color="amber" />
-      </Panel>
+      {hasIcon && (
+        <Panel style={styles.sign}>
+          <Icon glyph={icon} size={32} color="amber" />
+        </Panel>
+      )}
       <Text variant="heading" style={styles.centered}>
         {title}
       </Text>

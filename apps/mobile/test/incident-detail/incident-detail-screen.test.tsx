@@ -65,6 +65,12 @@ test('loads an incident outside the subscription, with its photo', async () => {
   ]);
 });
 
+test('names the county of a text-only incident', async () => {
+  await renderDetail({ served: { lat: null, lon: null, county: '新竹縣' } });
+
+  expect(await screen.findByText('Hsinchu County · Zhongshan Road')).toBeVisible();
+});
+
 test('says why an incident has left the map, and offers no votes on it', async () => {
   const { syncIncident, serveIncident } = await renderDetail({ synced: {}, served: {} });
   expect(screen.getByTestId('vote-thank')).toBeVisible();

@@ -20,7 +20,13 @@ function ColumnTitle(): ReactNode {
     (view) => view.nextAlert !== null && view.nearestIncidents.length > 0,
   );
   if (!isCompact) return <ListTitle />;
-  return isListHidden && <ListTitle isListHidden />;
+  return (
+    isListHidden && (
+      <View style={styles.strip}>
+        <ListTitle isListHidden />
+      </View>
+    )
+  );
 }
 
 /** One column of panels at the left of the map, for a car mount and a desktop. */
@@ -66,6 +72,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   wideColumn: { maxWidth: MAX_CONTENT_WIDTH },
+  strip: { paddingVertical: SPACING.xs },
   fill: { flex: 1, pointerEvents: 'box-none' },
   list: { flexShrink: 1, overflow: 'hidden', borderRadius: RADIUS.panel, borderWidth: 1 },
 });

@@ -8,7 +8,7 @@ import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApplication } from '../../application/application-provider';
 import { useLanguage, useTranslations } from '../../i18n/language-context';
-import { DrivingFontScaleLimit } from '../../ui/font-scale-limit';
+import { DrivingFontScaleLimit, useLimitedFontScale } from '../../ui/font-scale-limit';
 import { Icon } from '../../ui/icon';
 import { RouteShield } from '../../ui/route-shield';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -23,6 +23,7 @@ import type { RouteSelection } from './use-carriageway';
 
 /** Covers the bends between exits and the road beyond the last one. */
 const ROUTE_BOX_MARGIN_DEGREES = 0.15;
+const INLINE_DIRECTION_WIDTH = 240;
 
 function getRouteBox({ carriageways }: RouteOverview): BoundingBox {
   const exits = carriageways.flatMap(({ facilities }) =>
@@ -44,8 +45,7 @@ interface RouteViewProps extends RouteSelection {
   onSelectDirection: (direction: RouteDirection) => void;
 }
 
-/** The chosen route, its direction switch and its diagram. It subscribes to the route's area. */
-export function RouteView({
+function RouteControls({
   route,
   carriageway,
   onChangeRoute,
@@ -53,8 +53,47 @@ export function RouteView({
 }: RouteViewProps): ReactNode {
   const t = useTranslations(translations);
   const language = useLanguage();
-  const { incidentSync } = useApplication();
   const isCompact = useHeightClass() === 'compact';
+  const fontScale = useLimitedFontScale();
+  return (
+    <View style={[styles.controls, isCompact && styles.inlineControls]}>
+      <Touchable
+        accessibilityHint={isCompact ? t('changeRoute') : undefined}
+        onPress={onChangeRoute}
+        style={styles.route}
+        testID="change-route"
+      >
+        <RouteShield roadName={route.name.zh} size={40} />
+        <Text variant="heading" style={styles.name}>
+          {localizeName(route.name, language)}
+        </Text>
+        {!isCompact && (
+          <Text variant="captionStrong" color="link">
+            {t('changeRoute')}
+          </Text>
+        )}
+        <Icon glyph={ChevronDown} size={18} color="link" />
+      </Touchable>
+      <View style={isCompact && { width: INLINE_DIRECTION_WIDTH * fontScale }}>
+        <SegmentedControl
+          label={t('direction')}
+          options={route.carriageways.map(({ direction }) => {
+            const label = localizeName(DIRECTION_LABELS[direction], language);
+            return { value: direction, label: label.charAt(0).toUpperCase() + label.slice(1) };
+          })}
+          value={carriageway.direction}
+          onChange={onSelectDirection}
+          testID="direction"
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The chosen route, its direction switch and its diagram. It subscribes to the route's area. */
+export function RouteView(props: RouteViewProps): ReactNode {
+  const { route, carriageway } = props;
+  const { incidentSync } = useApplication();
   useFocusEffect(
     useCallback(() => incidentSync.setBrowsedBox(getRouteBox(route)), [incidentSync, route]),
   );
@@ -62,30 +101,7 @@ export function RouteView({
   return (
     <View style={styles.view}>
       <DrivingFontScaleLimit>
-        <View style={[styles.controls, isCompact && styles.inlineControls]}>
-          <Touchable onPress={onChangeRoute} style={styles.route} testID="change-route">
-            <RouteShield roadName={route.name.zh} size={40} />
-            <Text variant="heading" style={styles.name}>
-              {localizeName(route.name, language)}
-            </Text>
-            <Text variant="captionStrong" color="link">
-              {t('changeRoute')}
-            </Text>
-            <Icon glyph={ChevronDown} size={18} color="link" />
-          </Touchable>
-          <View style={styles.direction}>
-            <SegmentedControl
-              label={t('direction')}
-              options={route.carriageways.map(({ direction }) => {
-                const label = localizeName(DIRECTION_LABELS[direction], language);
-                return { value: direction, label: label.charAt(0).toUpperCase() + label.slice(1) };
-              })}
-              value={carriageway.direction}
-              onChange={onSelectDirection}
-              testID="direction"
-            />
-          </View>
-        </View>
+        <RouteControls {...props} />
         <DataNotice />
       </DrivingFontScaleLimit>
       <RouteDiagram key={carriageway.direction} route={route} carriageway={carriageway} />
@@ -97,7 +113,7 @@ const styles = StyleSheet.create({
   view: { flex: 1, gap: SPACING.sm, marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
   controls: { gap: SPACING.sm },
   inlineControls: { flexDirection: 'row' },
-  direction: { minWidth: 232 },
+
   route: {
     flexGrow: 1,
     flexShrink: 1,

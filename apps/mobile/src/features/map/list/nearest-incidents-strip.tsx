@@ -8,8 +8,8 @@ import { CONTROL_SIZE, SPACING } from '../../../ui/theme';
 import { useAlertView } from '../../driving/use-alert-view';
 import { IncidentDistance, useDistanceFormatter } from './incident-distance';
 
-/** The window width in which three incidents fit at a font scale of 1. */
-const MIN_WINDOW_WIDTH = 350;
+/** The window in which three incidents fit at a font scale of 1, in portrait or in landscape. */
+const MIN_WINDOW_SIZE = { width: 350, height: 400 };
 
 /** The kind and distance of each of the nearest incidents, on one line. */
 export function NearestIncidentsStrip(): ReactNode {
@@ -17,8 +17,9 @@ export function NearestIncidentsStrip(): ReactNode {
   const formatDistance = useDistanceFormatter();
   const nearestIncidents = useAlertView((view) => view.nearestIncidents);
   const { width, height } = useWindowDimensions();
+  const scale = Math.min(width / MIN_WINDOW_SIZE.width, height / MIN_WINDOW_SIZE.height);
   return (
-    <FontScaleLimit value={Math.max(Math.min(width, height) / MIN_WINDOW_WIDTH, 1)}>
+    <FontScaleLimit value={Math.max(scale, 1)}>
       <View style={styles.strip} testID="nearest-strip">
         {nearestIncidents.map(({ incident, distanceM }) => {
           const distance = formatDistance(distanceM);
