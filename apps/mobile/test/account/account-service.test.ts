@@ -31,6 +31,18 @@ test('signs out and says so when the server refuses the token', async () => {
   expect(application.toasts.getState().toasts[0]?.message).toMatch(/signed out/);
 });
 
+test("erases the account's loaded lists at sign-out, and not when its profile reloads", async () => {
+  const { application, server } = await createCommunityApplication();
+  const { account, queryClient } = application.community;
+  server.handleEndpoint(authEndpoints.signOut);
+  queryClient.setQueryData(['reports'], ['report']);
+  await account.synchronize();
+  expect(queryClient.getQueryData(['reports'])).toEqual(['report']);
+
+  await account.signOut();
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
 test.each([
   ['a profile', () => createProfile()],
   ['a refusal', () => Promise.reject(new ApiError('unauthenticated', 'Revoked.'))],

@@ -65,6 +65,9 @@ export async function createCommunityServices(
 
   const queryClient = createQueryClient();
   addDisposer(() => queryClient.clear());
+  account.store.subscribe(({ profile }, previous) => {
+    if (previous.profile && previous.profile.id !== profile?.id) queryClient.removeQueries();
+  });
   const stillThere = createStillThereService(dependencies, account);
 
   const offlineQueue = await createOfflineQueue(dependencies, adapters, account);
