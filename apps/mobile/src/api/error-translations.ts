@@ -25,7 +25,8 @@ export const errorTranslations = defineTranslations({
     invalid_email: 'Enter an email address like name@example.com.',
     invalid_email_code: 'That code is wrong or has expired.',
     email_send_limit_reached: 'Too many codes requested. {{retry}}',
-    email_attempt_limit_reached: 'Too many wrong codes. {{retry}}',
+    email_attempt_limit_reached:
+      'Too many wrong codes. {{retry}} Or enter the 16-digit code at the end of the email.',
     email_delivery_failed: 'We couldn’t send the email. Check the address and try again.',
     invalid_apple_credential: 'Sign in with Apple didn’t work. Please try again.',
     apple_sign_in_disabled: 'Sign in with Apple isn’t available. Use your email instead.',
@@ -75,7 +76,8 @@ export const errorTranslations = defineTranslations({
     invalid_email: '請輸入正確的電子郵件地址，例如 name@example.com。',
     invalid_email_code: '驗證碼錯誤或已過期。',
     email_send_limit_reached: '驗證碼寄送次數過多，{{retry}}',
-    email_attempt_limit_reached: '驗證碼錯誤次數過多，{{retry}}',
+    email_attempt_limit_reached:
+      '驗證碼錯誤次數過多，{{retry}}也可以改為輸入信件最後的 16 位數驗證碼。',
     email_delivery_failed: '驗證信寄送失敗，請確認信箱後再試一次。',
     invalid_apple_credential: '無法使用 Apple 登入，請再試一次。',
     apple_sign_in_disabled: '目前無法使用 Apple 登入，請改用電子郵件。',

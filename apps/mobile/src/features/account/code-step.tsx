@@ -31,6 +31,8 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
   const form = useForm({
     resolver: zodResolver(authEndpoints.signInWithEmail.body),
     defaultValues: { email, language, code: '' },
+    // A code that is still being typed is not wrong.
+    reValidateMode: 'onSubmit',
   });
   const { isSubmitting } = form.formState;
 
