@@ -25,7 +25,7 @@ export interface ActiveIncident {
   /** Null for a text-only incident. */
   footprint: IncidentFootprint | null;
   /** The public incident, serialized once for all recipients. */
-  json: Uint8Array;
+  json: string;
   revision: IncidentRevision;
   /** Of the public fields that `revision` lacks. */
   contentHash: string;
@@ -61,8 +61,7 @@ function toActiveIncident(row: IncidentRow): ActiveIncident {
     authorId: row.authorId,
     expiresAt,
     footprint: incident.lat === null ? null : getIncidentFootprint(incident),
-    // A small `Buffer` is a slice of a shared pool, all of which it would keep alive.
-    json: new TextEncoder().encode(serializeIncident(incident)),
+    json: serializeIncident(incident),
     revision: [id, thankCount, clearedVoteCount, updatedAt, expiresAt],
     contentHash: hash('sha256', JSON.stringify(content), 'base64'),
   };
@@ -70,9 +69,7 @@ function toActiveIncident(row: IncidentRow): ActiveIncident {
 
 function isPublicChange({ previous, current }: IncidentChange): boolean {
   if (previous === undefined || current === undefined) return previous !== current;
-  return (
-    previous.authorId !== current.authorId || Buffer.compare(previous.json, current.json) !== 0
-  );
+  return previous.authorId !== current.authorId || previous.json !== current.json;
 }
 
 export function createActiveIncidents(database: Database, clock: Clock): ActiveIncidents {

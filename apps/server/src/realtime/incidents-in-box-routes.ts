@@ -39,7 +39,7 @@ export function registerIncidentsInBoxRoute(
       { boxes, topics, blockedUserIds: viewer?.blockedUserIds ?? [] },
       resumeVersion === undefined ? undefined : { version: resumeVersion, boxes: resumeBbox },
     );
-    const payload = encodeMessage(snapshot);
+    const payload = Buffer.from(encodeMessage(snapshot));
     quota.consumeBytes(address, payload.length);
     reply.type('application/json; charset=utf-8');
     return payload;

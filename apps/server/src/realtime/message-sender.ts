@@ -6,7 +6,11 @@ import type { RealtimeLimits } from './realtime-limits.ts';
 import type { RealtimeMetrics } from './realtime-metrics.ts';
 
 export interface MessageSender {
-  sendPayload(socket: WebSocket, payload: Buffer): void;
+  /**
+   * Pass a `Buffer` only for many recipients. Its native memory is not freed until a garbage
+   * collection, so one per snapshot would fragment the process's memory.
+   */
+  sendPayload(socket: WebSocket, payload: Buffer | string): void;
   closeWithError(socket: WebSocket, error: ApiError): void;
   /** Call it when `socket` has closed. */
   releaseSocket(socket: WebSocket): void;
@@ -48,13 +52,13 @@ export function createMessageSender(
     }
   }
 
-  function sendPayload(socket: WebSocket, payload: Buffer): void {
+  function sendPayload(socket: WebSocket, payload: Buffer | string): void {
     if (socket.readyState !== WebSocket.OPEN) return;
     socket.send(payload, TEXT_FRAME);
     const { bufferedAmount } = socket;
     if (bufferedAmount === 0) return;
     // One message may exceed the limit, so that a snapshot of any size can be delivered.
-    if (bufferedAmount - payload.length > limits.maxBufferedBytesPerConnection) {
+    if (bufferedAmount - Buffer.byteLength(payload) > limits.maxBufferedBytesPerConnection) {
       return terminateSlowClient(socket);
     }
     recordBufferedBytes(socket, bufferedAmount);

@@ -89,7 +89,8 @@ export function createSubscriptionHub(
         if (countChanges(difference) === 0) continue;
         const key = getDifferenceKey(difference);
         group.payload =
-          payloadByKey.get(key) ?? encodeMessage({ type: 'changes', version, ...difference });
+          payloadByKey.get(key) ??
+          Buffer.from(encodeMessage({ type: 'changes', version, ...difference }));
         payloadByKey.set(key, group.payload);
         deliveryCount += countChanges(difference) * group.subscriberCount;
       }
@@ -101,7 +102,7 @@ export function createSubscriptionHub(
       metrics.deliveries.inc(deliveryCount);
     },
     broadcastMessage(message, topic) {
-      const payload = encodeMessage(message);
+      const payload = Buffer.from(encodeMessage(message));
       for (const [socket, { view }] of groupBySocket) {
         if (topic === undefined || view.topics.includes(topic)) sender.sendPayload(socket, payload);
       }

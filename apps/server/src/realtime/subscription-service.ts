@@ -73,8 +73,9 @@ export function createSubscriptionService({
 }: SubscriptionDependencies): SubscriptionService {
   function sendReply(connection: Connection, message: OutgoingMessage): void {
     const payload = encodeMessage(message);
-    connection.replyByteCount += payload.length;
-    quota.consumeBytes(connection.address, payload.length);
+    const byteCount = Buffer.byteLength(payload);
+    connection.replyByteCount += byteCount;
+    quota.consumeBytes(connection.address, byteCount);
     sender.sendPayload(connection.socket, payload);
   }
 
