@@ -19,7 +19,7 @@ test('the long code signs in after wrong codes have disabled the short one', asy
     await codeField.fill(`${(Number(code[0]) + offset) % 10}${code.slice(1)}`);
     await refusal;
     await expect(page.getByText('That code is wrong')).toBeVisible();
-    await expect(page.getByRole('progressbar')).toBeHidden();
+    await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
   }
   await codeField.fill(code);
   const instruction = page.getByText('enter the 16-digit code');
