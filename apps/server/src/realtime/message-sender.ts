@@ -26,6 +26,12 @@ export function createMessageSender(
   // The sizes at each socket's last write. They are upper bounds, because sockets drain silently.
   const bufferedBytesBySocket = new Map<WebSocket, number>();
   let totalBufferedBytes = 0;
+  // `bufferedAmount` counts a queued string by its length. These are the bytes beyond that.
+  const uncountedBytesBySocket = new WeakMap<WebSocket, number>();
+  const getUncountedBytes = (socket: WebSocket): number =>
+    socket.bufferedAmount === 0 ? 0 : (uncountedBytesBySocket.get(socket) ?? 0);
+  const getBufferedBytes = (socket: WebSocket): number =>
+    socket.bufferedAmount + getUncountedBytes(socket);
 
   function recordBufferedBytes(socket: WebSocket, byteCount: number): void {
     totalBufferedBytes += byteCount - (bufferedBytesBySocket.get(socket) ?? 0);
@@ -42,7 +48,7 @@ export function createMessageSender(
   /** Frees half of the node's limit, largest buffers first, so that it runs rarely. */
   function reduceBufferedBytes(): void {
     for (const socket of bufferedBytesBySocket.keys()) {
-      recordBufferedBytes(socket, socket.bufferedAmount);
+      recordBufferedBytes(socket, getBufferedBytes(socket));
     }
     for (const [socket] of [...bufferedBytesBySocket].sort(
       (first, second) => second[1] - first[1],
@@ -54,14 +60,17 @@ export function createMessageSender(
 
   function sendPayload(socket: WebSocket, payload: Buffer | string): void {
     if (socket.readyState !== WebSocket.OPEN) return;
+    const uncountedBytes = getUncountedBytes(socket);
     socket.send(payload, TEXT_FRAME);
-    const { bufferedAmount } = socket;
-    if (bufferedAmount === 0) return;
+    if (socket.bufferedAmount === 0) return;
+    const payloadBytes = Buffer.byteLength(payload);
+    uncountedBytesBySocket.set(socket, uncountedBytes + payloadBytes - payload.length);
+    const bufferedBytes = getBufferedBytes(socket);
     // One message may exceed the limit, so that a snapshot of any size can be delivered.
-    if (bufferedAmount - Buffer.byteLength(payload) > limits.maxBufferedBytesPerConnection) {
+    if (bufferedBytes - payloadBytes > limits.maxBufferedBytesPerConnection) {
       return terminateSlowClient(socket);
     }
-    recordBufferedBytes(socket, bufferedAmount);
+    recordBufferedBytes(socket, bufferedBytes);
     if (totalBufferedBytes > limits.maxBufferedBytesPerNode) reduceBufferedBytes();
   }
 

@@ -2,7 +2,13 @@ import { IDLE_TIMEOUT_MS } from '@traffic/core/api/realtime';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { insertIncident } from '../support/incident-rows.ts';
 import { createTestContext } from '../support/test-context.ts';
-import { startRealtimeNode, TAIPEI_BOX, waitUntil } from './realtime-node.ts';
+import {
+  startRealtimeNode,
+  TAICHUNG,
+  TAICHUNG_BOX,
+  TAIPEI_BOX,
+  waitUntil,
+} from './realtime-node.ts';
 
 const context = await createTestContext();
 afterAll(() => context.close());
@@ -99,6 +105,18 @@ test.each([{ maxBufferedBytesPerConnection: 1_000_000 }, { maxBufferedBytesPerNo
     expect(await node.metrics.metrics()).toContain('{reason="slow_client"} 1');
   },
 );
+
+test('counts a buffered snapshot in bytes, not in characters', async () => {
+  await context.database.updateTable('incidents').set({ status: 'removed' }).execute();
+  await insertIncident(context, { ...TAICHUNG, text: '路'.repeat(4_000_000) });
+  const node = await startRealtimeNode(context, { limits: { maxBufferedBytesPerNode: 8_000_000 } });
+  const client = await node.openClient();
+  client.socket.pause();
+  client.sendSubscribe({ boxes: [TAICHUNG_BOX] });
+  await expect
+    .poll(() => node.metrics.metrics(), { timeout: 10_000 })
+    .toContain('{reason="slow_client"} 1');
+});
 
 test('closes connections with the service restart code at shutdown', async () => {
   const node = await startRealtimeNode(context);
