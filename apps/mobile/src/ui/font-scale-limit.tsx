@@ -22,13 +22,15 @@ export function useIsLargeText(): boolean {
 }
 
 /** For signs and controls that a driver must see without scrolling. */
-export function DrivingFontScaleLimit({ children }: { children: ReactNode }): ReactNode {
+export function DrivingFontScaleLimit({
+  layoutSize = DRIVING_LAYOUT_SIZE,
+  children,
+}: {
+  layoutSize?: typeof DRIVING_LAYOUT_SIZE;
+  children: ReactNode;
+}): ReactNode {
   const { width, height } = useWindowDimensions();
-  const scale = Math.min(
-    width / DRIVING_LAYOUT_SIZE.width,
-    height / DRIVING_LAYOUT_SIZE.height,
-    MAX_FONT_SCALE,
-  );
+  const scale = Math.min(width / layoutSize.width, height / layoutSize.height, MAX_FONT_SCALE);
   return <FontScaleLimit value={Math.max(scale, 1)}>{children}</FontScaleLimit>;
 }
 

@@ -54,7 +54,6 @@ export function Row({ trailing, onPress, testID, ...content }: RowProps): ReactN
   return (
     <Container {...(onPress && { onPress })} style={styles.row} testID={testID}>
       <RowContent {...content} />
-
       {trailing ?? (hasChevron && <Icon glyph={ChevronRight} size={20} color="secondaryText" />)}
     </Container>
   );

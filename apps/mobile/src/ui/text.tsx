@@ -52,14 +52,7 @@ export function Text({
   ...props
 }: ColoredTextProps & { variant?: keyof typeof TEXT_VARIANTS }): ReactNode {
   const { fontWeight, ...metrics } = TEXT_VARIANTS[variant];
-  return (
-    <ScaledText
-      {...metrics}
-
-      style={[{ fontWeight }, style]}
-      {...props}
-    />
-  );
+  return <ScaledText {...metrics} style={[{ fontWeight }, style]} {...props} />;
 }
 
 /** A distance, kilometre, speed, count or code, in the sign typeface. */

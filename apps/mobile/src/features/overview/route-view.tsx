@@ -113,7 +113,6 @@ const styles = StyleSheet.create({
   view: { flex: 1, gap: SPACING.sm, marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
   controls: { gap: SPACING.sm },
   inlineControls: { flexDirection: 'row' },
-
   route: {
     flexGrow: 1,
     flexShrink: 1,

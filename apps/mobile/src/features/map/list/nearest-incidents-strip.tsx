@@ -1,8 +1,8 @@
 import { formatIncidentTitle } from '@traffic/core/incidents/incident-text';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../i18n/language-context';
-import { FontScaleLimit } from '../../../ui/font-scale-limit';
+import { DrivingFontScaleLimit } from '../../../ui/font-scale-limit';
 import { KindIcon } from '../../../ui/kind-icon';
 import { CONTROL_SIZE, SPACING } from '../../../ui/theme';
 import { useAlertView } from '../../driving/use-alert-view';
@@ -16,10 +16,8 @@ export function NearestIncidentsStrip(): ReactNode {
   const language = useLanguage();
   const formatDistance = useDistanceFormatter();
   const nearestIncidents = useAlertView((view) => view.nearestIncidents);
-  const { width, height } = useWindowDimensions();
-  const scale = Math.min(width / MIN_WINDOW_SIZE.width, height / MIN_WINDOW_SIZE.height);
   return (
-    <FontScaleLimit value={Math.max(scale, 1)}>
+    <DrivingFontScaleLimit layoutSize={MIN_WINDOW_SIZE}>
       <View style={styles.strip} testID="nearest-strip">
         {nearestIncidents.map(({ incident, distanceM }) => {
           const distance = formatDistance(distanceM);
@@ -37,7 +35,7 @@ export function NearestIncidentsStrip(): ReactNode {
           );
         })}
       </View>
-    </FontScaleLimit>
+    </DrivingFontScaleLimit>
   );
 }
 
