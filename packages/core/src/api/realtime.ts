@@ -16,7 +16,7 @@ export const SUBSCRIPTION_PATH = '/v1/subscription';
 export const INCIDENTS_IN_BOX_PATH = '/v1/incidents';
 
 /** The server closes a connection whose client has sent nothing for this long. */
-export const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+export const IDLE_TIMEOUT_MS = 4 * MINUTE_MS;
 
 const MAX_BOX_COUNT = 2;
 const MAX_BOX_SPAN_DEGREES = 10;

@@ -5,7 +5,6 @@
  * the owner calls `checkDeadlines` about once a second.
  */
 import { ApiError } from '../api/errors.ts';
-import { IDLE_TIMEOUT_MS } from '../api/realtime.ts';
 import type { BoundingBox } from '../geo/geometry.ts';
 import { MINUTE_MS, SECOND_MS, type Clock } from '../time/clock.ts';
 import { ResumeError, type IncidentCache } from './incident-cache.ts';
@@ -43,6 +42,7 @@ const MAX_BACKOFF_MS = 30 * SECOND_MS;
 /** The time that a socket gets to connect before polling starts. */
 const FALLBACK_DELAY_MS = 2 * SECOND_MS;
 const UPGRADE_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const MAX_SUSPENSION_MS = 2 * MINUTE_MS;
 /** An older cache could date from before a database restore, which reuses versions. */
 const MAX_RESUME_AGE_MS = 10 * MINUTE_MS;
 
@@ -157,9 +157,9 @@ export function createRealtimeClient(options: RealtimeClientOptions): RealtimeCl
     const nowMs = clock.now();
     const elapsedMs = nowMs - checkedAtMs;
     checkedAtMs = nowMs;
-    // After a suspension the server has closed the socket, and a clock that was set back has
+    // After a long suspension the socket is probably closed, and a clock that was set back has
     // postponed every deadline.
-    if (elapsedMs > IDLE_TIMEOUT_MS || elapsedMs < -SECOND_MS) restartConnection();
+    if (elapsedMs > MAX_SUSPENSION_MS || elapsedMs < -SECOND_MS) restartConnection();
 
     if (subscription === null && nowMs >= reconnectAtMs) subscription = openSubscription();
     subscription?.checkDeadlines();

@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { ApiError } from '../../src/api/errors.ts';
+import { IDLE_TIMEOUT_MS } from '../../src/api/realtime.ts';
 import { TAIWAN_BOX } from '../../src/geo/geometry.ts';
 import { createRealtimeClient } from '../../src/realtime/realtime-client.ts';
 import { buildIncident } from '../support/incident-factory.ts';
@@ -97,6 +98,28 @@ describe('boxes', () => {
   });
 });
 
+test.each([1, 59, 60])(
+  'keeps a busy connection alive when its timer runs every %i s',
+  (periodS) => {
+    const { client, clock, sockets } = createLiveHarness();
+    const { status } = buildSnapshot();
+    const pingGapsMs = [];
+    let sentAtMs = clock.now();
+    for (let elapsedS = 1; elapsedS <= 3600; elapsedS++) {
+      clock.timeMs += 1000;
+      sockets[0].emitMessage({ type: 'status', status });
+      if (elapsedS % periodS === 0) client.checkDeadlines();
+      if (sockets[0].sentMessages.pop()?.type !== 'ping') continue;
+      sockets[0].emitMessage({ type: 'pong', status });
+      pingGapsMs.push(clock.now() - sentAtMs);
+      sentAtMs = clock.now();
+    }
+    expect(pingGapsMs.length).toBeGreaterThanOrEqual(15);
+    expect(Math.min(...pingGapsMs)).toBeGreaterThanOrEqual(180_000);
+    expect(Math.max(...pingGapsMs)).toBeLessThan(IDLE_TIMEOUT_MS);
+  },
+);
+
 describe('reconnection', () => {
   test.each([
     [0.99, [3, 6, 12, 24, 30, 30]],
@@ -133,7 +156,7 @@ describe('reconnection', () => {
     expect(sockets[2].sentMessages[0]).not.toHaveProperty('resume');
   });
 
-  test.each([600_000, -600_000])('reconnects at once after the clock jumps by %i ms', (jumpMs) => {
+  test.each([121_000, -600_000])('reconnects at once after the clock jumps by %i ms', (jumpMs) => {
     const { sockets, clock, advanceSeconds } = createLiveHarness();
     clock.timeMs += jumpMs;
     advanceSeconds(1);
