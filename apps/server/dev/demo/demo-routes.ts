@@ -94,7 +94,7 @@ export const DEMO_ROUTES: Record<DemoRouteName, DemoRoute> = {
     centreline: cityCentreline,
     directions: ['east', 'west'],
     carriagewayOffsetM: 6,
-    attributes: { roadClass: 'trunk', ref: '64', isBridge: true, layer: 1 },
+    attributes: { roadClass: 'trunk', ref: '64' },
     interchanges: [],
   },
   台4線: {

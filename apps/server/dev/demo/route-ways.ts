@@ -38,7 +38,7 @@ function generateCarriageway(route: DemoRoute, side: Side): DemoWay[] {
     const isTunnel = tunnel !== undefined && middleKm > tunnel.startKm && middleKm < tunnel.endKm;
     return {
       ...attributes,
-      ...(isTunnel && { isTunnel, name: tunnel.name, layer: -1 }),
+      ...(isTunnel && { isTunnel, name: tunnel.name }),
       isOneWay: carriagewayOffsetM > 0,
       positions: side === 1 ? positions : positions.reverse(),
     };

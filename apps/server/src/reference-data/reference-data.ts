@@ -19,12 +19,10 @@ export interface ReferenceWay {
   otherNames?: string[];
   isLink?: boolean;
   isOneWay?: boolean;
-  isBridge?: boolean;
   isTunnel?: boolean;
   isRoundabout?: boolean;
   /** Defaults to false on motorways and trunk roads. */
   isScooterAllowed?: boolean;
-  layer?: number;
 }
 
 export interface ReferenceMilepost extends Position {

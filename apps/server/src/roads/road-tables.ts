@@ -12,11 +12,9 @@ export interface WayTable {
   isLink: boolean;
   /** Traffic follows the order of the vertices. */
   isOneWay: boolean;
-  isBridge: boolean;
   isTunnel: boolean;
   isRoundabout: boolean;
   isScooterAllowed: boolean;
-  layer: number;
   /** As tagged, such as `1;106甲`. */
   ref: string | null;
   /** The way's own name, such as 雪山隧道. */

@@ -13,7 +13,7 @@ const NODE_IDS = NODES.map(({ id }) => id);
 const OSM_FILE = encodeOsmFile(
   NODES,
   [
-    { highway: 'motorway', ref: '1', 'bridge:name': '大安溪橋', bridge: 'viaduct', layer: '2' },
+    { highway: 'motorway', ref: '1', 'bridge:name': '大安溪橋' },
     { highway: 'primary_link', oneway: '-1' },
     { highway: 'service', name: '中山路5巷' },
     { highway: 'service', service: 'driveway' },
@@ -61,8 +61,6 @@ test('reads only the roads of an OpenStreetMap file, without nodes that it lacks
       osmWayId: 1,
       roadClass: 'motorway',
       isOneWay: true,
-      isBridge: true,
-      layer: 2,
       otherNames: ['大安溪橋'],
       nodeIds: NODE_IDS,
     },

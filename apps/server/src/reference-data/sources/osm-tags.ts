@@ -20,9 +20,7 @@ export const WAY_TAG_KEYS = [
   'name:en',
   'oneway',
   'junction',
-  'bridge',
   'tunnel',
-  'layer',
   'motorroad',
   'motorcycle',
   'moped',
@@ -63,10 +61,8 @@ export function parseWayTags(tags: WayTags): WayAttributes | null {
       tags.oneway === undefined
         ? isRoundabout || highway === 'motorway'
         : ['yes', 'true', '1', '-1'].includes(tags.oneway),
-    isBridge: isTagSet(tags.bridge),
     isTunnel: isTagSet(tags.tunnel),
     isRoundabout,
     isScooterAllowed: parseScooterAccess(tags),
-    layer: /^-?\d$/.test(tags.layer ?? '') ? Number(tags.layer) : 0,
   };
 }
