@@ -3,7 +3,7 @@ import { PROTOCOL_VERSION, SUBSCRIPTION_PATH } from '@traffic/core/api/realtime'
 import { TAIWAN_BOX } from '@traffic/core/geo/geometry';
 import { afterAll, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { waitUntil } from '../realtime/realtime-node.ts';
+import { waitForListener, waitUntil } from '../realtime/realtime-node.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createCommunityFixtures, createTestAdapters } from './test-community.ts';
 
@@ -14,6 +14,7 @@ export async function startWholeServer(adapterOverrides = {}, options = {}) {
   const adapters = { ...(await createTestAdapters()), ...adapterOverrides };
   const server = await startTestServer(adapters, options);
   afterAll(() => server.close());
+  await waitForListener(server.pool);
 
   /** Subscribes to all of Taiwan until the end of the test. */
   async function openSubscription(token?: string) {

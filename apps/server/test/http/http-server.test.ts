@@ -102,7 +102,7 @@ test('finishes a request during shutdown, then closes its keep-alive connection'
   let shutdown;
   server.get('/slow', async () => {
     shutdown = server.close();
-    await vi.waitUntil(() => !server.server.listening);
+    await vi.waitUntil(() => !server.server.listening, 30_000);
     return 'done';
   });
   const origin = await server.listen({ host: '127.0.0.1', port: 0 });

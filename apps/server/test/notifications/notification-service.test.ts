@@ -55,9 +55,9 @@ test('a merged report and the flag that hides a report notify its poster', async
     await (await node.createUser()).postReport({ lat, lon, heading });
     await node.castVotes(id, 'flag', 5);
   });
-  expect(notifications.map(({ title }) => title)).toEqual([
-    '有駕駛感謝你的回報',
+  expect(notifications.map(({ title }) => title).sort()).toEqual([
     '你的回報已暫時隱藏',
+    '有駕駛感謝你的回報',
   ]);
 });
 

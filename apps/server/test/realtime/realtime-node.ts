@@ -7,7 +7,9 @@ import {
 import { Registry } from 'prom-client';
 import { onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { VIEWER_CHANGES_CHANNEL } from '../../src/auth/viewer-directory.ts';
 import { createDatabase, createPool } from '../../src/database/database.ts';
+import { LISTENER_APPLICATION_NAME } from '../../src/database/notification-listener.ts';
 import { createHttpServer } from '../../src/http/http-server.ts';
 import { registerRealtime } from '../../src/realtime/register-realtime.ts';
 
@@ -17,6 +19,24 @@ export const TAICHUNG = { lat: 24.15, lon: 120.67 };
 
 export const waitUntil = <Result>(check: () => Result) =>
   vi.waitUntil(check, { timeout: 30_000, interval: 10 });
+
+/**
+ * A node opens its LISTEN connection in the background. Until then it misses notifications, and
+ * then it reads everything again. Returns the PostgreSQL process id of that connection.
+ */
+export function waitForListener(pool) {
+  // The statement for the last channel, or the probe that follows it.
+  const statements = [`LISTEN "${VIEWER_CHANGES_CHANNEL}"`, 'SELECT 1'];
+  return waitUntil(async () => {
+    const { rows } = await pool.query(
+      `SELECT pid FROM pg_stat_activity
+       WHERE datname = current_database() AND application_name = $1
+         AND state = 'idle' AND query = ANY($2)`,
+      [LISTENER_APPLICATION_NAME, statements],
+    );
+    return rows[0]?.pid;
+  });
+}
 
 /** Starts a node on the database of a test context, until the end of the test. */
 export async function startRealtimeNode(context, { limits = {}, url = context.databaseUrl } = {}) {

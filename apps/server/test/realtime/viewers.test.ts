@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { VIEWER_CHANGES_CHANNEL } from '../../src/auth/viewer-directory.ts';
-import { LISTENER_APPLICATION_NAME } from '../../src/database/notification-listener.ts';
 import { insertIncident } from '../support/incident-rows.ts';
 import { createTestContext } from '../support/test-context.ts';
-import { startRealtimeNode, waitUntil } from './realtime-node.ts';
+import { startRealtimeNode, waitForListener } from './realtime-node.ts';
 
 const context = await createTestContext();
 afterAll(() => context.close());
@@ -19,8 +18,9 @@ const notifyViewerChange = () =>
 
 async function subscribeViewer(viewer) {
   const node = await startRealtimeNode(context);
+  const listenerPid = await waitForListener(context.pool);
   node.viewerByToken.set('token', viewer);
-  return { node, client: await node.subscribeClient({ token: 'token' }) };
+  return { node, listenerPid, client: await node.subscribeClient({ token: 'token' }) };
 }
 
 test("a block removes the poster's reports for the blocker alone, and an unblock restores them", async () => {
@@ -66,21 +66,15 @@ test("closes the subscription of a revoked authentication session, and not the u
 });
 
 test('detects a revocation that happened while the LISTEN connection was down', async () => {
-  const { node, client } = await subscribeViewer(VIEWER);
-  await waitUntil(async () => {
-    const { rowCount } = await context.pool.query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND application_name = $1`,
-      [LISTENER_APPLICATION_NAME],
-    );
-    return rowCount > 0;
-  });
+  const { node, listenerPid, client } = await subscribeViewer(VIEWER);
+  await context.pool.query('SELECT pg_terminate_backend($1)', [listenerPid]);
   node.viewerByToken.delete('token');
   expect((await client.takeMessage('error')).code).toBe('unauthenticated');
 });
 
 test('detects a revocation that happened while the token was being verified', async () => {
   const node = await startRealtimeNode(context);
+  await waitForListener(context.pool);
   node.viewerDirectory.findViewerByToken = async () => {
     await node.synchronize();
     return VIEWER;
