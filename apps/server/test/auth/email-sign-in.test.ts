@@ -69,7 +69,8 @@ test('the response and the message are the same with and without an account', as
   for (const email of [user.email, 'no-account@example.com']) {
     const response = await signedOut.requestEmailCode({ email, language: 'en' });
     const [code, subject] = messages.at(-1).subject.split(/(?<=^\d{6})/);
-    results.push({ response, subject, refusal: await verifyCode(email, getWrongCode(code)) });
+    const text = messages.at(-1).text.replace(/\d/g, '0');
+    results.push({ response, subject, text, refusal: await verifyCode(email, getWrongCode(code)) });
   }
   expect(results[0]).toEqual(results[1]);
   expect(results[0].subject).toBe(' is your Traffic Alert sign-in code');
@@ -224,9 +225,9 @@ describe('after strangers have exhausted the limits of an address', () => {
 });
 
 test.each([
-  ['email_send_limit_reached', sendCode],
-  ['email_attempt_limit_reached', (email, client) => verifyCode(email, '000000', client)],
-])('an IPv6 /64 gets %s after 1000 requests', async (errorCode, sendRequest) => {
+  ['email_send_limit_reached', 200, sendCode],
+  ['email_attempt_limit_reached', 400, (email, client) => verifyCode(email, '000000', client)],
+])('an IPv6 /64 gets %s after 1000 requests', async (errorCode, statusWithinLimit, sendRequest) => {
   clock.advanceTime(DAY_MS);
   const sendFrom = (address, name) => sendRequest(`${name}@example.com`, createClientAt(address));
   await community.runJob('delete-expired-rows');
@@ -234,9 +235,9 @@ test.each([
   await community.pool.query(`
     INSERT INTO rate_limit_events (key_hash, expires_at)
     SELECT key_hash, expires_at FROM rate_limit_events, generate_series(1, 998)`);
-  expect((await sendFrom('2001:db8::2', 'b')).code).not.toBe(errorCode);
+  expect((await sendFrom('2001:db8::2', 'b')).statusCode).toBe(statusWithinLimit);
   expect((await sendFrom('2001:db8::3', 'c')).code).toBe(errorCode);
-  expect((await sendFrom('2001:db8:0:1::1', 'd')).code).not.toBe(errorCode);
+  expect((await sendFrom('2001:db8:0:1::1', 'd')).statusCode).toBe(statusWithinLimit);
 });
 
 test('an SMTP refusal uses none of the send limit, and is logged without the address', async () => {

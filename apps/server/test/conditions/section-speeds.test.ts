@@ -79,18 +79,18 @@ test('makes no request within 40 seconds of the previous one, even a failed one'
 });
 
 test.each([
-  ['a web page', () => '<html><body>Denied</body></html>'],
-  ['an empty body', () => ''],
-  ['a truncated file', () => formatLiveTraffic([['1-south-0', 100]]).slice(0, -25)],
-  ['an old file', () => formatLiveTraffic([['1-south-0', 100, HOUR_MS]])],
-])('after %s, the previous speeds stay until they are stale', async (_form, getBody) => {
+  ['a web page', () => '<html><body>Denied</body></html>', 'has no LiveTrafficList'],
+  ['an empty body', () => '', 'Start tag expected'],
+  ['a truncated file', () => formatLiveTraffic([['1-south-0', 100]]).slice(0, -25), 'Closing tag'],
+  ['an old file', () => formatLiveTraffic([['1-south-0', 100, HOUR_MS]]), 'is recent'],
+])('after %s, the previous speeds stay until they are stale', async (_form, getBody, message) => {
   await pollSpeeds(formatLiveTraffic([['1-south-0', 25]]));
   clock.advanceTime(MINUTE_MS);
-  await expect(pollSpeeds(getBody())).rejects.toThrow();
+  await expect(pollSpeeds(getBody())).rejects.toThrow(message);
   const speeds = await readSectionSpeeds(database);
   expect(getSectionSpeedKmh(speeds, '1-south-0', clock.now())).toBe(25);
   expect(getSectionSpeedKmh(speeds, '1-south-0', clock.now() + 10 * MINUTE_MS)).toBeNull();
-  expect(await context.metrics.metrics()).toContain('section_speeds_age_seconds 60');
+  expect(await context.metrics.metrics()).toMatch(/^section_speeds_age_seconds 60$/m);
 });
 
 test('limits the duration and the size of a response', async () => {

@@ -1,17 +1,19 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { incidentSchema } from '@traffic/core/api/incident';
 import { getDistanceM } from '@traffic/core/geo/geometry';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { DAY_MS } from '@traffic/core/time/clock';
+import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { getDemoPose } from '../../dev/demo/demo-routes.ts';
 import { getFeedUpdatedAt } from '../../src/feed/feed-state-repository.ts';
 import { toPublicIncident } from '../../src/incidents/public-incident.ts';
+import { createTemporaryDirectory } from '../community/temporary-directory.ts';
 import { createFakeTrafficFeed } from './fake-traffic-feed.ts';
 import { buildItem } from './police-records.ts';
 import { createPollHarness, toDate } from './poll-harness.ts';
 
+const directory = await createTemporaryDirectory();
 const harness = await createPollHarness();
 const { pollItems, pollWith, listIncidents, setTime, runMinuteJobs, getVersion, metrics } = harness;
 
@@ -111,16 +113,21 @@ describe('polling', () => {
     setTime('09:58');
     await pollItems(accident, { ...notices[0], modDttm: '2026-03-09 00:00:00.0' });
     expect(await getFeedUpdatedAt(harness.database)).toBe(toDate('07:58').getTime());
-    expect(await metrics.metrics()).toContain('feed_age_seconds 7200');
+    expect(await metrics.metrics()).toMatch(/^feed_age_seconds 7200$/m);
   });
 
   test('deletes a record 30 days after it left the feed', async () => {
     await pollItems(accident, ...notices);
     await pollItems(...notices);
-    harness.clock.setTime('2026-04-02T08:00:00+08:00');
-    await harness.runJob('delete-old-feed-records');
-    const rows = await harness.database.selectFrom('feedRecords').select('officialRef').execute();
-    expect(rows.map(({ officialRef }) => officialRef).sort()).toEqual(['N1', 'N2', 'N3']);
+    for (const [delayMs, expectedRefs] of [
+      [30 * DAY_MS, [accident.UID, 'N1', 'N2', 'N3']],
+      [1, ['N1', 'N2', 'N3']],
+    ]) {
+      harness.clock.advanceTime(delayMs);
+      await harness.runJob('delete-old-feed-records');
+      const rows = await harness.database.selectFrom('feedRecords').select('officialRef').execute();
+      expect(rows.map(({ officialRef }) => officialRef).sort()).toEqual(expectedRefs);
+    }
   });
 });
 
@@ -135,8 +142,6 @@ describe('structured items', () => {
   };
 
   async function pollFile(...items) {
-    const directory = await mkdtemp(path.join(tmpdir(), 'traffic-feed-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
     const filePath = path.join(directory, 'feed.json');
     await writeFile(filePath, JSON.stringify(items));
     await pollWith(createFakeTrafficFeed(filePath).fetchResponse);

@@ -20,9 +20,9 @@ http.get('/v1/failure/:x', (request) => {
 });
 http.get('/v1/twice/:x', (_request, reply) => void reply.send('first').send('second'));
 
-/** Omits the numbers that could equal a private value by chance. */
+/** Omits the fields and stack frames that could contain a private value by chance. */
 function getLogText() {
-  return lines.join('').replace(/"(time|pid)":\d+|"hostname":"[^"]*"|"stack":"[^"]*"/g, '');
+  return lines.join('').replace(/"(time|pid)":\d+|"hostname":"[^"]*"| {4}at [^"\\]*/g, '');
 }
 
 test.each([
@@ -65,6 +65,7 @@ test("keeps a database error's code and stack, and drops its values", () => {
     message: 'invalid input syntax for type uuid: [value]',
     stack: expect.stringContaining('request-logs.test.ts'),
   });
+  expect(serializeError(error).stack).not.toContain('"Private"');
 });
 
 test('keeps only the origin of a URL', () => {

@@ -18,10 +18,10 @@ test('finds every item that a linear scan finds, and no removed item', async () 
     fc.property(fc.array(boxArbitrary, { minLength: 20 }), boxArbitrary, (boxes, query) => {
       const index = createGridIndex(16);
       for (const box of boxes) index.addItem(box, [box]);
-      for (const box of boxes.splice(0, 5)) index.removeItem(box, [box]);
+      for (const box of boxes.slice(0, 5)) index.removeItem(box, [box]);
       const isMatch = (box) => areBoxesIntersecting(box, query);
       const matches = [...index.findCandidates([query])].filter(isMatch);
-      expect(new Set(matches)).toEqual(new Set(boxes.filter(isMatch)));
+      expect(new Set(matches)).toEqual(new Set(boxes.slice(5).filter(isMatch)));
     }),
     { seed: 1 },
   );

@@ -1,4 +1,4 @@
-import { assert, array, asyncProperty, constantFrom, nat, record } from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { runInParallel } from '../community/api-client.ts';
 import { createTestCommunity } from '../community/test-community.ts';
@@ -39,16 +39,16 @@ const INVARIANTS = [
 ];
 
 test('counters, status and expiry follow from the vote rows after any parallel operations', async () => {
-  const operation = record({
-    name: constantFrom(...Object.keys(OPERATIONS)),
-    firstUserIndex: nat(USER_COUNT - 1),
-    reportIndex: nat(2),
+  const operation = fc.record({
+    name: fc.constantFrom(...Object.keys(OPERATIONS)),
+    firstUserIndex: fc.nat(USER_COUNT - 1),
+    reportIndex: fc.nat(2),
   });
-  const rounds = array(array(operation, { minLength: 1, maxLength: 3 }), {
+  const rounds = fc.array(fc.array(operation, { minLength: 1, maxLength: 3 }), {
     minLength: 5,
     maxLength: 6,
   });
-  const property = asyncProperty(rounds, async (operationRounds) => {
+  const property = fc.property(rounds, async (operationRounds) => {
     const users = await runInParallel(USER_COUNT, () => community.createUser());
     const position = community.createPosition();
     const incidentIds = new Set([await users.at(-1).postReport(position)]);
@@ -66,5 +66,8 @@ test('counters, status and expiry follow from the vote rows after any parallel o
       }
     }
   });
-  await assert(property, { seed: 4, numRuns: 10 });
+  await fc.assert(property, { seed: 4, numRuns: 10 });
+  // The invariants would also hold if every operation were refused.
+  expect(await community.countRows(`votes WHERE type = 'flag'`)).toBeGreaterThan(0);
+  expect(await community.countRows(`incidents WHERE status = 'merged'`)).toBeGreaterThan(0);
 });

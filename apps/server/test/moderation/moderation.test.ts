@@ -62,7 +62,7 @@ test('a report restored after its lifetime is expired', async () => {
 test('a removal is final, even when a flagger is suspended later', async () => {
   const { id, flaggers } = await postHiddenReport();
   await moderator.removeIncident(id);
-  await moderator.suspendUser(flaggers[0].id);
+  expect(await moderator.suspendUser(flaggers[0].id)).toEqual({ statusCode: 200 });
   expect((await moderator.restoreIncident(id)).statusCode).toBe(404);
   expect((await getIncidentRow(id)).status).toBe('removed');
   expect(await listAuditEntries(id)).toMatchObject([{ action: 'remove_incident' }]);

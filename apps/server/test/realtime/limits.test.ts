@@ -61,7 +61,7 @@ test.each([
   expect((await node.subscribeClient()).snapshot.type).toBe('snapshot');
 });
 
-test('refuses an address that has used its quota everything but pings', async () => {
+test('answers only pings from an address that has used its quota', async () => {
   const limits = { maxConnectionsPerAddress: 2, windowMs: 600_000 };
   await insertIncident(context, { text: 'a'.repeat(100_000) });
   const node = await startRealtimeNode(context, { limits });
@@ -89,22 +89,23 @@ test('closes a connection that never subscribes, and later one that stops pingin
   expect(await client.closeCode).toBe(1006);
 });
 
-test.each([{ maxBufferedBytesPerConnection: 1_000_000 }, { maxBufferedBytesPerNode: 3_000_000 }])(
-  'drops only the stalled subscriber at %o',
-  async (limits) => {
-    await context.database.updateTable('incidents').set({ status: 'removed' }).execute();
-    const node = await startRealtimeNode(context, { limits });
-    const client = await node.subscribeClient();
-    (await node.subscribeClient()).socket.pause();
-    // The kernel's socket buffers fill before the node buffers anything.
-    while (!(await node.metrics.metrics()).includes('slow_client')) {
-      const { id } = await insertIncident(context, { text: 'a'.repeat(1_000_000) });
-      expect((await client.takeMessage('changes')).incidents[0].id).toBe(id);
-    }
-    expect(await client.takeAllMessages()).toEqual([]);
-    expect(await node.metrics.metrics()).toContain('{reason="slow_client"} 1');
-  },
-);
+test.each([
+  ['connection', { maxBufferedBytesPerConnection: 1_000_000, maxBufferedBytesPerNode: Infinity }],
+  ['node', { maxBufferedBytesPerConnection: Infinity, maxBufferedBytesPerNode: 3_000_000 }],
+])('drops only the stalled subscriber at the limit per %s', async (_scope, limits) => {
+  await context.database.updateTable('incidents').set({ status: 'removed' }).execute();
+  const node = await startRealtimeNode(context, { limits });
+  const client = await node.subscribeClient();
+  (await node.subscribeClient()).socket.pause();
+  // The kernel's socket buffers fill before the node buffers anything.
+  for (let messageCount = 0; messageCount < 100; messageCount++) {
+    if ((await node.metrics.metrics()).includes('slow_client')) break;
+    const { id } = await insertIncident(context, { text: 'a'.repeat(1_000_000) });
+    expect((await client.takeMessage('changes')).incidents[0].id).toBe(id);
+  }
+  expect(await client.takeAllMessages()).toEqual([]);
+  expect(await node.metrics.metrics()).toContain('{reason="slow_client"} 1');
+});
 
 test('counts a buffered snapshot in bytes, not in characters', async () => {
   await context.database.updateTable('incidents').set({ status: 'removed' }).execute();

@@ -72,7 +72,7 @@ test('a failed road lookup gives "Unknown road"', async () => {
   });
 });
 
-test('50 parallel submissions of one queue item make one incident with one photo', async () => {
+test('50 parallel submissions of one offline queue item make one incident with one photo', async () => {
   const clients = await createUserOnBothNodes();
   const photoBase64 = await createPhotoBase64();
   const report = { idempotencyKey: 'queue-item-1', ...createPosition(), photoBase64 };
@@ -99,7 +99,7 @@ test('30 parallel distinct reports by one user make 10', async () => {
 
 test('the limit is a rolling hour that a deletion does not reset and a repeat does not use', async () => {
   const user = await createUser();
-  await user.deleteIncident(await user.postReport());
+  expect(await user.deleteIncident(await user.postReport())).toEqual({ statusCode: 200 });
   clock.advanceTime(20 * MINUTE_MS);
   const reportIds = await runInParallel(9, (index) =>
     user.postReport({ idempotencyKey: `queue-item-${index}` }),

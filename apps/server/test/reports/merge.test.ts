@@ -139,7 +139,7 @@ test.each([
 ])('a merged report does not replace an incident once it has %s', async (_title, endEvent) => {
   const [first, second] = await postSameEvent(2);
   await endEvent(first.reportId);
-  await first.user.deleteIncident(first.reportId);
+  expect(await first.user.deleteIncident(first.reportId)).toEqual({ statusCode: 200 });
   expect((await getIncidentRow(second.reportId)).status).toBe('merged');
 });
 
