@@ -63,7 +63,7 @@ test.each([
   ['某高架道下中正路', 50, { isOnExpressway: false }],
   ['中正路、2A匝道口', 50, { hasRampLimit: true }],
   ['中正路100號前', 50, { isOnExpressway: false, hasRampLimit: false }],
-])('tells the road of %s from its limit of %i', (address, speedLimitKmh, expected) => {
+])('infers the road type of %s from its limit of %i', (address, speedLimitKmh, expected) => {
   const row = { rowNumber: 1, position: null, directionText: '', address, speedLimitKmh };
   expect(describeCamera(row)).toMatchObject(expected);
 });

@@ -2,15 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { INCIDENT_KINDS } from '@traffic/core/api/incident';
-import sharp from 'sharp';
 import { generatePosition } from '../../../../bench/fanout/workload.ts';
+import { createPhotoBase64 } from '../photos/test-images.ts';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_DELAY_MS = 100;
 const WRITE_TIMEOUT_MS = 180_000;
 
-const image = { width: 64, height: 48, channels: 3, background: 'gray' } as const;
-const photoBase64 = (await sharp({ create: image }).jpeg().toBuffer()).toString('base64');
+const photoBase64 = await createPhotoBase64();
 
 export function createWriter({ database, users, subscribedUsers, random, pickOrigin }) {
   const { getFraction, pickItem } = random;

@@ -72,7 +72,7 @@ test('arbitrary text gives valid times and never throws', async () => {
 });
 
 test('character width, spacing and 台/臺 do not change a description', async () => {
-  const widen = (text) =>
+  const toFullWidth = (text) =>
     text.replace(/[!-~]/g, (ascii) => String.fromCharCode(ascii.charCodeAt(0) + 0xfee0));
   const variation = fc.record({
     isWide: fc.boolean(),
@@ -87,7 +87,9 @@ test('character width, spacing and 台/臺 do not change a description', async (
         const comment = phrases.join('');
         const variant = (comment.match(/\d+|./g) ?? []).map((token, index) => {
           const { isWide, isFormal, space } = variations[index % variations.length];
-          return (isWide ? widen(token) : token).replace('台', isFormal ? '臺' : '台') + space;
+          return (
+            (isWide ? toFullWidth(token) : token).replace('台', isFormal ? '臺' : '台') + space
+          );
         });
         const overrides = { roadtype: '道路施工' };
         expect(parseComment(variant.join(''), overrides)).toEqual(parseComment(comment, overrides));

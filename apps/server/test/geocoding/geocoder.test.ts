@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
   getDistanceM,
@@ -10,13 +9,15 @@ import {
 } from '@traffic/core/geo/geometry';
 import { execaNode } from 'execa';
 import * as fc from 'fast-check';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { getCityPosition } from '../../dev/demo/city-grid.ts';
 import { DEMO_ROUTES, getDemoPose } from '../../dev/demo/demo-routes.ts';
 import { createGeocoder } from '../../src/geocoding/geocoder.ts';
+import { createTemporaryDirectory } from '../community/temporary-directory.ts';
 import { buildItem, buildRecord, parseComment } from '../feed/police-records.ts';
 import { createTestContext } from '../support/test-context.ts';
 
+const directory = await createTemporaryDirectory();
 const context = await createTestContext({ hasDemoNetwork: true });
 afterAll(() => context.close());
 const geocoder = createGeocoder(context.database);
@@ -88,7 +89,7 @@ describe('kilometres', () => {
     },
   );
 
-  test('a kilometre with a misplaced decimal point gives way to the named interchange', async () => {
+  test('the named interchange overrides a kilometre with a misplaced decimal point', async () => {
     const location = await geocodeComment('南下在4.9公里 桃園交流道 事故');
     expectPose(location.placement, getDemoPose('國道1號', 'south', getInterchangeKm('桃園')), 100);
   });
@@ -276,8 +277,6 @@ test('any sequence of location terms gives a position in Taiwan or none', async 
 });
 
 test('feed:inspect prints a line for every record, and writes nothing', async () => {
-  const directory = await mkdtemp(path.join(tmpdir(), 'traffic-inspect-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
   const filePath = path.join(directory, 'response.json');
   const result = [
     buildItem('南下在30公里 事故'),

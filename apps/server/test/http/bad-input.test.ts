@@ -10,7 +10,6 @@ import {
 } from '@traffic/core/api/realtime';
 import { TAIWAN_BOX } from '@traffic/core/geo/geometry';
 import * as fc from 'fast-check';
-import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import {
@@ -19,6 +18,7 @@ import {
 } from '../../../../bench/server/operation-examples.ts';
 import { buildRequest, listOperations } from '../../../../bench/server/operations.ts';
 import { getDemoPose } from '../../dev/demo/demo-routes.ts';
+import { createPhotoBase64 } from '../photos/test-images.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const BOUNDARY_VALUES = [
@@ -46,12 +46,11 @@ const server = await startTestServer(createSignInFakes(codeByEmail));
 afterAll(() => server.close());
 
 let km = 0;
-const photo = sharp({ create: { width: 8, height: 8, channels: 3, background: 'gray' } }).jpeg();
 const prepareInput = await createOperationExamples({
   ...server,
   codeByEmail,
   generatePosition: () => getDemoPose('國道1號', 'south', (km += 0.3) % 340),
-  photoBase64: (await photo.toBuffer()).toString('base64'),
+  photoBase64: await createPhotoBase64(),
 });
 
 /** Each corruption maps a valid input to a request. The fields come from the OpenAPI document. */
@@ -97,7 +96,7 @@ function listCorruptions(operation) {
 }
 
 test.each(listOperations(server.http))(
-  '$operationId refuses bad input without a 5xx',
+  '$operationId answers bad input without a 5xx',
   async (operation) => {
     let input;
     const useValidInput = (validInput) => buildRequest(operation, validInput);

@@ -1,17 +1,15 @@
 import fs from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createHttpServer } from '../../src/http/http-server.ts';
 import { createLogger } from '../../src/http/logger.ts';
 import { registerWebApp } from '../../src/http/web-app.ts';
+import { createTemporaryDirectory } from '../community/temporary-directory.ts';
 
 const BUNDLE_PATH = `_expo/static/js/web/index-${'0a'.repeat(16)}.js`;
 const FONT_PATH = `assets/__node_modules/@fonts/Digits_600.${'0b'.repeat(16)}.ttf`;
 
-const parentDirectory = await fs.mkdtemp(path.join(tmpdir(), 'web-app-'));
-afterAll(() => fs.rm(parentDirectory, { recursive: true }));
-const directory = path.join(parentDirectory, 'dist');
+const directory = path.join(await createTemporaryDirectory(), 'dist');
 const fileNames = [
   'index.html',
   BUNDLE_PATH,

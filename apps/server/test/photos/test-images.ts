@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 
-export function createImage(width = 64, height = 48, background = 'red') {
-  return sharp({ create: { width, height, channels: 3, background } });
+export function createImage(width = 64, height = 48) {
+  return sharp({ create: { width, height, channels: 3, background: 'red' } });
 }
 
 /** Seeded noise, which JPEG compresses worst. */

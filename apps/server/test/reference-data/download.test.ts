@@ -37,7 +37,7 @@ beforeEach(async () => {
   return () => rm(directory, { recursive: true });
 });
 
-test('downloads the files of a catalogue, and sets aside a file that it no longer lists', async () => {
+test('downloads the files of a catalogue, and renames a file that it no longer lists', async () => {
   await writeFile(path.join(sourceDirectory, 'renamed.csv'), 'previous');
   await downloadReferenceData({ source: { catalogUrl: `${url}/catalog` } }, directory, () => {});
   expect((await readdir(sourceDirectory)).sort()).toEqual([

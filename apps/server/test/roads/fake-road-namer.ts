@@ -1,7 +1,7 @@
-import type { NamedRoadPosition, RoadNamer } from '../../src/roads/road-namer.ts';
+import type { RoadNamer } from '../../src/roads/road-namer.ts';
 
 /** Returns fixed names, with the query's own position, heading and way. */
-export function createFakeRoadNamer(overrides: Partial<NamedRoadPosition> = {}): RoadNamer {
+export function createFakeRoadNamer(): RoadNamer {
   return {
     nameRoad: async ({ lat, lon, heading, osmWayId }) => ({
       lat,
@@ -13,7 +13,6 @@ export function createFakeRoadNamer(overrides: Partial<NamedRoadPosition> = {}):
       direction: null,
       milepostKm: null,
       county: '台北市',
-      ...overrides,
     }),
   };
 }

@@ -23,7 +23,6 @@ export async function startTestServer(
   const { databaseUrl, drop } = await createTestDatabase({ hasDemoNetwork: true });
   const directory = await mkdtemp(path.join(tmpdir(), 'traffic-test-'));
   const feedPath = path.join(directory, 'feed.json');
-  const photoDirectory = path.join(directory, 'photos');
   await writeFile(feedPath, '[]');
   const emails: SignInCodeMessage[] = [];
   const logEntries: Record<string, unknown>[] = [];
@@ -39,7 +38,7 @@ export async function startTestServer(
       sectionSpeedFeed: { fetchReadings: async () => speedReadings },
       authSecret: AUTH_SECRET,
       mailer: { sendSignInCode: async (message) => void emails.push(message) },
-      photoStore: await createDiskPhotoStore(photoDirectory),
+      photoStore: await createDiskPhotoStore(path.join(directory, 'photos')),
       notifiers: {},
       ...adapterOverrides,
     },
@@ -50,8 +49,6 @@ export async function startTestServer(
   return {
     ...server,
     url,
-    databaseUrl,
-    photoDirectory,
     emails,
     logEntries,
     advanceTime: (durationMs: number) => void (clockOffsetMs += durationMs),
@@ -63,8 +60,8 @@ export async function startTestServer(
       await server.runJob('poll-feed');
     },
     /** The job skips a poll within 40 s of the previous one: call `advanceTime` between two. */
-    async pollSpeeds(speedsKmh: Record<string, number>, ageMs = 0) {
-      const measuredAt = server.clock.now() - ageMs;
+    async pollSpeeds(speedsKmh: Record<string, number>) {
+      const measuredAt = server.clock.now();
       speedReadings = Object.entries(speedsKmh).map(([sectionId, speedKmh]) => ({
         sectionId,
         speedKmh,

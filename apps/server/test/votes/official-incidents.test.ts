@@ -31,7 +31,7 @@ test('drivers can clear an incident again after an edit has reopened it', async 
   expect((await getIncidentRow(id)).status).toBe('cleared');
 });
 
-test('a suspension takes back the extension of an edited incident', async () => {
+test('a suspension reverses the extension of an edited incident', async () => {
   const id = await pollRecord('08:10', ' 2自小事故');
   const [voter] = await castVotes(id, 'thank', 2);
   expect((await getIncidentRow(id)).expiresAt).toEqual(toDate('09:40'));
