@@ -8,6 +8,7 @@ import { useApplication } from '../../application/application-provider';
 import { useTranslations } from '../../i18n/language-context';
 import { Banner, type BannerProps } from '../../ui/banner';
 import { useOpenLocationSettings } from '../location/use-open-location-settings';
+import { useIsPromptShown } from '../votes/use-is-prompt-shown';
 import { translations } from './translations';
 import { useActiveNotices, type NoticeName } from './use-active-notices';
 
@@ -34,7 +35,9 @@ function FirstNotice(): ReactNode {
   const t = useTranslations(translations);
   const [dismissedNames, setDismissedNames] = useState<NoticeName[]>([]);
   const name = useActiveNotices().find((activeName) => !dismissedNames.includes(activeName));
-  if (!name) return null;
+  const isPromptShown = useIsPromptShown();
+  // On a small phone, a warning and the prompt together would cover the road ahead.
+  if (!name || (isPromptShown && NOTICE_STYLES[name].tone === 'warning')) return null;
 
   const actions = {
     allow: () => void location.requestPermissions(),

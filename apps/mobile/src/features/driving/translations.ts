@@ -41,7 +41,7 @@ export const translations = defineTranslations({
     visiblePageOnly: '離開此頁面後不會提醒。',
     voiceMissing: '此裝置沒有中文語音，安裝後才能播報。',
     speechFailed: '上一則提醒播報失敗。',
-    lowBattery: '電量低於 20%，建議接上車充。',
+    lowBattery: '電量低於 20%，請接車充。',
     allow: '允許',
     openSettings: '設定',
     testVoice: '試聽',
