@@ -14,11 +14,11 @@ function createFakePhotoFiles() {
   };
 }
 
-export function createFakeCommunityAdapters() {
+export function createFakeCommunityAdapters(storage = createMemoryStorage()) {
   let uuidCount = 0;
   return {
     secureStorage: createMemoryStorage(),
-    atomicStorage: createSingleInstanceStorage(createMemoryStorage()),
+    atomicStorage: createSingleInstanceStorage(storage),
     createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
     camera: {
       isPermissionDenied: async () => false,

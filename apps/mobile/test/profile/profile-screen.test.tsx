@@ -73,6 +73,7 @@ test('a failed deletion keeps the account, and a successful one leaves nothing o
   await pressButton('Delete account');
   expect(screen.getByTestId('toast')).toHaveTextContent(/No connection/);
   expect(screen.getByText('Driver A')).toBeVisible();
+  expect([...adapters.storage.values].join()).toContain('secret note');
 
   server.handleEndpoint(userEndpoints.deleteAccount);
   await pressButton('Delete account');

@@ -19,10 +19,8 @@ function createWatchedFlag() {
 }
 
 function createFakeSpeech() {
-  const spokenTexts: string[] = [];
   return {
-    spokenTexts,
-    speak: jest.fn(async ({ text }: SpeechRequest) => void spokenTexts.push(text)),
+    speak: jest.fn<Promise<void>, [SpeechRequest]>(async () => {}),
     stop: jest.fn(async () => {}),
     hasVoice: jest.fn(async () => true),
   };
@@ -47,8 +45,10 @@ function createUnansweredWebSocket() {
 export function createFakeAdapters() {
   const isOnline = createWatchedFlag();
   const isForeground = createWatchedFlag();
+  // As on a phone, the offline queue and the other stores share one storage.
+  const storage = createMemoryStorage();
   return {
-    ...createFakeCommunityAdapters(),
+    ...createFakeCommunityAdapters(storage),
     configuration: {
       serverUrl: 'https://server.test',
       baseMapStyleUrls: { light: 'https://map.test/light', dark: 'https://map.test/dark' },
@@ -58,7 +58,7 @@ export function createFakeAdapters() {
     // Follows jest.useFakeTimers, which replaces the global Date.
     clock: { now: () => Date.now() },
     deviceLanguage: 'en',
-    storage: createMemoryStorage(),
+    storage,
     tileStorage: createMemoryTileStorage(),
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     createWebSocket: createUnansweredWebSocket,
