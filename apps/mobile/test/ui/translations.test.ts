@@ -6,10 +6,10 @@ const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
 
 const listPlaceholders = (text: string) => (text.match(/{{\w+}}/g) ?? []).sort();
 
-test.each(globSync('**/translations.ts', { cwd: SOURCE_DIRECTORY }))(
+test.each(globSync('**/*translations.ts', { cwd: SOURCE_DIRECTORY }))(
   '%s has the same placeholders in both languages',
   (file) => {
-    const { translations } = require(path.join(SOURCE_DIRECTORY, file));
+    const [translations] = Object.values(require(path.join(SOURCE_DIRECTORY, file)));
     for (const [key, text] of Object.entries<string>(translations['zh-TW'])) {
       expect([key, listPlaceholders(text)]).toEqual([key, listPlaceholders(translations.en[key])]);
     }
