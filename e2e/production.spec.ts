@@ -37,7 +37,7 @@ test('npm start serves a web build with no fake, which announces a feed record',
     [webDirectory],
     { nodeOptions: [] },
   );
-  expect(stdout).toContain('is a fake');
+  expect(stdout).toMatch(/none of \d+ project modules is a fake/);
 
   const feedServer = createServer((_request, response) =>
     response.end(generateDemoResponse(Date.now(), Date.now())),

@@ -14,7 +14,7 @@ test('the simulator page reaches a spoken alert and shows a sign-in code', async
     photoDirectory: testInfo.outputPath('photos'),
   });
   const serverUrl = await server.http.listen({ host: '127.0.0.1', port: 0 });
-  const { page, context } = await createPhone(browser, serverUrl, {
+  const { page, context, pageErrors } = await createPhone(browser, serverUrl, {
     path: '/simulator',
     contextOptions: { viewport: { width: 1280, height: 800 } },
   });
@@ -32,6 +32,7 @@ test('the simulator page reaches a spoken alert and shows a sign-in code', async
     await app.getByRole('textbox').fill('driver@example.com');
     await app.getByRole('textbox').press('Enter');
     await expect(page.getByTestId('dev-message')).toHaveText(/driver@example\.com: \d{6}$/);
+    expect(pageErrors).toEqual([]);
   } finally {
     await context.close();
     await server.close();

@@ -6,7 +6,7 @@ import { formatRefusal } from '../../src/api/failure-reason';
 import { createHttpClient, NetworkError } from '../../src/api/http-client';
 import { createTranslator } from '../../src/i18n/translator';
 
-function requestCount(fetch: (url: string, init: RequestInit) => Promise<Response>) {
+function fetchCount(fetch: (url: string, init: RequestInit) => Promise<Response>) {
   return createHttpClient({ serverUrl: 'https://server.test/', fetch }).requestJson(
     z.object({ count: z.int() }),
     { path: '/v1/count', query: { road: '台1 & 2', cursor: undefined }, token: 'secret' },
@@ -18,7 +18,7 @@ const respondWith = (status: number, body: string) => async () => new Response(b
 describe('HTTP client', () => {
   test('encodes the query, sends the token and validates the response', async () => {
     const fetch = jest.fn(respondWith(200, '{"count":3,"extra":1}'));
-    expect(await requestCount(fetch)).toEqual({ count: 3 });
+    expect(await fetchCount(fetch)).toEqual({ count: 3 });
     expect(fetch).toHaveBeenCalledWith(
       'https://server.test/v1/count?road=%E5%8F%B01+%26+2',
       expect.objectContaining({ headers: { authorization: 'Bearer secret' } }),
@@ -27,7 +27,7 @@ describe('HTTP client', () => {
 
   test('rejects with the code and the wait time of a refusal', async () => {
     const body = '{"code":"rate_limited","message":"Too many.","retryAfterS":9}';
-    const request = requestCount(respondWith(429, body));
+    const request = fetchCount(respondWith(429, body));
     await expect(request).rejects.toThrow(ApiError);
     await expect(request).rejects.toMatchObject({ code: 'rate_limited', retryAfterS: 9 });
   });
@@ -38,15 +38,20 @@ describe('HTTP client', () => {
     ['a gateway error', 502, '{"error":"Bad gateway"}'],
     ['a response of another shape', 200, '{"count":"3"}'],
   ])('treats %s as no connection', async (_, status, body) => {
-    await expect(requestCount(respondWith(status, body))).rejects.toThrow(NetworkError);
+    await expect(fetchCount(respondWith(status, body))).rejects.toThrow(NetworkError);
   });
 
   test('aborts a request after 15 s', async () => {
     jest.useFakeTimers();
-    const request = requestCount(
-      (_, { signal }) => new Promise((_, reject) => signal?.addEventListener('abort', reject)),
+    const fetch = jest.fn(
+      (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
     );
-    jest.advanceTimersByTime(15_000);
+    const request = fetchCount(fetch);
+    const [, { signal }] = fetch.mock.lastCall;
+    jest.advanceTimersByTime(14_999);
+    expect(signal.aborted).toBe(false);
+    jest.advanceTimersByTime(1);
+    expect(signal.aborted).toBe(true);
     await expect(request).rejects.toThrow(NetworkError);
     jest.useRealTimers();
   });

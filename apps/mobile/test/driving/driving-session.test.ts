@@ -131,7 +131,7 @@ test('two minutes without incident data are shown and spoken once, until data re
   expect(adapters.liveActivity.views.at(-1).status).toBe('clear');
   await vehicle.standStill(200, 5);
   expect(adapters.liveActivity.views.at(-1).status).toBe('stale');
-  expect(listTexts()).toHaveLength(1);
+  expect(listTexts()).toEqual([expect.stringMatching(/^Traffic data is not updating/)]);
 
   server.isReachable = true;
   await vehicle.standStill(90, 5);
@@ -161,6 +161,8 @@ test('the Live Activity recovers when location services return in the background
   await vehicle.driveTo(200);
   adapters.location.access.areServicesEnabled = false;
   await jest.advanceTimersByTimeAsync(20_000);
+  expect(adapters.liveActivity.views.at(-1).status).toBe('stale');
+
   adapters.location.access.areServicesEnabled = true;
   await vehicle.driveTo(400);
   expect(adapters.liveActivity.views.at(-1).status).toBe('clear');

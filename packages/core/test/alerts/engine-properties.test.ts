@@ -55,6 +55,7 @@ test('any sequence of fixes and times gives finite output, balanced audio and a 
       accuracyM: createReading(50),
     }),
   });
+  let utteranceCount = 0;
   const property = fc.asyncProperty(
     fc.array(step, { minLength: 10, maxLength: 30 }),
     async (steps) => {
@@ -74,7 +75,9 @@ test('any sequence of fixes and times gives finite output, balanced audio and a 
         ({ type }) => /^(acquire|speak|release)/.exec(type)?.[0] ?? [],
       );
       expect(audioEffects.join('')).toMatch(/^(acquire(speak)*(release|$))*$/);
+      utteranceCount += listTexts().length;
     },
   );
   await fc.assert(property, { seed: 1, numRuns: 100 });
+  expect(utteranceCount).toBeGreaterThan(0);
 });

@@ -28,8 +28,9 @@ test.each([
   ['displayName', '🚗'.repeat(20), '🚗'.repeat(20)],
   ['note', '內側車道，\r\n小心！', '內側車道， 小心！'],
   ['note', '👩‍🚒', '👩‍🚒'],
-])('%s normalizes %j', (field, input, expected) => {
+])('%s normalizes %j idempotently', (field, input, expected) => {
   expect(SCHEMAS[field].parse(input)).toBe(expected);
+  expect(SCHEMAS[field].parse(expected)).toBe(expected);
 });
 
 test.each([

@@ -77,7 +77,9 @@ describe('boxes', () => {
     client.setBoxes([VEHICLE_BOX]);
     advanceSeconds(15);
     sockets[0].emitMessage({ type: 'pong', status: buildSnapshot().status });
-    advanceSeconds(15);
+    advanceSeconds(14);
+    expect(sockets[0].sentMessages.at(-1)).toEqual({ type: 'ping' });
+    advanceSeconds(1);
     expect(sockets[0].sentMessages.slice(1)).toEqual([
       { type: 'set_boxes', boxes: [VEHICLE_BOX, TAIWAN_BOX] },
       { type: 'ping' },
@@ -129,7 +131,7 @@ describe('reconnection', () => {
     const delaysS = expectedDelaysS.map((_delayS, index) => {
       sockets[index].emitEvent('close');
       let delayS = 0;
-      for (; sockets.length === index + 1; delayS++) advanceSeconds(1);
+      for (; sockets.length === index + 1 && delayS < 60; delayS++) advanceSeconds(1);
       return delayS;
     });
     expect(delaysS).toEqual(expectedDelaysS);
@@ -216,7 +218,9 @@ test('polls every 10 s while WebSocket is blocked, and ignores a poll once it is
   const { sockets, polls, observed, advanceSeconds, answerPoll } = createHarness();
   advanceSeconds(2);
   await answerPoll({ version: 3, incidents: [INCIDENT] });
-  advanceSeconds(10);
+  advanceSeconds(9);
+  expect(polls).toHaveLength(1);
+  advanceSeconds(1);
   expect(observed.state).toBe('polling');
   expect(polls[1]).toMatchObject({
     token: 'token',
