@@ -44,10 +44,11 @@ export function createFakeServer(incidents: LocatedIncident[] = []) {
 
   function createWebSocket() {
     const socket = createFakeSocket();
-    const deliver = (callback) =>
+    const scheduleDelivery = (callback) =>
       setTimeout(() => server.isReachable && !socket.isClosed && callback());
-    socket.send = (text) => void deliver(() => socket.emitMessage(buildReply(JSON.parse(text))));
-    deliver(() => socket.emitEvent('open'));
+    socket.send = (text) =>
+      void scheduleDelivery(() => socket.emitMessage(buildReply(JSON.parse(text))));
+    scheduleDelivery(() => socket.emitEvent('open'));
     return socket;
   }
 

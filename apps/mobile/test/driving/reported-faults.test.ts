@@ -36,10 +36,10 @@ test('the second of two incidents of the same kind is announced too', async () =
 test('the chime does not make the warning late at 130 km/h', async () => {
   const { vehicle, utterances } = await startApproach();
   await vehicle.driveTo(1300, 130);
-  const [first, second] = utterances.map(({ offsetM }) => 1300 - offsetM);
+  const [firstDistanceM, secondDistanceM] = utterances.map(({ offsetM }) => 1300 - offsetM);
   expect(utterances).toHaveLength(2);
-  expect(first).toBeGreaterThanOrEqual(1000);
-  expect(second).toBeGreaterThanOrEqual(300);
+  expect(firstDistanceM).toBeGreaterThanOrEqual(1000);
+  expect(secondDistanceM).toBeGreaterThanOrEqual(300);
 });
 
 test('after a phone call, only what is still ahead is spoken, at its current distance', async () => {

@@ -9,7 +9,7 @@ const waitForDuration = (durationMs) => new Promise((resolve) => setTimeout(reso
 
 /** Moves north along the fake server's street, on Jest's fake timers. */
 export function createVehicle(deliverFix: (fix: LocationFix) => unknown) {
-  async function advance(speedMps: number, intervalS: number) {
+  async function moveVehicle(speedMps: number, intervalS: number) {
     await jest.advanceTimersByTimeAsync(intervalS * 1000);
     vehicle.offsetM += speedMps * intervalS;
     const heading = speedMps > 0 ? 0 : null;
@@ -25,23 +25,23 @@ export function createVehicle(deliverFix: (fix: LocationFix) => unknown) {
   const vehicle = {
     offsetM: 0,
     async driveTo(endOffsetM: number, speedKmh = 72) {
-      while (vehicle.offsetM < endOffsetM) await advance(speedKmh / 3.6, 1);
+      while (vehicle.offsetM < endOffsetM) await moveVehicle(speedKmh / 3.6, 1);
     },
     async standStill(durationS: number, intervalS = 1) {
-      for (let timeS = 0; timeS < durationS; timeS += intervalS) await advance(0, intervalS);
+      for (let timeS = 0; timeS < durationS; timeS += intervalS) await moveVehicle(0, intervalS);
     },
   };
   return vehicle;
 }
 
 /** Starts a driving session in the whole application, with a chime and speech that take time. */
-export async function startDrive({ incidents = [], overrides = {}, settings = {} } = {}) {
+export async function startDrive({ incidents = [], overrides = {} } = {}) {
   jest.useFakeTimers();
   const server = createFakeServer(incidents);
-  const { application, adapters } = await createTestApplication(
-    { ...server.adapters, ...overrides },
-    settings,
-  );
+  const { application, adapters } = await createTestApplication({
+    ...server.adapters,
+    ...overrides,
+  });
   const vehicle = createVehicle((fix) => drive.application.location.receiveFixes([fix]));
   const utterances: { text: string; offsetM: number; startedAt: number }[] = [];
   adapters.audioFocus.leadTimeMs = CHIME_DURATION_MS;

@@ -14,13 +14,13 @@ import { createTestApplication } from '../support/test-application';
 
 const operation = createReportOperation();
 
-async function createQueue() {
+async function launchOfflineQueue() {
   const context = await createCommunityApplication();
   return { ...context, offlineQueue: context.application.community.offlineQueue };
 }
 
 test('retries after 5 s, 30 s and every 2 min, and at once on reconnection', async () => {
-  const { offlineQueue, adapters, server } = await createQueue();
+  const { offlineQueue, adapters, server } = await launchOfflineQueue();
   const post = server.refuseEndpoint(reportEndpoints.createIncident, 'service_unavailable');
   await offlineQueue.enqueueWrite({ operation });
   await advanceTime(280_000);
@@ -35,7 +35,7 @@ test('retries after 5 s, 30 s and every 2 min, and at once on reconnection', asy
 });
 
 test('times a request out and retries on location fixes while timers are paused', async () => {
-  const { application, adapters, server } = await createQueue();
+  const { application, adapters, server } = await launchOfflineQueue();
   application.dispose();
   const post = acceptReports(server);
   let isStalled = true;
@@ -60,7 +60,7 @@ test('times a request out and retries on location fixes while timers are paused'
 test.each(['content_not_allowed', 'internal_error'] as const)(
   'a write that fails with %s does not block later writes',
   async (code) => {
-    const { offlineQueue, server } = await createQueue();
+    const { offlineQueue, server } = await launchOfflineQueue();
     const post = acceptReports(server).mockRejectedValueOnce(new ApiError(code, '') as never);
     await offlineQueue.enqueueWrite({ operation: createReportOperation('first') });
     await offlineQueue.enqueueWrite({ operation: createReportOperation('second') });
@@ -70,7 +70,7 @@ test.each(['content_not_allowed', 'internal_error'] as const)(
 );
 
 test('sends only the last of several offline changes to one report', async () => {
-  const { offlineQueue, server } = await createQueue();
+  const { offlineQueue, server } = await launchOfflineQueue();
   const edit = server.handleEndpoint(reportEndpoints.editNote, () => REPORT_DETAIL);
   const deletion = server.handleEndpoint(reportEndpoints.deleteIncident);
   server.isReachable = false;
@@ -91,7 +91,7 @@ test('sends only the last of several offline changes to one report', async () =>
 });
 
 test('drops a write after 24 h, with a notice that survives a restart', async () => {
-  const { application, offlineQueue, adapters } = await createQueue();
+  const { application, offlineQueue, adapters } = await launchOfflineQueue();
   await offlineQueue.enqueueWrite({ operation, photoUri: 'file:///photo.jpg' });
   await advanceTime();
   jest.setSystemTime(Date.now() + DAY_MS - MINUTE_MS);
@@ -111,7 +111,7 @@ test('drops a write after 24 h, with a notice that survives a restart', async ()
 });
 
 test('keeps a write whose token was revoked, and asks for a sign-in', async () => {
-  const { application, offlineQueue, server } = await createQueue();
+  const { application, offlineQueue, server } = await launchOfflineQueue();
   server.refuseEndpoint(reportEndpoints.createIncident, 'unauthenticated');
   await offlineQueue.enqueueWrite({ operation });
   await advanceTime();
@@ -120,7 +120,7 @@ test('keeps a write whose token was revoked, and asks for a sign-in', async () =
 });
 
 test('rejects a write that cannot be stored', async () => {
-  const { offlineQueue, adapters } = await createQueue();
+  const { offlineQueue, adapters } = await launchOfflineQueue();
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(adapters.atomicStorage, 'updateItem').mockRejectedValueOnce(new Error('Disk full'));
   await expect(offlineQueue.enqueueWrite({ operation })).rejects.toThrow('Disk full');
@@ -129,16 +129,16 @@ test('rejects a write that cannot be stored', async () => {
 });
 
 test('two tabs keep each other’s writes, and neither sends one that the other discarded', async () => {
-  const { application, offlineQueue, adapters, server } = await createQueue();
+  const { application, offlineQueue, adapters, server } = await launchOfflineQueue();
   const post = acceptReports(server);
   server.isReachable = false;
   const discardedId = await offlineQueue.enqueueWrite({ operation });
   const secondTab = (await createTestApplication(adapters)).application;
-  const secondQueue = secondTab.community.offlineQueue;
+  const secondOfflineQueue = secondTab.community.offlineQueue;
   await offlineQueue.enqueueWrite({ operation: createReportOperation('first tab') });
   await advanceTime();
-  await secondQueue.enqueueWrite({ operation: createReportOperation('second tab') });
-  secondQueue.discardWrites(({ id }) => id === discardedId);
+  await secondOfflineQueue.enqueueWrite({ operation: createReportOperation('second tab') });
+  secondOfflineQueue.discardWrites(({ id }) => id === discardedId);
   await advanceTime();
   secondTab.dispose();
 
@@ -149,7 +149,7 @@ test('two tabs keep each other’s writes, and neither sends one that the other 
 });
 
 test('a storage failure at launch loses neither a write nor its photo', async () => {
-  const { application, offlineQueue, adapters, server } = await createQueue();
+  const { application, offlineQueue, adapters, server } = await launchOfflineQueue();
   await offlineQueue.enqueueWrite({ operation, photoUri: 'photo' });
   await advanceTime();
   application.dispose();

@@ -54,7 +54,6 @@ export async function createPhoneSimulation(server: FakeServer) {
   }
 
   const phone = {
-    clock,
     photoFiles: adapters.photoFiles,
     process: await launchProcess(),
     async restartProcess() {

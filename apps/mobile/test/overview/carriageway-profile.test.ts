@@ -45,15 +45,15 @@ test('gives a travel time only where every speed is known', () => {
 });
 
 test('places the incidents of a carriageway at the end that traffic reaches first', () => {
-  const onRoute = (id, direction, milepostKm, endMilepostKm = null) =>
+  const buildRouteIncident = (id, direction, milepostKm, endMilepostKm = null) =>
     buildIncident({ id, roadName: '國道1號', direction, milepostKm, endMilepostKm });
   const { milepostIncidents, incidentsWithoutMilepost } = partitionIncidents(
     [
-      onRoute('point', 'north', 15),
-      onRoute('two-way-range', 'both', 12, 22),
-      onRoute('opposite', 'south', 18),
-      onRoute('no-kilometre', null, null),
-      { ...onRoute('viaduct', 'north', 15), roadName: '國道1號高架' },
+      buildRouteIncident('point', 'north', 15),
+      buildRouteIncident('two-way-range', 'both', 12, 22),
+      buildRouteIncident('opposite', 'south', 18),
+      buildRouteIncident('no-kilometre', null, null),
+      { ...buildRouteIncident('viaduct', 'north', 15), roadName: '國道1號高架' },
     ],
     '國道1號',
     NORTHBOUND,

@@ -32,7 +32,7 @@ async function openReport({
 
 const selectKind = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
 
-test('one tap sends the position of the opening after the countdown', async () => {
+test('after the countdown, one tap sends the position captured when the screen opened', async () => {
   const { post, emitFix } = await openReport();
   await advanceTime(2000);
   await emitFix(25.0002);
@@ -136,7 +136,7 @@ test('a browser that denies location leads to Settings, because it shows no seco
   expect(screen).toHavePathname('/settings');
 });
 
-test('a signed-out user signs in, then reports the position of the opening', async () => {
+test('a signed-out user signs in, then reports the position captured before the sign-in', async () => {
   const { post, server, emitFix } = await openReport({ isSignedIn: false });
   await advanceTime(3000);
   await emitFix(25.0003);

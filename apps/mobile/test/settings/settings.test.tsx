@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AboutScreen } from '../../src/features/about/about-screen';
 import { DrivingNotices } from '../../src/features/driving/driving-notices';
 import { SettingsScreen } from '../../src/features/settings/settings-screen';
+import { advanceClock } from '../map/advance-clock';
 import { createFakeLocation } from '../support/fake-location';
 import { renderScreens } from '../support/render-screen';
 import { createTestApplication } from '../support/test-application';
@@ -75,17 +76,7 @@ describe("notices about the device's settings", () => {
       [0.19, true, 0],
     ]) {
       adapters.battery.getStatus.mockResolvedValue({ level, isCharging });
-      jest.setSystemTime(Date.now() + 11_000);
-      await act(async () =>
-        adapters.location.emitFix({
-          lat: 25,
-          lon: 121.5,
-          timeMs: Date.now(),
-          speedMps: 0,
-          heading: null,
-          accuracyM: 5,
-        }),
-      );
+      await advanceClock(adapters, 11_000);
       expect(screen.queryAllByText(/car charger/)).toHaveLength(expectedCount);
     }
   });

@@ -102,7 +102,7 @@ describe('incident actions', () => {
     expect(screen.queryByRole('button', { name: 'Edit note' })).toBeNull();
   });
 
-  test('an own report offers Edit note and Delete, which wait offline', async () => {
+  test('an own report offers Edit note, which waits offline, and Delete', async () => {
     const { server } = await renderVotes('/detail', {}, { isOwn: true });
     expect(screen.queryByRole('button', { name: 'Thank' })).toBeNull();
     await pressButton('Edit note');

@@ -10,7 +10,7 @@ const road = buildWay(1, '0,0 0,40000', FREEWAY);
 const accident = buildIncidentOnWay('a', road, 2000);
 
 describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
-  const start = (options: Parameters<typeof startDrive>[1] = {}) =>
+  const startApproach = (options: Parameters<typeof startDrive>[1] = {}) =>
     startDrive([road], {
       incidents: [accident],
       ...options,
@@ -18,7 +18,7 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
     });
 
   test('an alert does not repeat while the vehicle waits at a light near it', async () => {
-    const drive = await start();
+    const drive = await startApproach();
     await drive.followLine('0,0 0,1700', 36);
     await drive.standAt('0,1700', 180, createDriftingReceiver(20));
     await drive.followLine('0,1700 0,2500', 36);
@@ -26,7 +26,7 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
   });
 
   test('an alert is not spoken after the vehicle has passed it during a phone call', async () => {
-    const drive = await start({
+    const drive = await startApproach({
       incidents: [accident, buildIncidentOnWay('b', road, 2700)],
       settings: { mode: 'around' },
     });
@@ -39,7 +39,7 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
   });
 
   test('a batch of old fixes after a resume announces nothing', async () => {
-    const drive = await start();
+    const drive = await startApproach();
     const fixes = [1000, 1025, 1050].map((northM, second) => ({
       ...parsePosition(`0,${northM}`),
       timeMs: START_MS + second * 1000,
@@ -55,7 +55,7 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
   test.each(['accident', 'congestion'] as const)(
     'the second of two %s incidents is not skipped',
     async (kind) => {
-      const drive = await start({
+      const drive = await startApproach({
         incidents: [{ ...accident, kind }, buildIncidentOnWay('b', road, 2060, { kind })],
       });
       await drive.followLine('0,0 0,2500', 100);
@@ -64,7 +64,7 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
   );
 
   test('at 130 km/h, speech starts before the distance step despite a 2 s chime', async () => {
-    const drive = await start({ audioLeadMs: 2000 });
+    const drive = await startApproach({ audioLeadMs: 2000 });
     drive.runner.isAudioAvailable = false;
     let northM = 0;
     const driveOneSecond = () => drive.followLine(`0,${northM} 0,${(northM += 130 / 3.6)}`, 130);
@@ -79,20 +79,20 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
   test.each([[[2000, 300]], [[2000, 1000, 300]]])(
     'a 1 km radius delays the first of the distance steps %j',
     async (alertDistancesM) => {
-      const drive = await start({ settings: { radiusKm: 1, alertDistancesM } });
+      const drive = await startApproach({ settings: { radiusKm: 1, alertDistancesM } });
       await drive.followLine('0,0 0,2000', 90);
       expect(drive.listTexts()).toEqual(['前方事故，1公里，中山路', '前方事故，300公尺，中山路']);
     },
   );
 
   test('a slow driver does not hear the same distance twice', async () => {
-    const drive = await start();
+    const drive = await startApproach();
     await drive.followLine('0,1655 0,1900', 18);
     expect(drive.listTexts()).toEqual(['前方事故，300公尺，中山路']);
   });
 
   test('an incident first seen inside the last distance step is announced once', async () => {
-    const drive = await start({ incidents: [] });
+    const drive = await startApproach({ incidents: [] });
     await drive.followLine('0,0 0,1800', 72);
     await drive.setInputs({ incidents: [accident] });
     await drive.followLine('0,1800 0,2500', 72);
@@ -110,14 +110,14 @@ describe.each([true, false])('with myRoadOnly %s', (myRoadOnly) => {
       },
     ],
   ])('an incident is filtered by %s', async (_, options) => {
-    const drive = await start(options);
+    const drive = await startApproach(options);
     await drive.followLine('0,0 0,1900', 90);
     expect(drive.listTexts()).toEqual([]);
     expect(drive.getView().visibleIncidents).toEqual([]);
   });
 
   test('passing a community incident prompts once, and passing an official one does not', async () => {
-    const drive = await start({
+    const drive = await startApproach({
       incidents: [accident, buildIncidentOnWay('b', road, 2200, { source: 'official' })],
     });
     await drive.followLine('0,0 0,2500', 90, createDriftingReceiver(8));

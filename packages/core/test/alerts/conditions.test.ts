@@ -289,7 +289,7 @@ describe('speed cameras', () => {
     expect(drive.listAnnouncements()).toEqual(['camera:a@1000', 'camera:a@300']);
   });
 
-  test('a freeway camera waits until the jam has ended', async () => {
+  test('a freeway camera waits until the traffic queue has ended', async () => {
     const drive = await startDrive(ways, { cameras: [buildCamera('a', 2000)] });
     await drive.followLine('10,900 10,1400', 25);
     await drive.followLine('10,1400 10,2000', 70);

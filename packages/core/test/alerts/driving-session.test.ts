@@ -92,7 +92,7 @@ describe('an outage', () => {
     ]);
   });
 
-  test('that starts in a short underpass is spoken once no jam can explain it', async () => {
+  test('that starts in a short underpass is spoken once no traffic queue can explain it', async () => {
     const drive = await startDrive([
       buildWay(1, '0,0 0,500'),
       buildWay(2, '0,500 0,600', { isTunnel: true }),

@@ -29,7 +29,7 @@ describe('a street under a viaduct', () => {
     expect(drive.listAnnouncements()).toEqual(['below@1000', 'below@300']);
   });
 
-  test('a jam does not move the viaduct driver onto the street', async () => {
+  test('a traffic queue does not move the viaduct driver onto the street', async () => {
     const drive = await startDrive([street, viaduct], { incidents });
     await drive.followLine('2,-1000 2,300', 80, drift);
     await drive.followLine('2,300 2,3000', 15, drift);
@@ -94,7 +94,7 @@ describe('a street under a viaduct', () => {
 });
 
 describe('a divided road', () => {
-  test('the opposite carriageway is silent in a jam, although the map shows all around', async () => {
+  test('the opposite carriageway is silent in a traffic queue, although the map shows all around', async () => {
     const incidents = [buildIncidentOnWay('opposite', southbound, 6800)];
     const drive = await startDrive([northbound, southbound], { incidents });
     await drive.followLine('10,0 10,1000', 90, drift);

@@ -117,7 +117,7 @@ describe('a 12.9 km tunnel', () => {
     ).not.toContain('stale');
   });
 
-  test('after a jam inside it, the position waits at the exit and recovers there', async () => {
+  test('after a traffic queue inside it, the position waits at the exit and recovers there', async () => {
     const drive = await startDrive(ways, { incidents });
     await drive.startSession();
     await drive.followLine('0,0 0,1000', 90);

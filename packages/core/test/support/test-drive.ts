@@ -47,7 +47,10 @@ export async function startDrive(ways: RoadTileWay[], options: TestDriveOptions 
   });
   await runner.dispatch({ type: 'inputs_changed', inputs: { lastDataAt: Infinity, ...inputs } });
 
-  async function receive(trueFix: Omit<LocationFix, 'timeMs' | 'accuracyM'>, receiver?: Receiver) {
+  async function deliverFix(
+    trueFix: Omit<LocationFix, 'timeMs' | 'accuracyM'>,
+    receiver?: Receiver,
+  ) {
     const fix = { ...trueFix, accuracyM: 8, timeMs: runner.nowMs + 1000 };
     await runner.advanceTo(fix.timeMs);
     const fixes = receiver?.(fix, (fix.timeMs - START_MS) / 1000) ?? [fix];
@@ -84,12 +87,12 @@ export async function startDrive(ways: RoadTileWay[], options: TestDriveOptions 
         offsetM <= ruler.lineDistance(line) + 0.01;
         offsetM += speedMps
       ) {
-        await receive({ ...getPoseAlong(line, offsetM), speedMps }, receiver);
+        await deliverFix({ ...getPoseAlong(line, offsetM), speedMps }, receiver);
       }
     },
     async standAt(point: string, durationS: number, receiver?: Receiver) {
       for (let second = 0; second < durationS; second++) {
-        await receive({ ...parsePosition(point), speedMps: 0, heading: null }, receiver);
+        await deliverFix({ ...parsePosition(point), speedMps: 0, heading: null }, receiver);
       }
     },
     waitSeconds: (durationS: number) => runner.advanceTo(runner.nowMs + durationS * 1000),
