@@ -38,6 +38,29 @@ test('the map keeps its incidents offline, and after a restart while the server 
   await expect(pin).toBeInViewport();
 });
 
+test('base map tiles that failed are loaded when the network returns', async ({ openPhone }) => {
+  const tileUrlPattern = /\/base-map\/.*\d+\/\d+\/\d+/;
+  const failedUrls = [];
+  const phone = await openPhone({
+    beforeLoad: (page) =>
+      page.route(tileUrlPattern, (route) => {
+        failedUrls.push(route.request().url());
+        return route.abort();
+      }),
+  });
+  await expect.poll(() => failedUrls.length).toBeGreaterThan(0);
+  await phone.setOffline(true);
+  await expect(phone.page.getByTestId('offline-bar')).toBeVisible();
+  await phone.page.waitForLoadState('networkidle');
+  await phone.page.unrouteAll({ behavior: 'wait' });
+
+  const tileResponse = phone.page.waitForResponse((response) =>
+    failedUrls.includes(response.url()),
+  );
+  await phone.setOffline(false);
+  expect((await tileResponse).ok()).toBe(true);
+});
+
 test('a passenger browses beyond the radius, opens a cluster and an incident, and recentres', async ({
   server,
   openPhone,

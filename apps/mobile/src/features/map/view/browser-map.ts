@@ -61,7 +61,16 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
 
   let overlays: readonly MapOverlay[] = [];
   let isStyleLoaded = false;
+  let hasFailedTile = false;
   let firstLabelLayerId: string | undefined;
+
+  function setStyle(style: typeof requestedStyle): void {
+    requestedStyle = style;
+    isHostUnreachable = false;
+    isStyleLoaded = false;
+    hasFailedTile = false;
+    map.setStyle(style, { diff: false });
+  }
 
   function drawOverlay({ id, features, layers }: MapOverlay): void {
     const data = { type: 'FeatureCollection' as const, features };
@@ -84,13 +93,19 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
       layerIds[layerIds.findLastIndex((id) => map.getLayer(id)?.type !== 'symbol') + 1];
     overlays.forEach(drawOverlay);
   });
-  // A tile that fails later leaves its parent tile on screen, and needs no handling.
   map.on('error', () => {
+    hasFailedTile = isStyleLoaded;
     if (isStyleLoaded) return;
     if (isHostUnreachable) return options.onLoadFailure();
     isHostUnreachable = true;
     map.setStyle(requestedStyle, { diff: false });
   });
+  // MapLibre does not request a failed tile again while it is in view, even in `refreshTiles(id)`.
+  function reloadFailedTiles(): void {
+    if (hasFailedTile) setStyle(requestedStyle);
+  }
+  window.addEventListener('online', reloadFailedTiles);
+  map.on('remove', () => window.removeEventListener('online', reloadFailedTiles));
   map.on('movestart', (event) => {
     if (event.originalEvent) options.onGesture();
   });
@@ -108,12 +123,7 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
 
   return {
     map,
-    setStyle(style) {
-      requestedStyle = style;
-      isHostUnreachable = false;
-      isStyleLoaded = false;
-      map.setStyle(style, { diff: false });
-    },
+    setStyle,
     setOverlays(nextOverlays) {
       const changedOverlays = nextOverlays.filter((overlay) => !overlays.includes(overlay));
       overlays = nextOverlays;
