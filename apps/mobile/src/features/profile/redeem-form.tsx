@@ -27,6 +27,8 @@ export function RedeemForm({ profile, linkedCode }: RedeemFormProps): ReactNode 
   const form = useForm({
     resolver: zodResolver(referralEndpoints.redeemReferral.body),
     values: { code: linkedCode ?? '' },
+    // Focus would reopen the keyboard over the error, because this field is low on its screen.
+    shouldFocusError: false,
   });
   const submitForm = form.handleSubmit(async (body) => {
     try {
