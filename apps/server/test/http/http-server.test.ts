@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { httpEnvironmentSchema, toHttpOptions } from '../../src/http/http-options.ts';
 import { createHttpServer } from '../../src/http/http-server.ts';
 import { createLogger } from '../../src/http/logger.ts';
+import { waitUntil } from '../realtime/realtime-node.ts';
 
 async function createExampleServer(environment = {}) {
   const options = toHttpOptions(httpEnvironmentSchema.parse(environment));
@@ -102,7 +103,7 @@ test('finishes a request during shutdown, then closes its keep-alive connection'
   let shutdown;
   server.get('/slow', async () => {
     shutdown = server.close();
-    await vi.waitUntil(() => !server.server.listening, 30_000);
+    await waitUntil(() => !server.server.listening);
     return 'done';
   });
   const origin = await server.listen({ host: '127.0.0.1', port: 0 });
