@@ -94,13 +94,15 @@ export function createBrowserMap(options: BrowserMapOptions): BrowserMap {
     overlays.forEach(drawOverlay);
   });
   map.on('error', () => {
-    hasFailedTile = isStyleLoaded;
-    if (isStyleLoaded) return;
+    if (isStyleLoaded) {
+      hasFailedTile = true;
+      return;
+    }
     if (isHostUnreachable) return options.onLoadFailure();
     isHostUnreachable = true;
     map.setStyle(requestedStyle, { diff: false });
   });
-  // MapLibre does not request a failed tile again while it is in view, even in `refreshTiles(id)`.
+  // MapLibre does not retry a failed tile that is in view, even after `refreshTiles(sourceId)`.
   function reloadFailedTiles(): void {
     if (hasFailedTile) setStyle(requestedStyle);
   }
