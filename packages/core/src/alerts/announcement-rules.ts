@@ -89,7 +89,7 @@ function findIncidentAnnouncement(
   return { alert, distanceStepM, logIds: [alert.id], sharedLogIds: [LONG_ROADWORKS_LOG_ID] };
 }
 
-/** Its limit would be no use in a jam, and would mislead before a camera with a lower one. */
+/** Its limit would be no use in a traffic queue, and would mislead before a camera with a lower one. */
 function isCameraPremature(
   { camera, distanceM }: CameraAlert,
   context: AnnouncementContext,

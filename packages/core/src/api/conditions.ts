@@ -53,7 +53,7 @@ export const NO_SECTION_SPEEDS: SectionSpeeds = { measuredAt: 0, speedsKmh: {} }
 
 export const MAX_SECTION_SPEED_AGE_MS = 10 * MINUTE_MS;
 
-/** Returns null for a missing or stale speed, which is neither free flow nor a jam. */
+/** Returns null for a missing or stale speed, which is neither free flow nor a traffic queue. */
 export function getSectionSpeedKmh(
   speeds: SectionSpeeds,
   sectionId: string,

@@ -23,7 +23,7 @@ const MIN_FIX_GAP_MS = 1500;
 const MIN_TUNNEL_PROBABILITY = 0.1;
 /** Bridges the open stretch between two tunnels, which may be too short for a fix. */
 const MAX_OVERSHOOT_M = 300;
-/** A vehicle that enters below this share of its cruise speed is in a jam or has just set off. */
+/** A vehicle that enters below this share of its cruise speed is in a traffic queue or has just set off. */
 const SLOW_ENTRY_RATIO = 0.7;
 const MIN_FREEWAY_CRUISE_MPS = 80 / 3.6;
 const SPEED_RECOVERY_MS = 90 * SECOND_MS;

@@ -67,7 +67,7 @@ export function scoreHeading(projection: Projection, { fix, heading, speedMps }:
 
 /**
  * Slow traffic is unusual on a freeway, which tells a viaduct from the street below it. Only the
- * change of speed is scored, so that a long jam never moves the match off the viaduct.
+ * change of speed is scored, so that a long traffic queue never moves the match off the viaduct.
  */
 export function scoreSpeedChange(way: RoadAttributes, fromMps: number, toMps: number): number {
   if (!isControlledAccess(way)) return 0;

@@ -35,7 +35,7 @@ export interface Tracking {
 const MAX_TUNNEL_FIX_ACCURACY_M = 40;
 /** A receiver needs some seconds to find satellites after a tunnel. */
 const MAX_CURRENT_OVERSHOOT_M = 100;
-/** Even a jam crosses a tunnel at this mean speed. */
+/** Even a traffic queue crosses a tunnel at this mean speed. */
 const MIN_TUNNEL_SPEED_MPS = 0.5;
 
 function matchMotion(

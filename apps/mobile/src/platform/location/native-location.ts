@@ -1,6 +1,6 @@
 /**
  * Location on iOS; Android has its own file. This uses CLLocationManager through `expo-location`,
- * because the live updates of `expo-location/next` have no option against pausing in a traffic jam.
+ * because the live updates of `expo-location/next` have no option against pausing in a traffic queue.
  */
 import type { LocationFix } from '@traffic/core/roads/location-fix';
 import * as Location from 'expo-location';
